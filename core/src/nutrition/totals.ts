@@ -1,0 +1,42 @@
+import type { FoodSnapshot } from '../schemas/food';
+import type { FoodPortion, MealPart } from '../schemas/meal';
+
+/** Unrounded; grams except for `kcal`. */
+export interface NutrientTotals {
+  kcal: number;
+  carbs: number;
+  protein: number;
+  fat: number;
+  fiber: number;
+}
+
+export const isFoodPortion = (part: MealPart): part is FoodPortion => 'food' in part;
+
+/** The one place where nutrients are added up: per 100 g × grams / 100. */
+export function totalsOf(parts: readonly MealPart[]): NutrientTotals {
+  const totals = { kcal: 0, carbs: 0, protein: 0, fat: 0, fiber: 0 };
+  for (const part of parts) {
+    if (isFoodPortion(part)) {
+      const { food, grams } = part;
+      totals.kcal += (food.kcalPer100g * grams) / 100;
+      totals.carbs += (food.carbsG * grams) / 100;
+      totals.protein += (food.proteinG * grams) / 100;
+      totals.fat += (food.fatG * grams) / 100;
+      totals.fiber += ((food.fiberG ?? 0) * grams) / 100;
+    } else {
+      totals.kcal += part.kcal;
+      totals.carbs += part.carbsG;
+    }
+  }
+  return totals;
+}
+
+/** Carbohydrate less fibre, which does not raise glucose. */
+export function availableCarbsOf(parts: readonly MealPart[]): number {
+  const { carbs, fiber } = totalsOf(parts);
+  return Math.max(0, carbs - fiber);
+}
+
+/** Null for a food with no GI. */
+export const glycemicLoad = (food: FoodSnapshot, grams: number): number | null =>
+  food.gi === null ? null : (food.gi * availableCarbsOf([{ food, grams }])) / 100;

@@ -1,0 +1,34 @@
+import { RecordStore } from '../../src/sync/recordStore';
+import { memoryStorage } from '../../src/sync/storage';
+
+export function newStore({ storage = memoryStorage(), id = 'phone', now = () => 1000 } = {}) {
+  return new RecordStore(storage, { id, now, newId: () => crypto.randomUUID() });
+}
+
+/** A logbook that holds the given changes. */
+export async function logbookWith(changes) {
+  const store = newStore();
+  await store.save(changes);
+  return store.logbook;
+}
+
+/** Round figures for arithmetic; not a real food. */
+export const testFood = (overrides = {}) => ({
+  id: 'test-food',
+  name: 'Test food',
+  category: 'grains',
+  kcalPer100g: 200,
+  carbsG: 40,
+  proteinG: 5,
+  fatG: 2,
+  fiberG: 4,
+  gi: 60,
+  ...overrides,
+});
+
+export const testMeal = (eatenAt, grams = 150, overrides = {}) => ({
+  mealType: 'lunch',
+  eatenAt,
+  items: [{ food: testFood(), grams }],
+  ...overrides,
+});
