@@ -16,7 +16,7 @@ export type RecordRef = Pick<SyncRecord, 'kind' | 'id'>;
 interface KindIndex {
   shelfOf: Map<string, string>;
   idsOn: Map<string, Set<string>>;
-  entriesOn: Map<string, Entry<Kind>[]>;
+  entriesOn: Map<string, object[]>;
   sortedDays?: Day[];
 }
 
@@ -165,7 +165,7 @@ export class Shelves {
         .flatMap((id) => this.readFrom({ kind, id }, shelf) ?? [])
         .map(({ id, stamp, body }) => ({ id, stamp, body, ms: Date.parse(whenOf(kind, body) ?? '') }))
         .sort((a, b) => a.ms - b.ms || a.stamp - b.stamp || (a.id < b.id ? -1 : 1))
-        .map(({ id, body }) => ({ ...(body as object), id }) as Entry<Kind>);
+        .map(({ id, body }) => ({ ...(body as object), id }));
       index.entriesOn.set(shelf, entries);
     }
     return entries as Entry<K>[];
