@@ -29,6 +29,8 @@ export type FoodSnapshot = z.infer<typeof foodSnapshotSchema>;
 export const foodSchema = foodSnapshotSchema.extend({
   /** Present with every GI that is not the member's own figure. */
   giSource: z.object({ citation: nameSchema, testedFood: textUpTo(500) }).optional(),
+  /** Total sugars per 100 g, where known. */
+  sugarG: gramsPer100g.optional(),
   otherNames: z.array(nameSchema).max(50),
   /** The first is the usual portion. */
   servings: z.array(servingSchema).max(5),

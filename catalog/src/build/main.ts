@@ -1,0 +1,18 @@
+// Joins the tables to USDA's data and writes `generated/`.
+import { join } from 'node:path';
+import { remainingUsdaFoods, toEverydayFood } from './foods';
+import { readFoodTables } from './foodTables';
+import { readSr28 } from './sr28';
+
+const write = (file: string, value: unknown): Promise<number> =>
+  Bun.write(join(import.meta.dir, '../../generated', file), JSON.stringify(value));
+
+const sr28 = readSr28();
+const rows = readFoodTables();
+
+await write('usda-foods.json', remainingUsdaFoods(rows, sr28));
+// Written last: scripts/build.ts takes this file's age for the whole catalogue's.
+await write(
+  'everyday-foods.json',
+  rows.map((row) => toEverydayFood(row, sr28)),
+);

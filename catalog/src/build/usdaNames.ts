@@ -1,0 +1,50 @@
+/** USDA's wording that tells a member nothing, with what takes its place. */
+const REWORDINGS: [RegExp, string][] = [
+  [/\s*\(includes [^)]*\)/gi, ''],
+  [/^(cereals ready-to-eat|cereals), /i, 'Cereal, '],
+  [
+    /^(alcoholic beverages?|beverages?|candies|crustaceans|mollusks|fish|nuts|seeds|spices|snacks|game meat|leavening agents), (?=.{4})/i,
+    '',
+  ],
+  [
+    /, (broilers? or fryers?|all grades|all classes|mixed species|variety meats and by-products|mature seeds|composite of trimmed retail cuts|commercially prepared|year round average|NFS)(?=,|$)/gi,
+    '',
+  ],
+  [/^(Pork|Lamb), (fresh|domestic),/, '$1,'],
+  [/separable lean/gi, 'lean'],
+  [
+    /cooked, (boiled|braised|broiled|roasted|grilled|baked|fried|pan-fried|pan-broiled|stewed|simmered|steamed|microwaved)/gi,
+    '$1',
+  ],
+  [/boiled, drained/gi, 'boiled'],
+  [/\bw\/o\b/gi, 'without'],
+  [/\bw\//gi, 'with '],
+];
+
+const INITIALISMS = new Set(['BBQ', 'KFC', 'USDA', 'USA', 'DHA', 'ARA', 'BLT', 'UHT']);
+
+const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
+
+/** Evens out spacing, and calms the brand names that USDA writes in capitals. */
+export function tidyText(text: string): string {
+  return capitalised(
+    text
+      .replace(/(?<![\w'])(Mc)?([A-Z][A-Z']{2,})\b/g, (word, mc = '', rest: string) =>
+        INITIALISMS.has(word) ? word : mc + capitalised(rest.toLowerCase()),
+      )
+      .replace(/\s*,(?!\d)[\s,]*/g, ', ')
+      .replace(/\s+/g, ' ')
+      .replace(/^ |[, ]+$/g, ''),
+  );
+}
+
+export const tidyUsdaName = (description: string): string =>
+  tidyText(REWORDINGS.reduce((name, [wording, plain]) => name.replace(wording, plain), description));
+
+/** `.5 cup,  chopped` becomes `0.5 cup, chopped`. */
+export const tidyMeasure = (label: string): string =>
+  tidyText(
+    label
+      .replace(/^\./, '0.')
+      .replace(/,?\s*\(?1? ?NLEA serving\)?/i, (_, at: number) => (at ? '' : '1 serving')),
+  );
