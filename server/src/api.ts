@@ -1,0 +1,43 @@
+import { MAX_REQUEST_BYTES } from '@metabolic/core/schemas/limits';
+import type { Hono } from 'hono';
+import { bodyLimit } from 'hono/body-limit';
+import { version } from '../package.json';
+import { accessLog } from './middleware/accessLog';
+import type { ApiEnv } from './middleware/environment';
+import { answerError } from './middleware/errors';
+import { securityHeaders } from './middleware/securityHeaders';
+import { TOKEN_SCHEME } from './middleware/signedIn';
+import { routeGroup } from './routes/contract';
+import { docsRoutes } from './routes/docs.route';
+import { ROUTE_GROUPS } from './routes/groups';
+import { webAppRoutes } from './routes/webApp.route';
+import type { Backend } from './services/backend';
+import { Refusal } from './services/refusal';
+
+export function createApi(backend: Backend, webDir?: string): Hono<ApiEnv> {
+  const api = routeGroup();
+  api.use(
+    (c, next) => {
+      c.set('backend', backend);
+      c.header('Cache-Control', 'no-store');
+      return next();
+    },
+    accessLog,
+    securityHeaders,
+    bodyLimit({
+      maxSize: MAX_REQUEST_BYTES,
+      onError: () => {
+        throw new Refusal('too_large', `A request may hold at most ${MAX_REQUEST_BYTES / 1e6} MB.`);
+      },
+    }),
+  );
+
+  for (const group of ROUTE_GROUPS) api.route('/', group);
+  api.openAPIRegistry.registerComponent('securitySchemes', TOKEN_SCHEME, { type: 'http', scheme: 'bearer' });
+  api.doc31('/openapi.json', { openapi: '3.1.0', info: { title: 'Metabolic Wellness API', version } });
+  api.route('/', docsRoutes);
+  if (webDir) api.route('/', webAppRoutes(webDir));
+
+  api.notFound((c) => answerError(new Refusal('not_found', 'There is no such route. See /docs.'), c));
+  return api.onError(answerError);
+}

@@ -1,0 +1,17 @@
+import type { Settings } from '../config/settings';
+import type { Connection } from './connection';
+import { openEmbedded } from './embedded';
+import { migrate } from './migrate';
+import { openPostgres } from './postgres';
+
+/** Opens the database that the settings name, and brings its tables up to date. */
+export async function openDatabase({ DATABASE_URL, DATA_DIR }: Settings): Promise<Connection> {
+  const connection = await (DATABASE_URL ? openPostgres(DATABASE_URL) : openEmbedded(DATA_DIR));
+  try {
+    await connection.db.transaction((tx) => migrate(tx));
+    return connection;
+  } catch (error) {
+    await connection.close();
+    throw error;
+  }
+}

@@ -1,0 +1,64 @@
+import type { Account } from '@metabolic/core/schemas/account';
+import { ONLY_ID } from '@metabolic/core/sync/kinds';
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
+import type { Db } from '../db/connection';
+import { deletedTokens, records, sessions, users } from '../db/schema';
+import type { Backend } from './backend';
+import { newSecret, sha256 } from './hashing';
+import { accountDeleted, Refusal } from './refusal';
+
+/** Who sent a request. It carries the sync position, so that a sync with nothing new needs no second query. */
+export interface Caller extends Account {
+  tokenHash: string;
+  epoch: string;
+  lastChange: number;
+}
+
+/** Makes the account too, at its first sign-in. Returns the token, of which only a hash is stored. */
+export async function openSession(tx: Db, phone: string, nowMs: number): Promise<string> {
+  const createdAt = new Date(nowMs);
+  const token = newSecret();
+  await tx.insert(users).values({ phone, createdAt }).onConflictDoNothing();
+  const userId = sql`(select id from ${users} where phone = ${phone})`;
+  await tx.insert(sessions).values({ tokenHash: sha256(token), userId, createdAt });
+  return token;
+}
+
+export async function closeSession({ db }: Backend, { tokenHash }: Caller): Promise<void> {
+  await db.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
+}
+
+const prepareLookup = (db: Db) =>
+  db
+    .select({
+      userId: users.id,
+      phone: users.phone,
+      epoch: users.epoch,
+      lastChange: users.lastChange,
+      isNew: sql<boolean>`${records.id} is null`,
+    })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .leftJoin(
+      records,
+      and(
+        eq(records.userId, users.id),
+        eq(records.kind, 'profile'),
+        eq(records.id, ONLY_ID),
+        isNotNull(records.body),
+      ),
+    )
+    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
+    .prepare('caller');
+
+// Every request runs this query, so it is built once.
+const lookups = new WeakMap<Db, ReturnType<typeof prepareLookup>>();
+
+export async function identify({ db, settings }: Backend, token: string): Promise<Caller> {
+  const tokenHash = sha256(token);
+  const [user] = await lookups.getOrInsertComputed(db, prepareLookup).execute({ tokenHash });
+  if (user)
+    return { ...user, tokenHash, role: settings.COACH_PHONES.includes(user.phone) ? 'coach' : 'member' };
+  if (await db.$count(deletedTokens, eq(deletedTokens.tokenHash, tokenHash))) throw accountDeleted();
+  throw new Refusal('unauthorized', 'Sign in, and send the token as "Authorization: Bearer <token>".');
+}

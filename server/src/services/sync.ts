@@ -1,0 +1,96 @@
+import type { SyncRecord, SyncRequest, SyncResponse, Verdict } from '@metabolic/core/schemas/sync';
+import { checkRecord } from '@metabolic/core/sync/check';
+import { isKind, rulesOf } from '@metabolic/core/sync/kinds';
+import { mergeRecords, ownerOf } from '@metabolic/core/sync/merge';
+import { refKey } from '@metabolic/core/sync/staging';
+import { and, eq, sql } from 'drizzle-orm';
+import type { Db } from '../db/connection';
+import { users } from '../db/schema';
+import { readChanges, readRecords, writeRecords, type ChangeSpan, type StoredRecord } from './recordRows';
+import { accountDeleted } from './refusal';
+import type { Caller } from './sessions';
+
+type History = Pick<Caller, 'epoch' | 'lastChange'>;
+type Syncer = History & Pick<Caller, 'userId'>;
+
+const NO_CHANGES: ChangeSpan = { after: 0, upTo: 0 };
+
+const checkSent = (record: SyncRecord): ReturnType<typeof checkRecord> =>
+  isKind(record.kind) && rulesOf(record.kind).deviceOnly
+    ? { reason: `Records of kind "${record.kind}" stay on the device` }
+    : checkRecord(record);
+
+/**
+ * What to write for the records sent. The sender already has those in `known`. Those in `news` lost or were
+ * joined: they take a new number, and so reach the sender page by page like any other change.
+ */
+function settle(sent: SyncRecord[], stored: StoredRecord[]): { known: SyncRecord[]; news: SyncRecord[] } {
+  const before = new Map(stored.map(({ record }) => [refKey(record), record]));
+  const after = new Map(before);
+  for (const record of sent) after.set(refKey(record), mergeRecords(after.get(refKey(record)), record));
+
+  const known: SyncRecord[] = [];
+  const news: SyncRecord[] = [];
+  const versionsSent = Map.groupBy(sent, refKey);
+  for (const [key, record] of after) {
+    const owner = ownerOf(record);
+    if (owner && after.get(refKey(owner))?.deleted) continue;
+    if (versionsSent.get(key)?.some((version) => !Bun.deepEquals(version, record))) news.push(record);
+    else if (record !== before.get(key)) known.push(record);
+  }
+  return { known, news };
+}
+
+/** The user's row stays locked until the commit, so that changes become visible in the order of their numbers. */
+function store(db: Db, userId: string, sent: SyncRecord[]): Promise<History & { known: ChangeSpan }> {
+  return db.transaction(async (tx) => {
+    const [user] = await tx.select().from(users).where(eq(users.id, userId)).for('no key update');
+    if (!user) throw accountDeleted();
+
+    const owners = new Map(sent.flatMap((record) => ownerOf(record) ?? []).map((ref) => [refKey(ref), ref]));
+    const { known, news } = settle(sent, await readRecords(tx, userId, [...sent, ...owners.values()]));
+    const lastChange = user.lastChange + known.length + news.length;
+    if (lastChange > user.lastChange) {
+      await writeRecords(tx, userId, [...known, ...news], user.lastChange);
+      await tx.update(users).set({ lastChange }).where(eq(users.id, userId));
+    }
+    return {
+      epoch: user.epoch,
+      lastChange,
+      known: { after: user.lastChange, upTo: user.lastChange + known.length },
+    };
+  });
+}
+
+/** A device is ahead of the database, so that was put back from a copy. Every device must send again. */
+async function startNewEpoch(db: Db, { userId, epoch }: Syncer): Promise<History> {
+  await db
+    .update(users)
+    .set({ epoch: sql`default` })
+    .where(and(eq(users.id, userId), eq(users.epoch, epoch)));
+  const [user] = await db.select().from(users).where(eq(users.id, userId));
+  if (!user) throw accountDeleted();
+  return user;
+}
+
+/** `syncer` must have been read after the request arrived. */
+export async function syncRecords(db: Db, syncer: Syncer, request: SyncRequest): Promise<SyncResponse> {
+  const isAhead = request.epoch === syncer.epoch && request.cursor > syncer.lastChange;
+  const history = isAhead ? await startNewEpoch(db, syncer) : syncer;
+
+  const checked = request.records.map(checkSent);
+  const verdicts = checked.map((each): Verdict =>
+    'reason' in each ? { accepted: false, reason: each.reason } : { accepted: true },
+  );
+  const sent = checked.flatMap((each) => ('record' in each ? [each.record] : []));
+  const { epoch, lastChange, known } =
+    sent.length > 0 ? await store(db, syncer.userId, sent) : { ...history, known: NO_CHANGES };
+
+  const after = request.epoch === epoch ? request.cursor : 0;
+  if (lastChange - after === known.upTo - known.after) {
+    return { epoch, verdicts, changes: [], cursor: lastChange, more: false };
+  }
+  const { page, more } = await readChanges(db, syncer.userId, { after, upTo: lastChange }, known);
+  const cursor = more ? (page.at(-1)?.change ?? after) : lastChange;
+  return { epoch, verdicts, changes: page.map(({ record }) => record), cursor, more };
+}
