@@ -6,6 +6,7 @@ export const TRENDS = ['falling_fast', 'falling', 'flat', 'rising', 'rising_fast
 export type Trend = (typeof TRENDS)[number];
 
 export const READING_TAGS = ['fasting', 'beforeMeal', 'afterMeal'] as const;
+export type ReadingTag = (typeof READING_TAGS)[number];
 
 export const typedReadingSchema = z.object({
   at: momentSchema,
