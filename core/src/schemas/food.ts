@@ -1,12 +1,12 @@
 import { z } from 'zod';
-import { BOUNDS } from './limits';
+import { BOUNDS, MAX_GI, MAX_KCAL_PER_100G } from './limits';
 import { idSchema, nameSchema, numberWithin, textUpTo } from './values';
 
 const gramsPer100g = z.number().min(0).max(100);
 
 /** Per 100 g. Carbohydrate includes fibre, as in USDA data; a null fibre is unknown, not zero. */
 export const per100gSchema = z.object({
-  kcalPer100g: z.number().min(0).max(910),
+  kcalPer100g: z.number().min(0).max(MAX_KCAL_PER_100G),
   carbsG: gramsPer100g,
   proteinG: gramsPer100g,
   fatG: gramsPer100g,
@@ -22,7 +22,7 @@ export const foodSnapshotSchema = per100gSchema.extend({
   id: idSchema,
   name: nameSchema,
   category: idSchema,
-  gi: z.int().min(0).max(150).nullable(),
+  gi: z.int().min(0).max(MAX_GI).nullable(),
 });
 export type FoodSnapshot = z.infer<typeof foodSnapshotSchema>;
 
@@ -48,4 +48,8 @@ export const customFoodSchema = foodSchema.pick({
   fiberG: true,
   gi: true,
   servings: true,
+}).extend({
+  /** How its label was typed, so that the editor shows the same figures again. */
+  typedAs: z.object({ perServing: z.boolean(), fiberApart: z.boolean() }).optional(),
 });
+export type CustomFood = z.infer<typeof customFoodSchema>;

@@ -20,3 +20,6 @@ export const MAX_IMPORT_BYTES = 50_000_000;
 export const MAX_MEAL_ITEMS = 100;
 export const MAX_TEXT_LENGTH = 4000;
 export const MAX_NAME_LENGTH = 200;
+/** Pure fat has about 900. */
+export const MAX_KCAL_PER_100G = 910;
+export const MAX_GI = 150;

@@ -1,4 +1,5 @@
 import { accountRoutes } from './account.route';
+import { catalogueRoutes } from './catalogue.route';
 import { healthRoutes } from './health.route';
 import { signInRoutes } from './signIn.route';
 import { syncRoutes } from './sync.route';
@@ -8,6 +9,7 @@ export const ROUTE_GROUPS = [
   signInRoutes,
   accountRoutes,
   syncRoutes,
+  catalogueRoutes,
   // For whoever runs the server.
   healthRoutes,
 ];

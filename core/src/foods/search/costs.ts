@@ -1,0 +1,33 @@
+/** What each shortfall of a match costs. The food with the lowest sum comes first. */
+export const COST = {
+  // Faults: the query is not found as it was typed.
+  missingFood: 600,
+  missingWord: 450,
+  missingSide: 300,
+  twoTypos: 230,
+  typo: 170,
+  /** Taken off a typo that sounds the same. */
+  soundsAlike: 30,
+
+  // Whose food it is.
+  furtherTier: 100,
+  /** A word that only begins one of USDA's is more likely a slip for an everyday word. */
+  furtherPrefix: 70,
+  familiar: -90,
+
+  // How well one of the food's names fits.
+  missingMildWord: 22,
+  missingAside: 8,
+  prefix: 24,
+  respaced: 2,
+  inAnotherName: 16,
+  unsaidWord: 14,
+  unsaidDetail: 5,
+  /** The most that unsaid words can add up to, so that a long name stays within its tier. */
+  unsaidAtMost: 60,
+  headUnsaid: 8,
+  headNotLast: 2,
+  otherName: 1,
+  /** For the last food of a table; the first pays nothing. */
+  lateInTable: 0.9,
+} as const;

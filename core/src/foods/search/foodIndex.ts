@@ -1,0 +1,75 @@
+import SearchableMap from 'minisearch/SearchableMap';
+import type { Food } from '../../schemas/food';
+import { COST } from './costs';
+import { LINKS, SIDE_LINKS, UNSAID } from './vocabulary';
+import { spellingsOf, termOf, wordsOf } from './words';
+
+/** `own` holds a member's custom foods; `further` holds USDA's, which come after the everyday ones. */
+export type Tier = 'own' | 'everyday' | 'further';
+
+export interface Term {
+  id: number;
+  /** The positions of the foods that have it in a name, ascending. */
+  foods: number[];
+}
+
+export interface IndexedName {
+  termIds: number[];
+  /** For each term, the cost of a query that does not say it. */
+  unsaidCosts: number[];
+  /** The term that says what the food is: "bread" in "Banana bread, toasted". */
+  headId: number;
+}
+
+export interface FoodIndex {
+  tier: Tier;
+  foods: readonly Food[];
+  /** For each food, its name and then its other names. */
+  names: IndexedName[][];
+  terms: Map<string, Term>;
+  /** Words as they are spelt, for look-up by prefix and by edit distance. */
+  spellings: SearchableMap<Term>;
+}
+
+/** The order of `foods` settles ties, so plain and common foods go first. */
+export function indexFoods(foods: readonly Food[], tier: Tier): FoodIndex {
+  const terms = new Map<string, Term>();
+  const spellings = new SearchableMap<Term>();
+  const seenWords = new Map<string, Term>();
+
+  function termFor(word: string): Term {
+    const seen = seenWords.get(word);
+    if (seen) return seen;
+    const key = termOf(word);
+    const term = terms.get(key) ?? { id: terms.size, foods: [] };
+    terms.set(key, term);
+    seenWords.set(word, term);
+    for (const spelling of [word, ...spellingsOf(key)]) spellings.set(spelling, term);
+    return term;
+  }
+
+  function indexName(text: string, position: number): IndexedName {
+    const name: IndexedName = { termIds: [], unsaidCosts: [], headId: -1 };
+    let isDetail = false;
+    for (const clause of text.split(/, |\(/)) {
+      let isSide = false;
+      for (const word of wordsOf(clause)) {
+        isSide ||= SIDE_LINKS.has(word);
+        if (LINKS.has(word)) continue;
+        const term = termFor(word);
+        if (!isDetail && !isSide) name.headId = term.id;
+        if (name.termIds.includes(term.id)) continue;
+        if (term.foods[term.foods.length - 1] !== position) term.foods.push(position);
+        name.termIds.push(term.id);
+        name.unsaidCosts.push(UNSAID.has(word) ? 0 : isDetail ? COST.unsaidDetail : COST.unsaidWord);
+      }
+      isDetail = true;
+    }
+    return name;
+  }
+
+  const names = foods.map((food, position) =>
+    [food.name, ...food.otherNames].map((text) => indexName(text, position)),
+  );
+  return { tier, foods, names, terms, spellings };
+}

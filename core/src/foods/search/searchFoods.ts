@@ -1,0 +1,76 @@
+import type { Food } from '../../schemas/food';
+import { MAX_NAME_LENGTH } from '../../schemas/limits';
+import { COST } from './costs';
+import type { FoodIndex } from './foodIndex';
+import { readingsOf, wordsToSearch } from './query';
+import { scoreFoods, type Match } from './scoring';
+import { matchesOf } from './wordMatches';
+
+export const MAX_RESULTS = 30;
+/** Guesses are kept few, so that what the server adds below them is still in sight. */
+const MAX_NEAR_RESULTS = 6;
+
+export interface SearchOptions {
+  /** Foods that the member has eaten lately. */
+  recentIds?: { has: (id: string) => boolean };
+  only?: (food: Food) => boolean;
+}
+
+export interface SearchOutcome {
+  /** Best first. */
+  foods: Food[];
+  /** `near`: no food has all of the words. The last two are queries that cannot be searched. */
+  verdict: 'found' | 'near' | 'nothing' | 'noWords' | 'tooLong';
+}
+
+function matchesIn(indexes: readonly FoodIndex[], words: string[], loosely: boolean): Match[] {
+  return indexes.flatMap((index) =>
+    readingsOf(words, index).flatMap((reading, at) => {
+      const lookedUp = reading.map((word) => ({ ...word, matches: matchesOf(word, index, loosely) }));
+      const matches = scoreFoods(index, lookedUp, loosely);
+      if (at > 0) for (const match of matches) match.cost += COST.respaced;
+      return matches;
+    }),
+  );
+}
+
+/** How much more fault than the best match's is still worth showing. */
+const toleranceBeside = (best: Match): number =>
+  best.lacksWord || best.tier === 'further' ? COST.typo : COST.soundsAlike;
+
+/** The one food search, on the phone and on the server; they differ only in the indexes that they hold. */
+export function searchFoods(
+  indexes: readonly FoodIndex[],
+  query: string,
+  { recentIds, only }: SearchOptions = {},
+): SearchOutcome {
+  if (query.length > MAX_NAME_LENGTH) return { foods: [], verdict: 'tooLong' };
+  const words = wordsToSearch(query);
+  if (words.length === 0) return { foods: [], verdict: 'noWords' };
+
+  let matches = matchesIn(indexes, words, false);
+  if (matches.length === 0) matches = matchesIn(indexes, words, true);
+
+  for (const match of matches) {
+    if (!match.byName || !(match.tier === 'own' || recentIds?.has(match.food.id))) continue;
+    match.cost += COST.familiar - (match.tier === 'further' ? COST.furtherTier : 0);
+  }
+  matches.sort((first, second) => first.cost - second.cost);
+
+  const [best] = matches;
+  if (!best) return { foods: [], verdict: 'nothing' };
+  const worstFault = best.fault + toleranceBeside(best);
+  const limit = best.lacksWord ? MAX_NEAR_RESULTS : MAX_RESULTS;
+  const foods = new Map<string, Food>();
+  for (const { food, fault } of matches) {
+    if (fault <= worstFault && !foods.has(food.id) && (!only || only(food))) foods.set(food.id, food);
+    if (foods.size === limit) break;
+  }
+  return { foods: [...foods.values()], verdict: foods.size === 0 ? 'nothing' : best.lacksWord ? 'near' : 'found' };
+}
+
+/** What the server adds goes below what is already shown, so that nothing moves under a finger. */
+export function joinBelow(shown: readonly Food[], further: readonly Food[]): Food[] {
+  const ids = new Set(shown.map(({ id }) => id));
+  return [...shown, ...further.filter(({ id }) => !ids.has(id))];
+}

@@ -1,0 +1,45 @@
+import { COST } from './costs';
+import type { FoodIndex, Term } from './foodIndex';
+import type { QueryWord } from './query';
+import { soundOf, termOf } from './words';
+
+const LONGEST_WORD = 24;
+
+function addTypos(matches: Map<Term, number>, text: string, { spellings }: FoodIndex): void {
+  const add = (term: Term, cost: number): void => {
+    if (cost < (matches.get(term) ?? Infinity)) matches.set(term, cost);
+  };
+
+  // Two neighbours swapped are one slip of the fingers, but two edits to the library.
+  for (let at = 0; at < text.length - 1; at++) {
+    const term = spellings.get(text.slice(0, at) + text.charAt(at + 1) + text.charAt(at) + text.slice(at + 2));
+    if (term) add(term, COST.typo - COST.soundsAlike);
+  }
+
+  const sound = soundOf(text);
+  for (const [spelling, [term, edits]] of spellings.fuzzyGet(text, text.length > 3 ? 2 : 1)) {
+    const soundsAlike = soundOf(spelling) === sound;
+    const startsAlike = spelling[0] === text[0];
+    // In a short word, one edit too many makes another word.
+    const shortest = edits === 1 ? (startsAlike ? 4 : 5) : startsAlike ? 6 : 8;
+    if (text.length < (soundsAlike ? edits + 2 : shortest)) continue;
+    add(term, (edits === 1 ? COST.typo : COST.twoTypos) - (soundsAlike ? COST.soundsAlike : 0));
+  }
+}
+
+/**
+ * The terms that a word can stand for, each with its cost. A word that the index knows is taken for a typo
+ * only when `doubting`, so that "beer" does not bring up beef.
+ */
+export function matchesOf(word: QueryWord, index: FoodIndex, doubting: boolean): Map<Term, number> {
+  const { text } = word;
+  const matches = new Map<Term, number>();
+  const prefixCost = COST.prefix + (index.tier === 'further' ? COST.furtherPrefix : 0);
+  if (word.needed) for (const term of index.spellings.atPrefix(text).values()) matches.set(term, prefixCost);
+  const exact = index.terms.get(termOf(text));
+  if (exact) matches.set(exact, 0);
+
+  const mayBeTypo = word.needed && text.length >= 3 && text.length <= LONGEST_WORD;
+  if (mayBeTypo && (matches.size === 0 || (doubting && text.length > 3))) addTypos(matches, text, index);
+  return matches;
+}
