@@ -67,7 +67,11 @@ function usefulness(food: Swappable, other: Food, ratio: number, lateness: numbe
  * Foods of the same category with a strictly lower GI, for a portion of `food`. Which foods, and their order, do
  * not depend on the portion.
  */
-export function lowerGiAlternatives(eaten: Swappable, grams: number, catalogue: readonly Food[]): Alternatives {
+export function lowerGiAlternatives(
+  eaten: Swappable,
+  grams: number,
+  catalogue: readonly Food[],
+): Alternatives {
   // A meal's snapshot has no servings or sugar; the catalogue may.
   const food = { ...catalogue.find(({ id }) => id === eaten.id), ...eaten };
   const status = giStatus(food);

@@ -41,11 +41,14 @@ export function labelProblem(label: NutritionLabel): LabelProblem | undefined {
   if ((fiber ?? 0) > totalCarbsOf(label)) return { code: 'moreFiberThanCarbs', field: 'fiber' };
 
   const grams = totalCarbsOf(label) + protein + fat;
-  if (grams > perGrams + ROUNDING.grams) return { code: 'heavierThanFood', field: 'carbs', grams: roundTo(grams, 1) };
+  if (grams > perGrams + ROUNDING.grams)
+    return { code: 'heavierThanFood', field: 'carbs', grams: roundTo(grams, 1) };
 
   // Carbohydrate is left out, since sweeteners that labels count under it can have no energy.
   const leastKcal = 4 * protein + 9 * fat;
-  return leastKcal > 1.5 * kcal + 20 ? { code: 'tooLittleEnergy', field: 'kcal', kcal: roundTo(leastKcal) } : undefined;
+  return leastKcal > 1.5 * kcal + 20
+    ? { code: 'tooLittleEnergy', field: 'kcal', kcal: roundTo(leastKcal) }
+    : undefined;
 }
 
 /**

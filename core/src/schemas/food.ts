@@ -38,18 +38,20 @@ export const foodSchema = foodSnapshotSchema.extend({
 });
 export type Food = z.infer<typeof foodSchema>;
 
-export const customFoodSchema = foodSchema.pick({
-  name: true,
-  category: true,
-  kcalPer100g: true,
-  carbsG: true,
-  proteinG: true,
-  fatG: true,
-  fiberG: true,
-  gi: true,
-  servings: true,
-}).extend({
-  /** How its label was typed, so that the editor shows the same figures again. */
-  typedAs: z.object({ perServing: z.boolean(), fiberApart: z.boolean() }).optional(),
-});
+export const customFoodSchema = foodSchema
+  .pick({
+    name: true,
+    category: true,
+    kcalPer100g: true,
+    carbsG: true,
+    proteinG: true,
+    fatG: true,
+    fiberG: true,
+    gi: true,
+    servings: true,
+  })
+  .extend({
+    /** How its label was typed, so that the editor shows the same figures again. */
+    typedAs: z.object({ perServing: z.boolean(), fiberApart: z.boolean() }).optional(),
+  });
 export type CustomFood = z.infer<typeof customFoodSchema>;

@@ -1,6 +1,6 @@
 // Every query of the records table. Each takes a user's id, which keeps members apart.
 import { MAX_SYNC_RECORDS, type SyncRecord } from '@metabolic/core/schemas/sync';
-import { isKind, kindsOwnedBy, rulesOf } from '@metabolic/core/sync/kinds';
+import { isKind, kindsOwnedBy, rulesOf, type Kind } from '@metabolic/core/sync/kinds';
 import { ownerOf } from '@metabolic/core/sync/merge';
 import type { RecordRef } from '@metabolic/core/sync/shelves';
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
@@ -53,6 +53,15 @@ export async function readRecords(db: Db, userId: string, refs: RecordRef[]): Pr
                  where user_id = ${userId} and kind = ref.kind and id = ref.id limit 1) as found`,
   );
   return rows.map(fromRow);
+}
+
+/** Every record of one kind that is not deleted. */
+export async function readKind(db: Db, userId: string, kind: Kind): Promise<SyncRecord[]> {
+  const rows = await rowsOf<Row>(
+    db,
+    sql`select ${ROW} from ${records} where user_id = ${userId} and kind = ${kind} and body is not null`,
+  );
+  return rows.map((row) => fromRow(row).record);
 }
 
 /** Numbers the records in order, from `lastChange + 1`. */

@@ -34,7 +34,8 @@ function weigh(words: string[]): QueryWord[] {
   // English puts the food last: "turkey chili" is a chili.
   if (food) food.missingCost = COST.missingFood;
   // With nothing else to go by, "can" is the start of "cantaloupe".
-  else return words.slice(-1).flatMap((text) => [...weighed.filter((word) => word.text !== text), needed(text)]);
+  else
+    return words.slice(-1).flatMap((text) => [...weighed.filter((word) => word.text !== text), needed(text)]);
   return weighed;
 }
 

@@ -66,7 +66,10 @@ export function searchFoods(
     if (fault <= worstFault && !foods.has(food.id) && (!only || only(food))) foods.set(food.id, food);
     if (foods.size === limit) break;
   }
-  return { foods: [...foods.values()], verdict: foods.size === 0 ? 'nothing' : best.lacksWord ? 'near' : 'found' };
+  return {
+    foods: [...foods.values()],
+    verdict: foods.size === 0 ? 'nothing' : best.lacksWord ? 'near' : 'found',
+  };
 }
 
 /** What the server adds goes below what is already shown, so that nothing moves under a finger. */

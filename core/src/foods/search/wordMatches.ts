@@ -12,7 +12,9 @@ function addTypos(matches: Map<Term, number>, text: string, { spellings }: FoodI
 
   // Two neighbours swapped are one slip of the fingers, but two edits to the library.
   for (let at = 0; at < text.length - 1; at++) {
-    const term = spellings.get(text.slice(0, at) + text.charAt(at + 1) + text.charAt(at) + text.slice(at + 2));
+    const term = spellings.get(
+      text.slice(0, at) + text.charAt(at + 1) + text.charAt(at) + text.slice(at + 2),
+    );
     if (term) add(term, COST.typo - COST.soundsAlike);
   }
 
