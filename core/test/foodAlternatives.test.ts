@@ -59,6 +59,7 @@ test('recent foods come latest first with their last portions, without deleted c
     mealOf('2027-01-04T08:00:00Z', 'rice', 150),
     mealOf('2027-01-05T08:00:00Z', 'oats', 55),
     mealOf('2027-01-05T09:00:00Z', 'gone', 10),
+    { kind: 'customFood', id: 'gone', body: namedFood('Gone') },
     { kind: 'customFood', id: 'gone', body: null },
   ]);
   expect([...lastPortions(logbook)].map(([id, { grams }]) => [id, grams])).toEqual([
