@@ -1,18 +1,11 @@
-import { parseArgs } from 'node:util';
+import { runCommand } from './commands';
 import { OperatorError } from './config/operatorError';
-import { readSettings } from './config/settings';
-import { startServer } from './startServer';
 
 try {
-  const { values } = parseArgs({ options: { web: { type: 'string' } } });
-  const server = await startServer(readSettings(process.env), { webDir: values.web });
-  console.log(`Metabolic Wellness is running at ${server.url}`);
-  let stopping: Promise<void> | undefined;
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.on(signal, () => (stopping ??= server.stop().then(() => process.exit(0))));
-  }
+  await runCommand(process.argv.slice(2));
 } catch (error) {
-  if (!(error instanceof OperatorError)) throw error;
-  console.error(error.message);
+  // A failed query's own message quotes its parameters; its cause gives the reason without them.
+  const reason = error instanceof Error && error.cause instanceof Error ? error.cause : error;
+  console.error(reason instanceof OperatorError ? reason.message : String(reason));
   process.exit(1);
 }
