@@ -7,7 +7,7 @@ import {
   decodeRunTime,
   decodeStartTime,
   decodeStatus,
-  sessionStartMs,
+  sessionStart,
 } from '../src/glucose/bluetooth/session';
 import { crcOf, shortFloatAt } from '../src/glucose/bluetooth/wire';
 
@@ -92,6 +92,8 @@ describe('a measurement', () => {
 describe("a session's start", () => {
   const NOW = Date.UTC(2026, 5, 1, 12);
   const HOUR_AGO = NOW - 3_600_000;
+  const sessionStartMs = (claimed, status, nowMs, knownMs?) =>
+    sessionStart(claimed, status, nowMs, knownMs && { atMs: knownMs })?.atMs;
   const running = { offsetMin: 60, status: 0, calTemp: 0, warning: 0 };
 
   test('is read with its zone and daylight saving in quarter hours', () => {
@@ -111,6 +113,7 @@ describe("a session's start", () => {
 
   test('does not slide forward after the session has stopped', () => {
     expect(sessionStartMs({}, { ...running, status: 1 }, NOW + 86_400_000, HOUR_AGO)).toBe(HOUR_AGO);
+    expect(sessionStartMs({}, { ...running, status: 1 }, NOW)).toBeUndefined();
   });
 });
 

@@ -75,18 +75,36 @@ export function decodeStartTime(bytes: Uint8Array, needsCrc = false): StartTime 
   return knowsZone ? { wallMs, atMs: wallMs - (zone + saving) * QUARTER_HOUR_MS } : { wallMs };
 }
 
+export interface SessionStart {
+  atMs: number;
+  /** What the sensor gave as its start, which tells one session from the next. */
+  claimedWallMs?: number;
+}
+
 /** A sensor's crystal drifts by a minute or two over its wear; a new session moves the start by far more. */
-const SAME_START_MS = 10 * MINUTE_MS;
+const DRIFT_MS = 10 * MINUTE_MS;
+/** The session's age comes in whole minutes. */
+const WELL_SET_CLOCK_MS = 2 * MINUTE_MS;
 
 /**
  * When the session began. The phone's clock less the session's age is always near the truth, so it vouches for
  * the other two: the start already in use, which must not move or stored readings would come again at new times,
  * and the sensor's own claim, which is exact only if its clock was set right.
  */
-export function sessionStartMs(claimed: StartTime, status: Status, nowMs: number, knownMs?: number): number {
-  // A stopped session's age no longer grows, so the phone's clock says nothing about it.
-  if (isSessionStopped(status)) return claimed.atMs ?? knownMs ?? nowMs - status.offsetMin * MINUTE_MS;
+export function sessionStart(
+  claimed: StartTime,
+  status: Status,
+  nowMs: number,
+  known?: SessionStart,
+): SessionStart | undefined {
+  const startingAt = (atMs: number): SessionStart => ({ atMs, claimedWallMs: claimed.wallMs });
+  // A stopped session's age no longer grows: the phone's clock would pass its old readings off as fresh.
+  if (isSessionStopped(status)) {
+    if (known && known.claimedWallMs === claimed.wallMs) return known;
+    return claimed.atMs === undefined ? undefined : startingAt(claimed.atMs);
+  }
   const byPhoneMs = nowMs - status.offsetMin * MINUTE_MS;
-  const isNear = (ms?: number): boolean => ms !== undefined && Math.abs(ms - byPhoneMs) <= SAME_START_MS;
-  return [knownMs, claimed.atMs].find(isNear) ?? byPhoneMs;
+  if (known && Math.abs(known.atMs - byPhoneMs) <= DRIFT_MS) return startingAt(known.atMs);
+  const { atMs = byPhoneMs } = claimed;
+  return startingAt(Math.abs(atMs - byPhoneMs) <= WELL_SET_CLOCK_MS ? atMs : byPhoneMs);
 }
