@@ -3,7 +3,7 @@ import { foodSchema, type Food } from '@metabolic/core/schemas/food';
 import { describeInvalid } from '@metabolic/core/schemas/values';
 import type { FoodRow, GiSource } from './foodTables';
 import type { Sr28Food } from './sr28';
-import { tidyMeasure, tidyText, tidyUsdaName } from './usdaNames';
+import { otherNamesOf, tidyMeasure, tidyText, tidyUsdaName } from './usdaNames';
 
 const GI_CITATIONS: Record<GiSource, string> = {
   'atkinson-2008': 'Atkinson 2008',
@@ -60,9 +60,12 @@ export function toEverydayFood(row: FoodRow, sr28: Map<string, Sr28Food>): Food 
   });
 }
 
-/** The SR28 foods that no row stands for, each under a name of its own. */
+/** The SR28 foods that no row stands for, each under a name of its own and claiming no everyday word. */
 export function remainingUsdaFoods(rows: FoodRow[], sr28: Map<string, Sr28Food>): Food[] {
   const covered = new Set(rows.map(ndbOf));
+  const claimed = new Set(
+    rows.flatMap((row) => [row.name, ...row.other_names]).map((other) => other.toLowerCase()),
+  );
   const taken = new Set(rows.map((row) => row.name.toLowerCase()));
   return [...sr28.values()]
     .filter((food) => !covered.has(food.ndb) && !isBabyFood(food))
@@ -77,12 +80,10 @@ export function remainingUsdaFoods(rows: FoodRow[], sr28: Map<string, Sr28Food>)
         category: CATEGORY_OF_GROUP[group] ?? 'other',
         ...nutrients,
         gi: null,
-        // The field also holds USDA's own commodity and meat-cut codes.
-        otherNames: commonNames
-          .split(/[,;]/)
-          .map(tidyText)
-          .filter((other) => other && !/\d|USDA|include/i.test(other)),
-        servings: measures.map(({ label, grams }) => ({ label: tidyMeasure(label), grams })),
+        otherNames: otherNamesOf(commonNames, name).filter((other) => !claimed.has(other.toLowerCase())),
+        servings: measures
+          .filter(({ label }) => !/yield from/i.test(label))
+          .map(({ label, grams }) => ({ label: tidyMeasure(label), grams })),
         custom: false,
       });
     });

@@ -33,6 +33,7 @@ export function tidyText(text: string): string {
         INITIALISMS.has(word) ? word : mc + capitalised(rest.toLowerCase()),
       )
       .replace(/\s*,(?!\d)[\s,]*/g, ', ')
+      .replace(/, \(/g, ' (')
       .replace(/\s+/g, ' ')
       .replace(/^ |[, ]+$/g, ''),
   );
@@ -48,3 +49,10 @@ export const tidyMeasure = (label: string): string =>
       .replace(/^\./, '0.')
       .replace(/,?\s*\(?1? ?NLEA serving\)?/i, (_, at: number) => (at ? '' : '1 serving')),
   );
+
+/** USDA's common names, less its commodity and meat-cut codes and whatever the name already says. */
+export const otherNamesOf = (commonNames: string, name: string): string[] =>
+  commonNames
+    .split(/[,;]/)
+    .map(tidyText)
+    .filter((other) => !/\d|USDA|include/i.test(other) && !name.toLowerCase().includes(other.toLowerCase()));
