@@ -1,3 +1,5 @@
+import { existsSync } from 'node:fs';
+import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { OperatorError } from './config/operatorError';
 import { IN_MEMORY, readSettings, type Settings } from './config/settings';
@@ -55,6 +57,9 @@ export async function runCommand(args: string[]): Promise<void> {
   if (command === undefined) return serve(settings, values.web);
   if (file === undefined || extra.length > 0) throw new OperatorError(USAGE);
   if (command === 'backup') {
+    if (!settings.DATABASE_URL && !existsSync(settings.DATA_DIR)) {
+      throw new OperatorError(`There is no database in ${resolve(settings.DATA_DIR)}. Check DATA_DIR.`);
+    }
     const accounts = await onStoredDatabase(settings, (db) => writeBackup(db, file));
     return console.log(`Wrote ${file}. Accounts: ${accounts}.`);
   }

@@ -39,9 +39,21 @@ export async function* dumpLines(tx: Db, tables: PgTable[]): AsyncGenerator<stri
     for (;;) {
       const rows = await rowsOf<{ json: string }>(tx, sql.raw(`fetch ${ROWS_PER_LINE} from dump`));
       if (rows.length === 0) break;
-      yield `{"table":"${getTableName(table)}","rows":[${rows.map(({ json }) => json).join(',')}]}\n`;
+      const line = `{"table":"${getTableName(table)}","rows":[${rows.map(({ json }) => json).join(',')}]}\n`;
+      // JSON allows these two in text, but a reader of lines breaks at them.
+      yield line.replaceAll('\u2028', '\\u2028').replaceAll('\u2029', '\\u2029');
     }
     await tx.execute(sql`close dump`);
+  }
+}
+
+const notABackup = (): OperatorError => new OperatorError('This file is not a backup of this server.');
+
+function readLine<Shape>(shape: z.ZodType<Shape>, line: string): Shape {
+  try {
+    return shape.parse(JSON.parse(line));
+  } catch {
+    throw notABackup();
   }
 }
 
@@ -81,11 +93,11 @@ export async function loadDump(tx: Db, lines: AsyncIterable<string>): Promise<vo
   const filled = new Set<string>();
   for await (const line of lines) {
     if (!hasHeader) {
-      await rebuildEmpty(tx, headerSchema.parse(JSON.parse(line)).version);
+      await rebuildEmpty(tx, readLine(headerSchema, line).version);
       hasHeader = true;
       continue;
     }
-    const { table, rows } = batchSchema.parse(JSON.parse(line));
+    const { table, rows } = readLine(batchSchema, line);
     const name = sql.identifier(table);
     await tx.execute(
       sql`insert into ${name} overriding system value
@@ -93,7 +105,7 @@ export async function loadDump(tx: Db, lines: AsyncIterable<string>): Promise<vo
     );
     filled.add(table);
   }
-  if (!hasHeader) throw new OperatorError('The backup is empty.');
+  if (!hasHeader) throw notABackup();
   for (const table of filled) await advanceSequences(tx, table);
   await migrate(tx);
 }

@@ -1,9 +1,9 @@
 import { ERROR_STATUS, type ApiErrorBody } from '@metabolic/core/schemas/apiError';
 import type { ErrorHandler } from 'hono';
 import { HTTPException } from 'hono/http-exception';
-import { routePath } from 'hono/route';
 import { isOutage } from '../db/postgres';
 import { Refusal } from '../services/refusal';
+import { routePattern } from './accessLog';
 import type { ApiEnv } from './environment';
 
 function asRefusal(error: Error): Refusal {
@@ -27,7 +27,7 @@ export const answerError: ErrorHandler<ApiEnv> = (error, c) => {
   const refusal = asRefusal(error);
   const { code, message, retryAfterSec } = refusal;
   const status = ERROR_STATUS[code];
-  if (status >= 500 && refusal !== error) c.var.backend.log.error({ error, route: routePath(c) }, message);
+  if (status >= 500 && refusal !== error) c.var.backend.log.error({ error, route: routePattern(c) }, message);
   if (retryAfterSec !== undefined) c.header('Retry-After', String(retryAfterSec));
   if (code === 'unauthorized') c.header('WWW-Authenticate', 'Bearer');
   return c.json({ code, message, retryAfterSec } satisfies ApiErrorBody, status);

@@ -1,21 +1,46 @@
 import { rulesOf } from '@metabolic/core/sync/kinds';
-import { testMeal } from '../../../core/test/support/records';
+import { testFood, testMeal } from '../../../core/test/support/records';
+
+export const sensorDayOf = (originId, day, seconds) => ({
+  originId,
+  day,
+  seconds,
+  mgdl: seconds.map((second) => 100 + (second % 97)),
+  marks: seconds.map(() => 0),
+});
 
 const at = '2027-01-05T08:00:00+01:00';
+const day = '2027-01-05';
+const target = { heightCm: 170, goal: 'glucose' };
+const walk = { activity: 'Test walk', met: 4, minutes: 30 };
+const weekly = { time: '08:00', weekdays: [1, 3] };
+const { id: _id, ...ownFood } = testFood({ servings: [{ label: 'bowl', grams: 150 }] });
 
-/** Made-up values. */
+/** A body for each kind that syncs, with made-up values. */
 const EXAMPLE_BODIES = {
   profile: {
+    ...target,
     name: 'Test Member',
-    heightCm: 170,
-    goal: 'glucose',
     units: 'metric',
     glucoseUnit: 'mg/dL',
     disclaimerAcceptedAt: at,
   },
+  targetBasis: { ...target, day },
+  sharing: { enabled: true },
+  homeZone: { name: 'Europe/Berlin' },
+  customFood: ownFood,
   meal: testMeal(at),
+  mealPlan: { ...weekly, mealType: 'breakfast', items: [{ kcal: 300, carbsG: 40 }], goalTag: 'both' },
+  typedReading: { at, mgdl: 104.5, tag: 'fasting' },
   glucoseOrigin: { type: 'file', label: 'Test file', addedAt: at },
+  sensorDay: sensorDayOf('glucoseOrigin', day, [0, 300, 600]),
+  exercise: { ...walk, kcal: 160, startedAt: at, source: 'manual' },
+  exercisePlan: { ...walk, ...weekly, repeat: 'weekly' },
+  sleep: { date: day, quality: 'good' },
   stress: { at, level: 'slightly', note: 'Crème "brûlée" \\ 🍮\nsecond line' },
+  weight: { at, weightKg: 80.5 },
+  bloodPressure: { at, systolic: 120, diastolic: 80 },
+  pulse: { at, bpm: 64 },
 };
 
 export function recordOf(kind, body, overrides = {}) {
@@ -27,10 +52,10 @@ export const exampleRecord = (kind, overrides) => recordOf(kind, EXAMPLE_BODIES[
 
 export const tombstoneOf = ({ kind, id, device }, stamp) => ({ kind, id, stamp, device, deleted: true });
 
-export const sensorDayOf = (originId, day, seconds) => ({
-  originId,
-  day,
-  seconds,
-  mgdl: seconds.map((second) => 100 + (second % 97)),
-  marks: seconds.map(() => 0),
-});
+/** And one tombstone. A kind without a natural id has its own name as its id. */
+export const exampleOfEveryKind = () => [
+  ...Object.entries(EXAMPLE_BODIES).map(([kind, body]) =>
+    recordOf(kind, body, { id: rulesOf(kind).idOf?.(body) ?? kind }),
+  ),
+  tombstoneOf(exampleRecord('meal'), 2000),
+];
