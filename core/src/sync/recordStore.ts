@@ -52,6 +52,7 @@ export class RecordStore {
       const unsent = unsentFromKey(key, storage.get(key));
       // A mark without a record is a save that crashed before it was confirmed.
       if (this.shelves.read(unsent)) this.unsent.set(refKey(unsent), unsent);
+      else this.shelves.leftovers.push([key, undefined]);
     }
   }
 
@@ -117,8 +118,8 @@ export class RecordStore {
   /** Takes in the answer to `request`. Safe to lose or to repeat: the cursor is stored last. */
   receive(request: SyncRequest, response: SyncResponse): Promise<void> {
     return this.write((staging) => {
-      if (request.epoch !== null && request.epoch !== response.epoch) {
-        // The server was restored from a backup and may lack anything.
+      if (request.epoch !== response.epoch) {
+        // A server restored from a backup may lack anything, even what a first sync sent before it crashed.
         for (const ref of this.shelves.refs()) if (isSynced(ref.kind)) staging.markUnsent(ref);
       }
       request.records.forEach((sent, index) => {
@@ -130,7 +131,10 @@ export class RecordStore {
         else staging.markUnsent(sent, verdict.reason);
       });
       for (const change of response.changes) {
-        if (this.merge(staging, change) === change) staging.markSent(change);
+        const merged = this.merge(staging, change);
+        if (merged === change) staging.markSent(change);
+        // A union holds more than the server's version does.
+        else if (merged) staging.markUnsent(change);
       }
       const position = this.position();
       // A discard while the request was out has asked for everything again.
@@ -165,12 +169,12 @@ export class RecordStore {
     const merged = mergeRecords(held, incoming);
     if (merged === held) return undefined;
 
+    staging.put(merged);
     if (merged.deleted && isKind(merged.kind)) {
       for (const owned of staging.refs(kindsOwnedBy(merged.kind))) {
         if (ownerOf(owned)?.id === merged.id) staging.erase(owned);
       }
     }
-    staging.put(merged);
     return merged;
   }
 

@@ -2,7 +2,7 @@ import type { SyncRecord } from '../schemas/sync';
 import type { Day, DayRange } from '../time/day';
 import { isKind, rulesOf, type Entry, type Kind } from './kinds';
 import type { Logbook } from './logbook';
-import { mergeRecords } from './merge';
+import { mergeRecords, ownerOf } from './merge';
 import { memoryStorage, type KeyValueStorage, type StorageWrite } from './storage';
 
 // A record is one key, `record|<kind>|<shelf>|<id>`, so a write is atomic and the keys alone are the index.
@@ -44,7 +44,7 @@ function countBefore(days: readonly Day[], day: Day, orEqual: boolean): number {
 /** Records filed by kind and day, so that reading a day costs the same however many years are stored. */
 export class Shelves {
   private readonly indexes = new Map<string, KindIndex>();
-  /** Older copies that a crash left behind while their record moved to another shelf. */
+  /** Removes what a crash left half done, such as the old copy of a moved record. Goes before the next write. */
   readonly leftovers: StorageWrite[] = [];
 
   constructor(private readonly storage: KeyValueStorage) {
@@ -53,6 +53,7 @@ export class Shelves {
       const [, kind = '', shelf = '', ...idParts] = key.split('|');
       this.adopt({ kind, id: idParts.join('|') }, shelf);
     }
+    this.dropOrphans();
   }
 
   readonly logbook: Logbook<Kind> = {
@@ -99,6 +100,17 @@ export class Shelves {
     const copyWins = copy !== undefined && mergeRecords(other, copy) === copy;
     this.leftovers.push([keyOf(ref, copyWins ? otherShelf : shelf), undefined]);
     if (copyWins) this.place(ref, shelf);
+  }
+
+  /** Finishes an owner's deletion that a crash cut short. */
+  private dropOrphans(): void {
+    const ownedKinds = [...this.indexes.keys()].filter((kind) => isKind(kind) && rulesOf(kind).ownedBy);
+    for (const ref of this.refs(ownedKinds)) {
+      const owner = ownerOf(ref);
+      if (!owner || !this.logbook.wasDeleted(owner.kind, owner.id)) continue;
+      this.leftovers.push(...this.writesFor(ref, undefined));
+      this.place(ref, undefined);
+    }
   }
 
   private place({ kind, id }: RecordRef, shelf: string | undefined): void {

@@ -45,8 +45,9 @@ export class Staging {
     this.records.set(refKey(record), { ref: record, record });
   }
 
-  /** Leaves no tombstone. */
+  /** Leaves no tombstone. It reaches storage after all that is staged so far, such as its owner's deletion. */
   erase(ref: RecordRef): void {
+    this.records.delete(refKey(ref));
     this.records.set(refKey(ref), { ref });
     this.markSent(ref);
   }
