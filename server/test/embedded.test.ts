@@ -13,7 +13,7 @@ import { SLOW_MS } from './support/server';
 
 setDefaultTimeout(SLOW_MS);
 const newPath = scratchPaths();
-const DATA_DIR = newPath('not/yet there');
+const DATA_DIR = newPath('with space');
 
 const children = [];
 afterEach(() => Promise.all(children.splice(0).map((child) => (child.kill('SIGKILL'), child.exited))));
@@ -53,6 +53,12 @@ async function launch(env) {
 }
 
 describe.skipIf(POSTGRES_URL)('the embedded database', () => {
+  test('a first start that was cut short does no harm', async () => {
+    fs.mkdirSync(join(DATA_DIR, 'database.part'), { recursive: true });
+    fs.writeFileSync(join(DATA_DIR, 'database.part/PG_VERSION'), '17');
+    expect((await (await launch()).get('/health')).status).toBe(200);
+  });
+
   test('kill -9 during writes loses no acknowledged write, and a second server is refused', async () => {
     const server = await launch();
     const member = await server.signIn();
@@ -85,7 +91,7 @@ describe.skipIf(POSTGRES_URL)('the embedded database', () => {
     server.child.kill('SIGTERM');
     expect(await server.child.exited).toBe(0);
 
-    const elsewhere = { DATA_DIR: newPath() };
+    const elsewhere = { DATA_DIR: newPath('not/yet/there') };
     expect(await run(['backup', 'copy.gz'])).toMatchObject({ exitCode: 0 });
     expect(await run(['restore', 'copy.gz'], elsewhere)).toMatchObject({ exitCode: 0 });
     expect((await (await launch(elsewhere)).withToken(member.token).sync()).changes).toEqual([meal]);

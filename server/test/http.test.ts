@@ -164,3 +164,19 @@ describe('pages', () => {
     await expect(startTestServer(server.connection, { PORT })).rejects.toThrow('Set another PORT');
   });
 });
+
+test('stopping lets a request under way finish', async () => {
+  const [sending, sent] = [Promise.withResolvers(), Promise.withResolvers()];
+  const sendCode = () => {
+    sending.resolve();
+    return sent.promise;
+  };
+  const stopping = await startTestServer(server.connection, {}, { sms: { sendCode } });
+  const answer = stopping.post('/auth/code', { phone: '+14155550123' });
+  await sending.promise;
+  const stopped = stopping.stop();
+  sent.resolve();
+  expect((await answer).status).toBe(200);
+  await stopped;
+  await expect(stopping.get('/health')).rejects.toThrow();
+});
