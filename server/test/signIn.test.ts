@@ -111,6 +111,12 @@ describe('limits on sending', () => {
     expect((await askForCode()).status).toBe(200);
   });
 
+  test('a refused request leaves the last code working', async () => {
+    for (let sent = 0; sent < 5; sent++) await askForCode();
+    expect((await askForCode()).status).toBe(429);
+    expect((await enter(rightCode())).status).toBe(200);
+  });
+
   const askFrom = (target, forwardedFor) =>
     target.request('POST', '/auth/code', {
       body: { phone: newPhone() },

@@ -4,6 +4,7 @@ import { OperatorError } from '../config/operatorError';
 import type { Connection, Db } from './connection';
 
 const CONNECT_TIMEOUT_MS = 5000;
+const KEEP_ALIVE_MS = 10_000;
 
 // Connection faults, lack of resources and shutdowns, as PostgreSQL and the network name them.
 const OUTAGE_CODES =
@@ -19,7 +20,12 @@ export function isOutage(error: unknown): boolean {
 }
 
 export async function openPostgres(connectionString: string): Promise<Connection> {
-  const pool = new Pool({ connectionString, connectionTimeoutMillis: CONNECT_TIMEOUT_MS, keepAlive: true });
+  const pool = new Pool({
+    connectionString,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_MS,
+  });
   // An unheard 'error' would end the process. The query at hand fails too, and the pool drops the client.
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', () => {}));

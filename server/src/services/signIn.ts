@@ -35,11 +35,8 @@ const hashCode = (db: Db, phone: string, code: string): Promise<string> =>
 const lockedOut = (until: Date, nowMs: number): Refusal =>
   new Refusal('locked', 'Too many wrong codes. Try again later.', secondsUntil(until, nowMs));
 
-/** Holds the number's row until the transaction ends, so that guesses are judged one at a time. */
-async function takeTurn(tx: Db, phone: string, now: () => number): Promise<SignIn | undefined> {
-  const [signIn] = await tx.select().from(signIns).where(eq(signIns.phone, phone)).for('update');
-  if (signIn?.lockedUntil && signIn.lockedUntil.getTime() > now()) throw lockedOut(signIn.lockedUntil, now());
-  return signIn;
+function refuseIfLocked(signIn: SignIn | undefined, nowMs: number): void {
+  if (signIn?.lockedUntil && signIn.lockedUntil.getTime() > nowMs) throw lockedOut(signIn.lockedUntil, nowMs);
 }
 
 export async function sendCode(
@@ -49,17 +46,21 @@ export async function sendCode(
 ): Promise<{ expiresInSec: number }> {
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
   const codeHash = await hashCode(db, phone, code);
+  // The number's row is taken first, as everywhere, so that requests cannot deadlock. A refusal undoes the write.
   await db.transaction(async (tx) => {
-    const signIn = await takeTurn(tx, phone, now);
-    await spend(tx, CODES_PER_NUMBER, phone, now());
-    await spend(tx, CODES_PER_ADDRESS, clientAddress, now());
     const fresh = { codeHash, codeExpiresAt: new Date(now() + CODE_LIFE_MS) };
-    // Only a lock that has run its course clears the count of wrong codes.
-    const served = signIn?.lockedUntil && { wrongCodes: 0, lockedUntil: null };
-    await tx
+    const [signIn] = await tx
       .insert(signIns)
       .values({ phone, ...fresh })
-      .onConflictDoUpdate({ target: signIns.phone, set: { ...fresh, ...served } });
+      .onConflictDoUpdate({ target: signIns.phone, set: fresh })
+      .returning();
+    refuseIfLocked(signIn, now());
+    await spend(tx, CODES_PER_NUMBER, phone, now());
+    await spend(tx, CODES_PER_ADDRESS, clientAddress, now());
+    // Only a lock that has run its course clears the count of wrong codes.
+    if (signIn?.lockedUntil) {
+      await tx.update(signIns).set({ wrongCodes: 0, lockedUntil: null }).where(eq(signIns.phone, phone));
+    }
   });
   await sms.sendCode(phone, code).catch((error: unknown) => {
     log.error({ error }, 'A sign-in code could not be sent');
@@ -73,7 +74,9 @@ export async function verifyCode({ db, now }: Backend, phone: string, code: stri
   const guessHash = await hashCode(db, phone, code);
   // A wrong guess is returned, not thrown, so that its count is committed.
   const outcome = await db.transaction(async (tx) => {
-    const signIn = await takeTurn(tx, phone, now);
+    // The row stays locked to the end, so guesses are judged one at a time.
+    const [signIn] = await tx.select().from(signIns).where(eq(signIns.phone, phone)).for('update');
+    refuseIfLocked(signIn, now());
     if (!signIn?.codeHash || signIn.codeExpiresAt.getTime() <= now()) {
       return new Refusal('code_expired', 'This code has expired or was already used. Ask for a new one.');
     }
