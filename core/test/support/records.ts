@@ -1,3 +1,4 @@
+import { profileChanges } from '../../src/profile/calorieTarget';
 import { RecordStore } from '../../src/sync/recordStore';
 import { memoryStorage } from '../../src/sync/storage';
 
@@ -32,3 +33,20 @@ export const testMeal = (eatenAt, grams = 150, overrides = {}) => ({
   items: [{ food: testFood(), grams }],
   ...overrides,
 });
+
+/** A member who has finished onboarding: 80 kg, with a daily target of 1,716.5 kcal. */
+export function onboardedChanges(overrides = {}, weightKg = 80) {
+  const at = '2020-01-01T09:00:00+00:00';
+  const profile = {
+    name: 'Test Member',
+    heightCm: 180,
+    goal: 'both',
+    targetWeightKg: 74,
+    sex: 'male',
+    units: 'metric',
+    glucoseUnit: 'mg/dL',
+    disclaimerAcceptedAt: at,
+    ...overrides,
+  };
+  return [...profileChanges(profile, '2020-01-01'), { kind: 'weight', body: { at, weightKg } }];
+}

@@ -1,0 +1,46 @@
+import { daysBetween, shiftDay, type Day } from '@metabolic/core/time/day';
+import { t } from 'i18next';
+import { useState, type ReactNode } from 'react';
+import { useToday } from '@/hooks/useTime';
+import { PopupSheet } from '@/layouts/Sheet.layout';
+import { formatDate, formatDay } from '@/lib/format/time';
+import { MonthCalendar } from './MonthCalendar';
+import { Stepper } from './Stepper';
+
+interface DayStepperProps {
+  day: Day;
+  onChange: (day: Day) => void;
+  isMarked?: (day: Day) => boolean;
+}
+
+/** Any day up to today, by arrows or a calendar. */
+export function DayStepper({ day, onChange, isMarked }: DayStepperProps): ReactNode {
+  const today = useToday();
+  const [choosing, setChoosing] = useState(false);
+  const label =
+    daysBetween(day, today) <= 1 ? `${formatDay(day, today)}, ${formatDate(day)}` : formatDay(day, today);
+
+  return (
+    <>
+      <Stepper
+        label={label}
+        previous={{ label: t('time.previousDay'), onPress: () => onChange(shiftDay(day, -1)) }}
+        next={{ label: t('time.nextDay'), onPress: () => onChange(shiftDay(day, 1)), disabled: day >= today }}
+        choose={{ label: t('time.chooseDayFrom', { day: label }), onPress: () => setChoosing(true) }}
+      />
+      {choosing && (
+        <PopupSheet title={t('time.chooseDay')} onClose={() => setChoosing(false)}>
+          <MonthCalendar
+            selected={day}
+            canSelect={(each) => each <= today}
+            isMarked={isMarked}
+            onSelect={(chosen) => {
+              setChoosing(false);
+              onChange(chosen);
+            }}
+          />
+        </PopupSheet>
+      )}
+    </>
+  );
+}

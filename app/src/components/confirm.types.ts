@@ -1,0 +1,6 @@
+export interface Question {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+}

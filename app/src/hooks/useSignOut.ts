@@ -1,0 +1,24 @@
+import { t } from 'i18next';
+import { askToConfirm } from '@/components/confirm';
+import { useWorkspace } from '@/contexts/Workspace.context';
+import { endSession } from '@/lib/account/session';
+import { revokeToken } from '@/services/account';
+
+/** Leaves nothing on the device, except logs that the server has not got: those wait for the same user. */
+export function useSignOut(): () => Promise<void> {
+  const { account, api, store } = useWorkspace();
+  return async () => {
+    const count = store.listUnsent().length;
+    const confirmed =
+      count === 0 ||
+      (await askToConfirm({
+        title: t('account.unsentTitle', { count }),
+        message: t('account.unsentMessage'),
+        confirmLabel: t('account.signOutAnyway'),
+      }));
+    if (!confirmed) return;
+    await endSession(account, 'signedOut', store.listUnsent().length === 0);
+    // Offline, the token is simply forgotten.
+    revokeToken(api).catch(() => {});
+  };
+}

@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { cn } from 'heroui-native/utils';
+import { t } from 'i18next';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Copy } from '@/components/Copy';
+import { IconButton } from '@/components/Icon';
+import { COLUMN, ScrollColumn } from './Column.layout';
+
+interface FullScreenProps {
+  header?: ReactNode;
+  children: ReactNode;
+  /** Stays in view above the keyboard: the place for Save. */
+  footer?: ReactNode;
+  /** False where the screen brings its own list. */
+  scroll?: boolean;
+}
+
+/** A whole screen that keeps clear of the status bar, the home bar and the keyboard. */
+export function FullScreenLayout({ header, children, footer, scroll = true }: FullScreenProps): ReactNode {
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <View role="main" className="flex-1 bg-background">
+      {/* The keyboard covers the home bar's inset, so that much of it needs no room. */}
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={{ flex: 1 }}>
+        <View className="flex-1" style={{ paddingTop: top, paddingBottom: bottom }}>
+          {header && <View className={COLUMN}>{header}</View>}
+          {scroll ? (
+            <ScrollColumn className="pt-2">{children}</ScrollColumn>
+          ) : (
+            <View className={cn(COLUMN, 'flex-1')}>{children}</View>
+          )}
+          {footer && <View className={cn(COLUMN, 'gap-3 px-4 pt-2 pb-4')}>{footer}</View>}
+        </View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+interface PageLayoutProps extends Omit<FullScreenProps, 'header'> {
+  title: string;
+  /** At the end of the header. */
+  action?: ReactNode;
+  onBack?: () => void;
+}
+
+/** A screen above the tabs, with a way back. */
+export function PageLayout({ title, action, onBack, ...screen }: PageLayoutProps): ReactNode {
+  const navigation = useNavigation();
+  const header = (
+    <View className="min-h-14 flex-row items-center gap-1 px-2 pt-1">
+      <IconButton
+        icon={ChevronLeft}
+        size={26}
+        label={t('common.back')}
+        onPress={onBack ?? navigation.goBack}
+      />
+      <Copy variant="heading" numberOfLines={3} className="flex-1 font-bold text-xl">
+        {title}
+      </Copy>
+      {action}
+    </View>
+  );
+  return <FullScreenLayout header={header} {...screen} />;
+}

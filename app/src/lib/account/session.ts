@@ -1,0 +1,35 @@
+import { signedInSchema, type SignedIn } from '@metabolic/core/schemas/account';
+import { observable } from '../observable';
+import { secrets } from '../secrets';
+import { eraseUserStore } from '../store/userStores';
+
+const SESSION_KEY = 'session';
+
+/** Who is signed in, if anyone. Change it through the functions below. */
+export const session = observable(
+  signedInSchema.safeParse(JSON.parse(secrets.get(SESSION_KEY) ?? 'null')).data,
+);
+
+export type SessionEnd = 'signedOut' | 'expired' | 'deleted';
+
+/** Why the sign-in screen is showing, when a session ended in this run of the app. */
+export const lastSessionEnd = observable<SessionEnd | undefined>(undefined);
+
+export function saveSession(signedIn: SignedIn): void {
+  secrets.set(SESSION_KEY, JSON.stringify(signedIn));
+  session.set(signedIn);
+}
+
+/** Without `erase`, the records stay on the device for the same user's next sign-in, and for nobody else's. */
+export async function endSession(
+  { token, userId }: SignedIn,
+  reason: SessionEnd,
+  erase: boolean,
+): Promise<void> {
+  if (session.get()?.token !== token) return;
+  lastSessionEnd.set(reason);
+  session.set(undefined);
+  // The token goes last: if the app dies before that, the server's answer to it starts the erasing again.
+  if (erase) await eraseUserStore(userId);
+  if (!session.get()) await secrets.remove(SESSION_KEY);
+}

@@ -1,0 +1,42 @@
+import { memoryStorage } from '@metabolic/core/sync/storage';
+import { createStore, entries, promisifyRequest } from 'idb-keyval';
+import type { DeviceStorage } from './deviceStorage.types';
+
+/** IndexedDB behind a copy in memory, which gives the phone's synchronous reads. */
+export async function openDeviceStorage(userId: string, onTakenOver: () => void): Promise<DeviceStorage> {
+  const name = `records.${userId}`;
+  let writable = true;
+
+  // Two tabs would each write from their own copy, so the newest tab takes the store over.
+  await new Promise<void>((granted) => {
+    navigator.locks
+      .request(name, { steal: true }, () => new Promise<never>(() => granted()))
+      .catch(() => {
+        if (writable) onTakenOver();
+        writable = false;
+      });
+  });
+
+  const table = createStore(name, 'values');
+  const copy = memoryStorage(new Map(await entries<string, string>(table)));
+
+  return {
+    ...copy,
+    write: async (writes) => {
+      if (!writable) throw new Error('The store has been erased or is open in another tab');
+      await table('readwrite', (values) => {
+        for (const [key, value] of writes) {
+          if (value === undefined) values.delete(key);
+          else values.put(value, key);
+        }
+        return promisifyRequest(values.transaction);
+      });
+      await copy.write(writes);
+    },
+    destroy: async () => {
+      writable = false;
+      await table('readonly', (values) => values.transaction.db.close());
+      await promisifyRequest(indexedDB.deleteDatabase(name));
+    },
+  };
+}

@@ -1,0 +1,63 @@
+import { exchangeRecords } from '@metabolic/core/sync/exchange';
+import type { RecordStore } from '@metabolic/core/sync/recordStore';
+import { MINUTE_MS } from '@metabolic/core/time/duration';
+import { focusManager, MutationObserver, onlineManager, type QueryClient } from '@tanstack/react-query';
+import { isWorthRetrying, type Api } from '@/services/api';
+import { postSync } from '@/services/sync';
+import { observable, type Observable } from '../observable';
+
+export interface Syncer {
+  /** True from a failed exchange until one succeeds. */
+  failing: Observable<boolean>;
+  /** One exchange, with no retry: for the background task and for signing out. */
+  once: () => Promise<void>;
+  /** Syncs now, then on each save, reconnection, return to the foreground and minute. Returns the way to stop. */
+  run: () => () => void;
+}
+
+export function createSyncer(store: RecordStore, api: Api, queryClient: QueryClient): Syncer {
+  const failing = observable(false);
+  let running: Promise<unknown> = Promise.resolve();
+
+  /** Exchanges run one at a time. */
+  function enqueue(stillWanted: () => boolean): Promise<void> {
+    const exchange = running.then(async () => {
+      if (!stillWanted()) return;
+      await exchangeRecords(store, (request) => postSync(api, request));
+      failing.set(false);
+    });
+    running = exchange.catch(() => failing.set(true));
+    return exchange;
+  }
+
+  // A newer request replaces one that is waiting to retry, so a save never sits out a back-off.
+  let newest = 0;
+  const upload = new MutationObserver(queryClient, {
+    mutationFn: (request: number) => enqueue(() => request === newest),
+    retry: (_, error) => isWorthRetrying(error),
+    gcTime: 0,
+  });
+  const request = (): void => {
+    // `failing` reports the failure, and the records stay queued.
+    if (onlineManager.isOnline()) upload.mutate(++newest).catch(() => {});
+  };
+
+  return {
+    failing,
+    once: () => enqueue(() => true),
+    run: () => {
+      request();
+      const timer = setInterval(() => focusManager.isFocused() && request(), MINUTE_MS);
+      const stops = [
+        store.subscribe(() => store.listUnsent().some(({ refusal }) => !refusal) && request()),
+        onlineManager.subscribe(request),
+        focusManager.subscribe(request),
+      ];
+      return () => {
+        newest++;
+        clearInterval(timer);
+        stops.forEach((stop) => stop());
+      };
+    },
+  };
+}

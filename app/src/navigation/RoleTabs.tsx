@@ -1,0 +1,39 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { InboxScreen } from '@/screens/coach/inbox/Inbox.screen';
+import { SlotsScreen } from '@/screens/coach/slots/Slots.screen';
+import { CoachScreen } from '@/screens/member/coaching/Coach.screen';
+import { GlucoseScreen } from '@/screens/member/glucose/Glucose.screen';
+import { HealthScreen } from '@/screens/member/health/Health.screen';
+import { MealsScreen } from '@/screens/member/meals/Meals.screen';
+import { TodayScreen } from '@/screens/member/today/Today.screen';
+import type { TabParams } from './params';
+import { TabSlab } from './TabSlab';
+
+const Tabs = createBottomTabNavigator<TabParams>();
+
+const FRAME = {
+  tabBar: (props: BottomTabBarProps): ReactNode => <TabSlab {...props} />,
+  screenOptions: { headerShown: false, freezeOnBlur: true },
+};
+
+export function MemberTabs(): ReactNode {
+  return (
+    <Tabs.Navigator {...FRAME}>
+      <Tabs.Screen name="Today" component={TodayScreen} />
+      <Tabs.Screen name="Meals" getComponent={() => MealsScreen} />
+      <Tabs.Screen name="Glucose" getComponent={() => GlucoseScreen} />
+      <Tabs.Screen name="Health" getComponent={() => HealthScreen} />
+      <Tabs.Screen name="Coach" getComponent={() => CoachScreen} />
+    </Tabs.Navigator>
+  );
+}
+
+export function CoachTabs(): ReactNode {
+  return (
+    <Tabs.Navigator {...FRAME}>
+      <Tabs.Screen name="Inbox" component={InboxScreen} />
+      <Tabs.Screen name="Slots" getComponent={() => SlotsScreen} />
+    </Tabs.Navigator>
+  );
+}

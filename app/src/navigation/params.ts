@@ -1,0 +1,67 @@
+import type { FoodSnapshot } from '@metabolic/core/schemas/food';
+import type { MealType } from '@metabolic/core/schemas/meal';
+import type { Day } from '@metabolic/core/time/day';
+import type { Moment } from '@metabolic/core/time/moment';
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+
+export type TabParams = {
+  Today: undefined;
+  Meals: { day?: Day } | undefined;
+  Glucose: { day?: Day; view?: 'day' | 'compare' } | undefined;
+  Health: undefined;
+  Coach: { view?: 'messages' | 'appointments' } | undefined;
+  Inbox: undefined;
+  Slots: undefined;
+};
+
+export type RouteParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  AccountMenu: undefined;
+  RefusedLogs: undefined;
+
+  Profile: undefined;
+  About: undefined;
+
+  FoodLookup: undefined;
+  FoodPage: { foodId: string; grams?: number };
+  CustomFood: { id?: string; name?: string } | undefined;
+
+  MealEditor:
+    | { mealId?: string; mealType?: MealType; eatenAt?: Moment; food?: FoodSnapshot; grams?: number }
+    | undefined;
+  WeekPlan: undefined;
+
+  MealPage: { mealId: string };
+  TypedReading: { id?: string; tag?: 'fasting' | 'beforeMeal' | 'afterMeal' } | undefined;
+
+  Devices: undefined;
+  GlucoseImport: undefined;
+
+  Insights: undefined;
+
+  ExerciseEntry: { id?: string } | undefined;
+  MoreLogs: undefined;
+  Vitals: undefined;
+
+  MemberThread: { memberId: string };
+};
+
+export type ScreenProps<Name extends keyof RouteParams> = NativeStackScreenProps<RouteParams, Name>;
+
+type Screens = { [Name in keyof RouteParams]?: () => ComponentType<ScreenProps<Name>> };
+
+/** A feature's screens. Each is behind a function, so that its code runs when it is first opened. */
+export interface FeatureRoutes {
+  pages?: Screens;
+  sheets?: Screens;
+}
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation's way to type `useNavigation`.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends RouteParams {}
+  }
+}

@@ -1,0 +1,7 @@
+import { t } from 'i18next';
+import type { ReactNode } from 'react';
+import { TabLayout } from '@/layouts/Tab.layout';
+
+export function CoachScreen(): ReactNode {
+  return <TabLayout title={t('tabs.Coach')}>{null}</TabLayout>;
+}

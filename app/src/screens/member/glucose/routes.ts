@@ -1,0 +1,3 @@
+import type { FeatureRoutes } from '@/navigation/params';
+
+export const glucoseRoutes: FeatureRoutes = {};

@@ -1,0 +1,18 @@
+import { defineConfig } from '@playwright/test';
+import { chromiumPath, PHONE } from './support/browser';
+
+export default defineConfig({
+  outputDir: 'results',
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: process.env.CI ? '75%' : 1,
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    ...PHONE,
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: chromiumPath() },
+  },
+});
