@@ -18,6 +18,8 @@ test('the swap that saves most comes first, with its change in load and energy',
 test.each([
   ['another category', 'Other', { category: 'fruit' }],
   ['the same GI', 'Other', { gi: 80 }],
+  ['a GI within measuring error', 'Other', { gi: 77 }],
+  ['a need for cooking', 'Other, dry', {}],
   ['no GI', 'Other', { gi: null }],
   ['a higher load', 'Other', { gi: 70, carbsG: 60 }],
   ['added fat', 'Other', { fatG: 15 }],
@@ -29,8 +31,9 @@ test.each([
 
 test("a wet food replaces a dry one serving for serving, also for a meal's snapshot", () => {
   const wet = namedFood('Wet', { gi: 50, kcalPer100g: 35, carbsG: 7, fiberG: 1, fatG: 0 });
-  const catalogue = [eaten, { ...wet, servings: [{ label: '1 bowl', grams: 240 }] }];
-  expect(lowerGiAlternatives(snapshotOf(eaten), 20, catalogue).list[0].grams).toBe(120);
+  const dry = { ...eaten, carbsG: 80 };
+  const catalogue = [dry, { ...wet, servings: [{ label: '1 bowl', grams: 240 }] }];
+  expect(lowerGiAlternatives(snapshotOf(dry), 20, catalogue).list[0].grams).toBe(120);
 });
 
 test.each([

@@ -1,16 +1,22 @@
+import { giLevel, type Level } from '../nutrition/levels';
 import { glycemicLoad, totalsOf } from '../nutrition/totals';
 import type { Food, FoodSnapshot } from '../schemas/food';
 import { BOUNDS } from '../schemas/limits';
 import { giStatus } from './giStatus';
+import { termOf, wordsOf } from './search/words';
 import { usualGrams } from './snapshot';
 
 export const MAX_ALTERNATIVES = 10;
 
-/** Beyond this ratio of energy per gram, one food is dry and the other wet, and equal weights are not alike. */
-const UNLIKE_DENSITY = 1.8;
-/** Grams more, for each 100 g replaced, that count as added. */
-const ADDED = { fat: 6, sugar: 10 };
-const MADE_RICHER = /\b(candied|sweetened|frosted|glazed|syrup|chocolate|fried|buttered)\b/gi;
+/** Tests of one food differ by about this much, so a smaller gap is no reason to change. */
+const LEAST_GI_GAP = 5;
+/** Grams of nutrients in 100 g; the rest is water. */
+const SOLIDS = { dryFrom: 65, wetUpTo: 30 };
+/** What counts as added: a rise in fat's share of the energy, and grams of sugar in 100 g. */
+const ADDED = { fatShare: 0.2, sugarG: 10 };
+const RICH_WORDS = /\b(candied|sweetened|frosted|frosting|glazed|syrup|chocolate|fried|fries|buttered)\b/g;
+const BAND_WORTH: Record<Level, number> = { low: 0.15, medium: 0, high: -0.25 };
+const INGREDIENT = /, dry\b|\bflour(,|$)/;
 
 export interface Alternative {
   food: Food;
@@ -33,34 +39,41 @@ export interface Alternatives {
 /** A food as the catalogue or a meal has it. */
 export type Swappable = FoodSnapshot & Partial<Pick<Food, 'servings' | 'sugarG'>>;
 
-/** Grams of `other` for one gram of `food`: weight for weight, or else serving for serving. */
+const loadOf = (food: FoodSnapshot, grams: number): number => glycemicLoad(food, grams) ?? 0;
+const kcalOf = (food: FoodSnapshot, grams: number): number => totalsOf([{ food, grams }]).kcal;
+const fatShareOf = ({ fatG, kcalPer100g }: FoodSnapshot): number => (9 * fatG) / (kcalPer100g || 1);
+
+/** Grams of `other` for one gram of `food`: weight for weight, but serving for serving from flakes to porridge. */
 function likeness(food: Swappable, other: Food): number {
-  const densities = [food.kcalPer100g, other.kcalPer100g];
-  if (Math.max(...densities) <= UNLIKE_DENSITY * Math.min(...densities)) return 1;
+  const solids = [food, other].map(({ carbsG, proteinG, fatG }) => carbsG + proteinG + fatG);
   const serving = food.servings?.[0];
-  return serving ? usualGrams(other) / serving.grams : 1;
+  const areUnlike = Math.max(...solids) >= SOLIDS.dryFrom && Math.min(...solids) <= SOLIDS.wetUpTo;
+  return areUnlike && serving ? usualGrams(other) / serving.grams : 1;
 }
 
-/** Fat and sugar both lower a GI, without making a food any better. */
+/** Fat and sugar both lower a GI, without making a food any better. Sugar that comes with fibre is let off. */
 function isRicher(food: Swappable, other: Food, ratio: number): boolean {
+  const sweetness = ({ sugarG, fiberG, carbsG }: Swappable): number => (sugarG ?? carbsG / 2) - (fiberG ?? 0);
+  const moreSugar = (sweetness(other) * ratio - sweetness(food)) / Math.max(1, ratio);
   const name = food.name.toLowerCase();
-  const moreSugar = (other.sugarG ?? 0) * ratio - (food.sugarG ?? food.carbsG / 2);
   return (
-    other.fatG * ratio - food.fatG > ADDED.fat ||
-    (moreSugar > ADDED.sugar && other.category !== 'fruit') ||
-    (other.name.match(MADE_RICHER) ?? []).some((word) => !name.includes(word.toLowerCase()))
+    fatShareOf(other) - fatShareOf(food) > ADDED.fatShare ||
+    (moreSugar > ADDED.sugarG && other.sugarG !== undefined && other.category !== 'fruit') ||
+    (other.name.toLowerCase().match(RICH_WORDS) ?? []).some((word) => !name.includes(word))
   );
 }
 
-const loadOf = (food: FoodSnapshot, grams: number): number => glycemicLoad(food, grams) ?? 0;
-const kcalOf = (food: FoodSnapshot, grams: number): number => totalsOf([{ food, grams }]).kcal;
+/** "potato" in "Sweet potato, baked". */
+const kindOf = ({ name }: FoodSnapshot): string => termOf(wordsOf(name.split(',')[0] ?? '').pop() ?? '');
 
-/** Mostly the share of the load saved; then the fall in GI, no rise in energy, and being easy to find. */
-function usefulness(food: Swappable, other: Food, ratio: number, lateness: number): number {
+/** What the swap saves, less what makes it a harder change: more energy, another form, a rarer food. */
+function usefulness(food: Swappable, other: Food, ratio: number, rarity: number): number {
   const loadSaved = 1 - loadOf(other, ratio) / (loadOf(food, 1) || 1);
   const giSaved = 1 - (other.gi ?? 0) / (food.gi ?? 1);
   const kcalAdded = Math.max(0, kcalOf(other, ratio) / (kcalOf(food, 1) || 1) - 1);
-  return loadSaved + giSaved / 2 - kcalAdded / 2 - lateness / 4;
+  const closeness = (kindOf(food) === kindOf(other) ? 0.08 : 0) - (ratio === 1 ? 0 : 0.2);
+  const band = BAND_WORTH[giLevel(other.gi ?? 0)];
+  return (loadSaved + giSaved - kcalAdded) / 2 + band + closeness - 0.3 * rarity;
 }
 
 /**
@@ -84,6 +97,7 @@ export function lowerGiAlternatives(
 
   const { min, max } = BOUNDS.portionGrams;
   const list = lower
+    .filter(({ gi, name }) => status.gi - (gi ?? 0) >= LEAST_GI_GAP && !INGREDIENT.test(name))
     .map((other) => ({ other, ratio: likeness(food, other) }))
     .filter(({ other, ratio }) => loadOf(other, ratio) <= loadOf(food, 1) && !isRicher(food, other, ratio))
     .map((each) => ({

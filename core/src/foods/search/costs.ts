@@ -12,13 +12,15 @@ export const COST = {
   // Whose food it is.
   furtherTier: 100,
   /** A word that only begins one of USDA's is more likely a slip for an everyday word. */
-  furtherPrefix: 70,
+  furtherPrefix: 75,
   familiar: -90,
 
   // How well one of the food's names fits.
   missingMildWord: 22,
   missingAside: 8,
-  prefix: 24,
+  prefix: 14,
+  /** For the start of a word that only one food has; less for commoner words. */
+  rarePrefix: 12,
   respaced: 2,
   inAnotherName: 16,
   unsaidWord: 14,

@@ -37,7 +37,10 @@ export function matchesOf(word: QueryWord, index: FoodIndex, doubting: boolean):
   const { text } = word;
   const matches = new Map<Term, number>();
   const prefixCost = COST.prefix + (index.tier === 'further' ? COST.furtherPrefix : 0);
-  if (word.needed) for (const term of index.spellings.atPrefix(text).values()) matches.set(term, prefixCost);
+  for (const term of word.needed ? index.spellings.atPrefix(text).values() : []) {
+    // "chick" is more often the start of chicken than of chickpeas.
+    matches.set(term, prefixCost + Math.ceil(COST.rarePrefix / Math.sqrt(term.foods.length)));
+  }
   const exact = index.terms.get(termOf(text));
   if (exact) matches.set(exact, 0);
 
