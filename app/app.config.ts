@@ -15,6 +15,13 @@ const config: ExpoConfig = {
     package: APP_ID,
     // The store's key stays in this phone's keystore, so a restored copy could not be read.
     allowBackup: false,
+    permissions: ['EXERCISE', 'ACTIVE_CALORIES_BURNED', 'BLOOD_GLUCOSE', 'HEALTH_DATA_IN_BACKGROUND'].map(
+      (type) => `android.permission.health.READ_${type}`,
+    ),
+    // Expo's template and libraries ask for these, and the app has no use for them.
+    blockedPermissions: ['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW'].map(
+      (name) => `android.permission.${name}`,
+    ),
     adaptiveIcon: { foregroundImage: './src/assets/icon-foreground.png', backgroundColor: '#0A6CD6' },
   },
   web: { output: 'single', favicon: './src/assets/icon.png' },
@@ -26,6 +33,25 @@ const config: ExpoConfig = {
     'expo-font',
     'expo-localization',
     'expo-notifications',
+    'expo-background-fetch',
+    'react-native-health-connect',
+    [
+      'react-native-health',
+      {
+        healthSharePermission:
+          'Your workouts and glucose readings are shown beside your meals, and saved to your account.',
+        // Apple wants this text because the library can write, although the app never asks to.
+        healthUpdatePermission: 'This app does not write to Apple Health.',
+      },
+    ],
+    [
+      'react-native-ble-plx',
+      {
+        modes: ['central'],
+        neverForLocation: true,
+        bluetoothAlwaysPermission: 'Bluetooth is used to get readings from your glucose sensor.',
+      },
+    ],
   ],
 };
 

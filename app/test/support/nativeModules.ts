@@ -36,3 +36,11 @@ jest.mock('expo-network', () => ({
   addNetworkStateListener: () => ({ remove: () => {} }),
 }));
 jest.mock('@/services/serverUrl', () => ({ serverUrl: () => 'http://127.0.0.1:9' }));
+
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+jest.mock('expo-background-fetch', () => ({
+  ...jest.requireActual('expo-background-fetch/src/BackgroundFetch.types'),
+  registerTaskAsync: jest.fn(async () => {}),
+}));
+jest.mock('react-native-ble-plx', () => require('./simulatedSensor').bleLibrary);
+jest.mock('react-native-health-connect', () => require('./simulatedHealthConnect').healthConnectLibrary);

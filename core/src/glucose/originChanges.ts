@@ -1,6 +1,7 @@
 import type { BodyOf, Entry } from '../sync/kinds';
-import type { Change } from '../sync/logbook';
-import { newReadingChanges, type SensorLogbook, type SensorReading } from './readings';
+import type { Change, Logbook } from '../sync/logbook';
+import { SECOND_MS } from '../time/duration';
+import { newReadingChanges, type SensorLogbook, type SensorReading, type TimeSpan } from './readings';
 
 type Origin = BodyOf<'glucoseOrigin'>;
 
@@ -19,4 +20,21 @@ export function originChanges(
   const { changes, added } = newReadingChanges(logbook, id, readings);
   if (added === 0 || logbook.get('glucoseOrigin', id)) return { changes, added };
   return { changes: [{ kind: 'glucoseOrigin', id, body: origin }, ...changes], added };
+}
+
+/** How many readings an origin holds, and from when to when. */
+export function originExtent(
+  logbook: Logbook<'sensorDay'>,
+  originId: string,
+): (TimeSpan & { count: number }) | undefined {
+  const days = logbook
+    .days('sensorDay')
+    .flatMap((day) => logbook.get('sensorDay', `${originId}/${day}`) ?? []);
+  const [first, last] = [days[0], days.at(-1)];
+  if (!first || !last) return undefined;
+  return {
+    count: days.reduce((sum, { seconds }) => sum + seconds.length, 0),
+    fromMs: Date.parse(first.day) + (first.seconds[0] ?? 0) * SECOND_MS,
+    toMs: Date.parse(last.day) + (last.seconds.at(-1) ?? 0) * SECOND_MS,
+  };
 }

@@ -1,1 +1,169 @@
-export const devices = {} as const;
+export const devices = {
+  title: 'Devices',
+  connect: 'Connect',
+  disconnect: 'Disconnect',
+  syncNow: 'Sync now',
+  lastSync: 'Last sync {{age}}',
+  neverSynced: 'Not synced yet',
+  status: {
+    connected: 'Connected',
+    disconnected: 'Not connected',
+    error: 'Needs attention',
+    denied: 'Not allowed',
+    unavailable: 'Not available',
+  },
+
+  sensor: {
+    title: 'Glucose sensor',
+    unnamed: 'Bluetooth sensor',
+    about:
+      'Live readings from a standard Bluetooth CGM sensor. Made for Accu-Chek SmartGuide, but not yet tried with a real sensor.',
+    closedSensors: 'Dexcom and Libre sensors do not connect this way. Use the health store or import a file.',
+    noBluetooth: 'Connecting a sensor needs the phone app. In a browser, import a file or try sample data.',
+    untried: 'Not yet tried with a real sensor. Keep using your sensor’s own app for alarms.',
+    newest: 'Newest reading {{age}}.',
+    stale: 'No reading for {{elapsed}}. Keep your phone near the sensor.',
+    disconnected: 'Sensor disconnected. Its readings are kept.',
+    problems: {
+      unsupported: 'This device has no Bluetooth that a sensor can use.',
+      notAllowed:
+        'The app is not allowed to use Bluetooth. Android 11 and older also need Location to find a sensor.',
+      bluetoothOff: 'Bluetooth is off. Turn it on, then try again.',
+      outOfReach: 'The sensor did not answer. Keep your phone close to it.',
+      notPaired: 'Pairing did not finish. Try again, and enter the sensor’s PIN when your phone asks.',
+      unreadable: 'This sensor answered in a way that the app cannot read.',
+      sessionEnded:
+        'This sensor is not running. Start it in its own app, or disconnect it and connect your new one.',
+    },
+  },
+  pairing: {
+    title: 'Connect a sensor',
+    warning:
+      'A sensor may talk to only one app at a time. Connecting it here can silence the alarms of its maker’s app, and this app is not a medical alarm.',
+    readOnly: 'The app only reads. It never sets, stops or erases your sensor.',
+    steps: 'Start the sensor in its own app first, and have its PIN at hand.',
+    start: 'I understand, find my sensor',
+    searching: 'Looking for sensors nearby',
+    choose: 'Choose your sensor',
+    noneFound: 'No sensor found. Hold your phone next to it, and check that it has been started.',
+    connecting: 'Connecting to {{name}}. Enter its PIN if your phone asks.',
+    connected: 'Connected to {{name}}',
+  },
+
+  health: {
+    title: 'Health store',
+    about: 'Brings in your workouts, and the glucose that other apps share. The app only reads.',
+    late: 'Glucose can arrive here hours late, and late readings raise no alert.',
+    noStore: 'There is no health store in a browser. The phone app reads Apple Health or Health Connect.',
+    notInstalled:
+      '{{name}} is missing or out of date on this device. You can still log exercise and glucose yourself.',
+    denied: 'The app is not allowed to read {{name}}. You can still log exercise and glucose yourself.',
+    answerHidden:
+      'Apple Health does not tell apps what you allowed. If nothing arrives, open Health, tap your picture, then Apps.',
+    failed: 'The last sync did not finish. It is tried again whenever you open the app.',
+    requestFailed: 'The health store did not answer. Please try again.',
+    disconnected: 'Health store disconnected. What it brought in is kept.',
+  },
+
+  sample: {
+    title: 'Sample data',
+    about: 'Two weeks of made-up readings, to see how the app works. They never mix with yours.',
+    on: 'On',
+    start: 'Try sample data',
+    stop: 'Remove sample data',
+    removed: 'Sample data removed',
+  },
+
+  stored: {
+    title: 'Imports',
+    about: 'Dexcom Clarity, LibreView or Nightscout',
+    importFile: 'Import a file',
+    file: 'Imported file',
+    remove: 'Remove',
+    removeNamed: 'Remove {{name}}',
+    removeTitle: 'Remove these readings?',
+    removeMessage: 'The readings from {{name}} are deleted from all your devices. This cannot be undone.',
+    removed: 'Readings removed',
+  },
+  readings_one: '{{figure}} reading',
+  readings_other: '{{figure}} readings',
+  period: '{{from}} to {{to}}',
+
+  import: {
+    title: 'Import a file',
+    intro: 'Bring in your sensor’s history',
+    introDetail: 'You see what was found before anything is saved.',
+    choose: 'Choose a file',
+    chooseAnother: 'Choose another file',
+    formats: { clarity: 'Dexcom Clarity', libreView: 'LibreView', nightscout: 'Nightscout' },
+    howTo: {
+      clarity: 'On the Clarity website, choose Export to get a CSV file.',
+      libreView: 'On the LibreView website, choose Download glucose data.',
+      nightscout: 'Save your site’s entries as a JSON file.',
+    },
+    reading: 'Reading the file',
+    saving: 'Saving your readings',
+    first: 'First',
+    last: 'Last',
+    unit: 'Unit in the file',
+    zone: 'Time zone',
+    zoneInFile: 'Given in the file',
+    zoneHelp: 'The file’s times have no zone. Choose where you wore the sensor.',
+    deviceZone: 'This device’s time zone',
+    change: 'Change',
+    changeZone: 'Change time zone',
+    findZone: 'City or region',
+    noZone: 'No such city in the list. Try a large city nearby, or a full zone name such as America/Havana.',
+    dateOrder: 'When do these readings begin?',
+    dateOrderHelp: 'The file’s dates can be read day first or month first.',
+    dmy: '{{date}} (day first)',
+    mdy: '{{date}} (month first)',
+    chooseDateFirst: 'Choose a date above',
+    partlyHeld: 'You already have {{figure}} of these, which will not be added again.',
+    allHeld: 'You already have every reading in this file.',
+    confirm: 'Import {{readings}}',
+    done: '{{readings}} imported',
+    doneDetail: 'You can remove this import in Devices at any time.',
+    seeGlucose: 'See my glucose',
+    saveFailed:
+      'Not everything could be saved. Check that your phone has free space, then import again. Nothing is added twice.',
+    nothingStored: 'Nothing was saved',
+
+    skippedTitle_one: '{{figure}} row left out',
+    skippedTitle_other: '{{figure}} rows left out',
+    firstAt: 'First at row {{row}}',
+    firstAtWith: 'First at row {{row}}: “{{example}}”',
+    skipped: {
+      damaged: 'Unreadable because of a stray quotation mark',
+      badTime: 'No date and time that can be read',
+      badValue: 'No glucose value that can be read',
+      noUnit: 'Looks like mmol/L, but has no unit',
+      implausible: 'Not a possible value in the file’s unit',
+      future: 'Dated in the future: check the time zone',
+      errorCode: 'Sensor error codes',
+      scan: 'Scans, which the sensor’s history also covers',
+      notAReading: 'Notes, settings and other events',
+    },
+    problems: {
+      empty: 'This file is empty.',
+      tooLarge: 'This file is larger than 50 MB. Export a shorter period.',
+      unreadable:
+        'This file could not be opened as text. Choose the original CSV or JSON export, or save it again as “CSV UTF-8”.',
+      pdf: 'This is a PDF report. Choose the CSV export, which holds the readings.',
+      workbookOrZip:
+        'This is a spreadsheet workbook or a ZIP archive. Save it as “CSV UTF-8”, or unpack it, and choose that file.',
+      markup: 'This is a web page or an XML file. Choose a CSV or JSON export.',
+      notUtf8: 'This is not a plain text file. Choose the original export, or save it again as “CSV UTF-8”.',
+      brokenJson: 'This JSON file is cut short or damaged. Download it again.',
+      notEntries:
+        'This JSON file holds no Nightscout glucose entries. Choose the entries file, not treatments or a profile.',
+      unknownColumns:
+        'This file lacks the column headings of a Dexcom Clarity or LibreView export, and is not Nightscout JSON.',
+      noUnit:
+        'The glucose column does not say whether it is in mg/dL or mmol/L. Export the file again, and keep its headings.',
+      mixedDateOrders:
+        'Some dates in this file put the day first and others the month. Choose the original export.',
+      noReadings: 'This file holds no sensor readings.',
+    },
+  },
+} as const;

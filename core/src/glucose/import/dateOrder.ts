@@ -1,3 +1,4 @@
+import { utcDay, type Day } from '../../time/day';
 import { wallMsOf, type DateOrder, type WrittenTime } from './writtenTime';
 
 export interface DateOrderFinding {
@@ -8,15 +9,14 @@ export interface DateOrderFinding {
 
 type Timed = readonly { time: WrittenTime }[];
 
-function spanMs(rows: Timed, order: DateOrder): number {
-  let first = Infinity;
-  let last = -Infinity;
-  for (const { time } of rows) {
-    first = Math.min(first, wallMsOf(time, order));
-    last = Math.max(last, wallMsOf(time, order));
-  }
-  return last - first;
-}
+const firstMs = (rows: Timed, order: DateOrder): number =>
+  rows.reduce((first, { time }) => Math.min(first, wallMsOf(time, order)), Infinity);
+
+const spanMs = (rows: Timed, order: DateOrder): number =>
+  rows.reduce((last, { time }) => Math.max(last, wallMsOf(time, order)), -Infinity) - firstMs(rows, order);
+
+/** The day on which a file would begin if it were read in that order. */
+export const firstDayOf = (rows: Timed, order: DateOrder): Day => utcDay(firstMs(rows, order));
 
 /** Undefined when some rows can only be day-first and others only month-first. */
 export function findDateOrder(rows: Timed, title?: WrittenTime): DateOrderFinding | undefined {

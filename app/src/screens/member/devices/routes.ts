@@ -1,3 +1,7 @@
 import type { FeatureRoutes } from '@/navigation/params';
+import { DevicesScreen } from './Devices.screen';
+import { GlucoseImportScreen } from './GlucoseImport.screen';
 
-export const devicesRoutes: FeatureRoutes = {};
+export const devicesRoutes: FeatureRoutes = {
+  pages: { Devices: () => DevicesScreen, GlucoseImport: () => GlucoseImportScreen },
+};

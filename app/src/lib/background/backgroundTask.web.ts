@@ -1,0 +1,2 @@
+/** A closed browser tab runs nothing. */
+export async function scheduleBackgroundRounds(): Promise<void> {}

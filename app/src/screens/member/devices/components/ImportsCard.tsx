@@ -1,0 +1,83 @@
+import { originExtent } from '@metabolic/core/glucose/originChanges';
+import type { Entry } from '@metabolic/core/sync/kinds';
+import { dayAt, instantOf } from '@metabolic/core/time/moment';
+import { useNavigation } from '@react-navigation/native';
+import { t } from 'i18next';
+import FileUp from 'lucide-react-native/icons/file-up';
+import { useMemo, type ReactNode } from 'react';
+import { askToConfirm } from '@/components/confirm';
+import { useNotice } from '@/components/Notice';
+import { Panel } from '@/components/Panel';
+import { PillButton } from '@/components/PillButton';
+import { Row } from '@/components/Row';
+import { useDeviceValue } from '@/hooks/useDeviceValue';
+import { useLogbook } from '@/hooks/useLogbook';
+import { useSave } from '@/hooks/useSave';
+import { useZone } from '@/hooks/useTime';
+import { healthLink } from '@/lib/health/healthLink';
+import { sensorLink } from '@/lib/sensor/sensorLink';
+import { period, readingCount } from '../wording';
+
+function StoredOrigin({ origin: { id, label } }: { origin: Entry<'glucoseOrigin'> }): ReactNode {
+  const logbook = useLogbook('sensorDay');
+  const extent = useMemo(() => originExtent(logbook, id), [logbook, id]);
+  const zone = useZone();
+  const save = useSave();
+  const notify = useNotice();
+
+  // An origin's deletion is final on every device, so this one is asked about and not undone.
+  async function remove(): Promise<void> {
+    const confirmed = await askToConfirm({
+      title: t('devices.stored.removeTitle'),
+      message: t('devices.stored.removeMessage', { name: label }),
+      confirmLabel: t('devices.stored.remove'),
+    });
+    if (confirmed && (await save([{ kind: 'glucoseOrigin', id, body: null }])))
+      notify(t('devices.stored.removed'));
+  }
+  return (
+    <Row
+      title={label}
+      detail={
+        extent &&
+        `${readingCount(extent.count)} · ${period(dayAt(extent.fromMs, zone), dayAt(extent.toMs, zone))}`
+      }
+      end={
+        <PillButton
+          variant="dangerLink"
+          className="-mr-3"
+          label={t('devices.stored.remove')}
+          aria-label={t('devices.stored.removeNamed', { name: label })}
+          onPress={remove}
+        />
+      }
+    />
+  );
+}
+
+/** Imported files, and the readings of sensors and health stores that are no longer connected. */
+export function ImportsCard(): ReactNode {
+  const navigation = useNavigation();
+  const sensor = useDeviceValue(sensorLink);
+  const health = useDeviceValue(healthLink);
+  const origins = useLogbook('glucoseOrigin')
+    .list('glucoseOrigin')
+    .filter(
+      ({ type, label }) =>
+        type === 'file' || (type === 'sensor' && label !== sensor?.name) || (type === 'health' && !health),
+    )
+    .sort((first, second) => instantOf(second.addedAt) - instantOf(first.addedAt));
+  return (
+    <Panel testID="imports">
+      <Row icon={FileUp} title={t('devices.stored.title')} detail={t('devices.stored.about')} />
+      {origins.map((origin) => (
+        <StoredOrigin key={origin.id} origin={origin} />
+      ))}
+      <PillButton
+        variant="secondary"
+        label={t('devices.stored.importFile')}
+        onPress={() => navigation.navigate('GlucoseImport')}
+      />
+    </Panel>
+  );
+}
