@@ -9,6 +9,10 @@ export default defineConfig({
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
+  projects: [
+    { name: 'app', testMatch: '*.spec.ts' },
+    { name: 'install', testMatch: 'install.check.ts', timeout: 600_000 },
+  ],
   use: {
     ...PHONE,
     actionTimeout: 15_000,

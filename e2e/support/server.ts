@@ -4,18 +4,21 @@ import { once } from 'node:events';
 import { exchangeRecords } from '@metabolic/core/sync/exchange';
 import { newStore } from '../../core/test/support/records';
 
-const ROOT = `${__dirname}/../..`;
-
 /** In the range that the UK keeps for fiction. */
 export const COACH_PHONES = Array.from(
   { length: 100 },
   (_, index) => `+4477009009${String(index).padStart(2, '0')}`,
 );
 
-/** The real server in a process of its own, in memory, serving the web build. */
-export async function launchServer(settings = {}) {
-  const child = spawn(`${ROOT}/node_modules/.bin/bun`, ['server/src/main.ts', '--web', 'app/dist'], {
-    cwd: ROOT,
+const FROM_SOURCE = {
+  cwd: `${__dirname}/../..`,
+  command: ['node_modules/.bin/bun', 'server/src/main.ts', '--web', 'app/dist'],
+};
+
+/** The real server in a process of its own, in memory unless `settings` say otherwise, serving the web build. */
+export async function launchServer(settings = {}, { cwd, command } = FROM_SOURCE) {
+  const child = spawn(command[0], command.slice(1), {
+    cwd,
     env: {
       PATH: process.env.PATH,
       PORT: '0',

@@ -9,6 +9,10 @@ import { Staging, UNSENT_PREFIX, refKey, unsentFromKey, type Unsent } from './st
 import type { KeyValueStorage } from './storage';
 
 const POSITION_KEY = 'position';
+const FORMAT_KEY = 'format';
+
+/** Raise it, and migrate in the constructor, when keys or bodies that are already stored must change. */
+export const STORE_FORMAT = 1;
 
 type Position = Pick<SyncRequest, 'epoch' | 'cursor'>;
 
@@ -45,7 +49,10 @@ export class RecordStore {
     private readonly storage: KeyValueStorage,
     private readonly device: StoreDevice,
   ) {
+    const format = storage.get(FORMAT_KEY);
+    if (Number(format) > STORE_FORMAT) throw new Error('These logs need a newer version of the app.');
     this.shelves = new Shelves(storage);
+    if (format === undefined) this.shelves.leftovers.push([FORMAT_KEY, String(STORE_FORMAT)]);
     this.logbook = this.shelves.logbook;
     for (const key of storage.keys()) {
       if (!key.startsWith(UNSENT_PREFIX)) continue;

@@ -1,0 +1,14 @@
+#!/usr/bin/env node
+// The installed command: runs the bundled server, with the web app, under the Bun that this package depends on.
+const { spawn } = require('node:child_process');
+const { dirname, join } = require('node:path');
+
+const bunPackage = require.resolve('bun/package.json');
+const bun = join(dirname(bunPackage), require(bunPackage).bin.bun);
+const main = require.resolve('../dist/server/main.js');
+
+const server = spawn(bun, [main, '--web', join(main, '../../web'), ...process.argv.slice(2)], {
+  stdio: 'inherit',
+});
+for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => server.kill(signal));
+server.on('exit', (code) => process.exit(code ?? 1));
