@@ -1,7 +1,7 @@
 import { everydayFoods } from '@metabolic/catalog/everydayFoods';
 import { usdaFoods } from '@metabolic/catalog/usdaFoods';
 import { indexFoods } from '@metabolic/core/foods/search/foodIndex';
-import { joinBelow, searchFoods } from '@metabolic/core/foods/search/searchFoods';
+import { foodsToAdd, searchFoods } from '@metabolic/core/foods/search/searchFoods';
 import { expect, test } from 'bun:test';
 import { referenceRows } from './folder';
 
@@ -11,7 +11,7 @@ const further = indexFoods(usdaFoods(), 'further');
 
 const offline = (query) => searchFoods([everyday], query).foods;
 const onServer = (query) => searchFoods([everyday, further], query).foods;
-const online = (query) => joinBelow(offline(query), onServer(query));
+const online = (query) => [...offline(query), ...foodsToAdd(offline(query), onServer(query))];
 
 const isRight = (food, { name_matches, name_lacks, kcal_min, kcal_max }) =>
   new RegExp(name_matches, 'i').test(food.name) &&

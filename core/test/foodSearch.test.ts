@@ -2,7 +2,7 @@ import { describe, expect, test } from 'bun:test';
 import fc from 'fast-check';
 import { isLowGi } from '../src/foods/giStatus';
 import { indexFoods } from '../src/foods/search/foodIndex';
-import { joinBelow, searchFoods } from '../src/foods/search/searchFoods';
+import { foodsToAdd, searchFoods } from '../src/foods/search/searchFoods';
 import { namedFood } from './support/foods';
 
 const everyday = indexFoods(
@@ -134,7 +134,7 @@ test('any text gets an answer, with no food twice', () => {
   );
 });
 
-test("the server's results join below those already shown", () => {
+test('the server adds only the foods that are not shown yet', () => {
   const [a, b, c] = ['a', 'b', 'c'].map((name) => namedFood(name));
-  expect(joinBelow([a, b], [c, b, a])).toEqual([a, b, c]);
+  expect(foodsToAdd([a, b], [c, b, a])).toEqual([c]);
 });

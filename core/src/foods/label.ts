@@ -52,10 +52,12 @@ export function labelProblem(label: NutritionLabel): LabelProblem | undefined {
 }
 
 /**
- * The energy in kcal, when the figure typed is possible but fits the nutrients as kilojoules. It is a hint and no
- * refusal, because alcohol has energy that the nutrients do not show.
+ * The energy in kcal, when the figure typed looks like kilojoules. One that only fits the nutrients better that
+ * way is not refused, because alcohol has energy that the nutrients do not show.
  */
 export function kcalIfKilojoules(label: NutritionLabel): number | undefined {
+  const problem = labelProblem(label);
+  if (problem?.code === 'energyInKilojoules') return problem.kcal;
   const expected = 4 * (totalCarbsOf(label) + label.protein) + 9 * label.fat;
   const converted = label.kcal / KJ_PER_KCAL;
   return Math.abs(converted - expected) < 0.2 * expected ? roundTo(converted) : undefined;

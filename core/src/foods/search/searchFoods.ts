@@ -72,8 +72,8 @@ export function searchFoods(
   };
 }
 
-/** What the server adds goes below what is already shown, so that nothing moves under a finger. */
-export function joinBelow(shown: readonly Food[], further: readonly Food[]): Food[] {
+/** The server's foods that the phone does not show yet. They go below, so that nothing moves under a finger. */
+export function foodsToAdd(shown: readonly Food[], further: readonly Food[]): Food[] {
   const ids = new Set(shown.map(({ id }) => id));
-  return [...shown, ...further.filter(({ id }) => !ids.has(id))];
+  return further.filter(({ id }) => !ids.has(id));
 }

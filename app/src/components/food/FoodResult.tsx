@@ -1,0 +1,44 @@
+import type { Food } from '@metabolic/core/schemas/food';
+import { t } from 'i18next';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { per100gText, portionText } from '@/lib/foods/wording';
+import { Icon, IconButton } from '../Icon';
+import { FoodCard } from './FoodCard';
+
+export type PortionAction = (food: Food, grams: number) => unknown;
+
+interface FoodResultProps {
+  food: Food;
+  grams: number;
+  onOpen: PortionAction;
+  onAdd?: PortionAction;
+}
+
+export function FoodResult({ food, grams, onOpen, onAdd }: FoodResultProps): ReactNode {
+  const portion = portionText(food, grams);
+  return (
+    <FoodCard
+      testID="food-result"
+      food={food}
+      figures={per100gText(food, 'short')}
+      spokenFigures={per100gText(food, 'spoken')}
+      note={portion}
+      onPress={() => onOpen(food, grams)}
+      end={
+        onAdd ? (
+          <IconButton
+            icon={Plus}
+            color="accent-text"
+            className="bg-accent-tint"
+            label={t('foods.addPortion', { name: food.name, portion })}
+            onPress={() => onAdd(food, grams)}
+          />
+        ) : (
+          <Icon icon={ChevronRight} color="muted" />
+        )
+      }
+    />
+  );
+}
