@@ -11,7 +11,7 @@ export const STALE_AFTER_MS = HOUR_MS;
 export const RECENT_MS = 6 * HOUR_MS;
 
 /** A sensor's clock can run a little ahead of the phone's. */
-const CLOCK_SLACK_MS = 5 * MINUTE_MS;
+export const CLOCK_SLACK_MS = 5 * MINUTE_MS;
 
 export interface LatestGlucose extends SensorReading {
   from: 'sensor' | 'typed' | 'sample';

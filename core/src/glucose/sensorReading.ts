@@ -70,3 +70,7 @@ export function splitAtGaps<Reading extends { atMs: number }>(readings: Reading[
   }
   return runs;
 }
+
+/** The time that readings cover, gaps left out. */
+export const wornMs = (readings: { atMs: number }[]): number =>
+  splitAtGaps(readings).reduce((sum, run) => sum + (run.at(-1)?.atMs ?? 0) - (run[0]?.atMs ?? 0), 0);

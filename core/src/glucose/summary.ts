@@ -4,7 +4,7 @@ import { daysEnding, singleDay, type Day, type DayRange } from '../time/day';
 import { dayBounds } from '../time/moment';
 import type { Zone } from '../time/zone';
 import { readingsBetween, type SensorTrace } from './readings';
-import { splitAtGaps } from './sensorReading';
+import { wornMs } from './sensorReading';
 import { glucoseStatistics, type GlucoseStatistics } from './statistics';
 import { meterAverages, withInstant, type MeterAverage, type TypedReading } from './typedReading';
 
@@ -58,11 +58,7 @@ export function glucoseSummary(logbook: GlucoseLogbook, day: Day, zone: Zone, no
   const { readings, isSample } = readingsBetween(logbook, { fromMs: firstDay.startMs, toMs: endMs - 1 });
   const statistics = glucoseStatistics(readings);
 
-  const wornMs = splitAtGaps(readings).reduce(
-    (sum, run) => sum + (run.at(-1)?.atMs ?? 0) - (run[0]?.atMs ?? 0),
-    0,
-  );
-  const wearPercent = Math.min(100, (100 * wornMs) / (Math.min(endMs, nowMs) - firstDay.startMs));
+  const wearPercent = Math.min(100, (100 * wornMs(readings)) / (Math.min(endMs, nowMs) - firstDay.startMs));
   const [firstSensorDay = day] = logbook.days('sensorDay');
   const reachesBack = firstSensorDay < range.from || (readings[0]?.atMs ?? Infinity) < firstDay.endMs;
   return {

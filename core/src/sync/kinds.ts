@@ -4,6 +4,7 @@ import { deviceValueSchema } from '../schemas/device';
 import { exerciseEntrySchema, exercisePlanSchema } from '../schemas/exercise';
 import { customFoodSchema } from '../schemas/food';
 import { glucoseOriginSchema, sensorDaySchema, typedReadingSchema } from '../schemas/glucose';
+import { alertInsightId, alertInsightSchema, dismissedStepSchema } from '../schemas/insight';
 import { mealPlanSchema, mealSchema } from '../schemas/meal';
 import { homeZoneSchema, profileSchema, sharingSchema, targetBasisSchema } from '../schemas/profile';
 import {
@@ -74,6 +75,9 @@ const KINDS = {
   weight: kind(weightSchema, timed),
   bloodPressure: kind(bloodPressureSchema, timed),
   pulse: kind(pulseSchema, timed),
+
+  insight: kind(alertInsightSchema, { when: ({ readingAt }) => readingAt, idOf: alertInsightId }),
+  dismissedStep: kind(dismissedStepSchema, timed),
 
   deviceValue: kind(deviceValueSchema, { deviceOnly: true }),
 };

@@ -1,0 +1,137 @@
+import type { Food } from '../schemas/food';
+import { ONLY_ID } from '../sync/kinds';
+import type { Logbook } from '../sync/logbook';
+import { daysEnding, daysIn, shiftDay, type Day, type DayRange } from '../time/day';
+import { MINUTE_MS } from '../time/duration';
+import { dayAt, dayBounds, dayOf, instantOf } from '../time/moment';
+import type { Zone } from '../time/zone';
+import { ALERT_LOG_KINDS, raisedAlerts, type RaisedAlert } from './alerts';
+import { EVIDENCE_DAYS } from './evidence';
+import { mealFinding, type MealFinding } from './mealInsights';
+import { mealOutcomes } from './outcomes';
+import { glucoseWeek, habitWeek, mondayOf, weekBefore, type GlucoseWeek, type HabitWeek } from './weekRecap';
+import { weightFinding, type WeightFinding } from './weightInsights';
+
+export const FEED_KINDS = [
+  ...ALERT_LOG_KINDS,
+  'meal',
+  'exercise',
+  'weight',
+  'targetBasis',
+  'profile',
+] as const;
+export type FeedLogbook = Logbook<(typeof FEED_KINDS)[number]>;
+
+/** Home's card shows nothing older. */
+const NEWS_DAYS = 7;
+
+export type InsightType = 'glucose' | 'weight' | 'habit';
+
+export type Finding =
+  { rule: 'alert'; alert: RaisedAlert } | MealFinding | GlucoseWeek | HabitWeek | WeightFinding;
+
+/** Identified and dated by its subject, so it is the same on every device, whenever it is worked out. */
+export type Insight = Finding & { id: string; type: InsightType; day: Day; atMs: number };
+
+/** What every coaching rule is given besides the logs. */
+export interface Setting {
+  nowMs: number;
+  zone: Zone;
+  catalogue: readonly Food[];
+}
+
+function alertInsights(logbook: FeedLogbook, { from, to }: DayRange, { zone }: Setting): Insight[] {
+  const span = { fromMs: dayBounds(from, zone).startMs, toMs: dayBounds(to, zone).endMs };
+  return raisedAlerts(logbook, span).map((alert) => ({
+    rule: 'alert',
+    alert,
+    id: alert.id,
+    type: 'glucose',
+    day: dayOf(alert.at),
+    atMs: alert.atMs,
+  }));
+}
+
+function mealInsights(
+  logbook: FeedLogbook,
+  { from, to }: DayRange,
+  { nowMs, catalogue }: Setting,
+): Insight[] {
+  if (logbook.list('meal', { from, to }).length === 0) return [];
+  const outcomes = mealOutcomes(logbook, { from: shiftDay(from, -EVIDENCE_DAYS - 1), to }, nowMs);
+  return outcomes.flatMap((outcome): Insight | [] => {
+    const day = dayOf(outcome.meal.eatenAt);
+    const finding = day >= from && mealFinding(outcome, outcomes, catalogue);
+    if (!finding) return [];
+    const atMs = outcome.eatenMs + outcome.reachedMinutes * MINUTE_MS;
+    return { ...finding, id: `${finding.rule}/${outcome.meal.id}`, type: 'glucose', day, atMs };
+  });
+}
+
+function weekInsights(logbook: FeedLogbook, range: DayRange, { nowMs, zone }: Setting): Insight[] {
+  return daysIn(range)
+    .filter((day) => day === mondayOf(day))
+    .flatMap((day) => {
+      const week = weekBefore(day);
+      const atMs = dayBounds(day, zone).startMs;
+      return [glucoseWeek(logbook, week, zone, nowMs), habitWeek(logbook, week)].flatMap(
+        (recap): Insight | [] =>
+          recap
+            ? {
+                ...recap,
+                id: `${recap.rule}/${day}`,
+                type: recap.rule === 'habitWeek' ? 'habit' : 'glucose',
+                day,
+                atMs,
+              }
+            : [],
+      );
+    });
+}
+
+function weightInsights(logbook: FeedLogbook, range: DayRange): Insight[] {
+  const profile = logbook.get('profile', ONLY_ID);
+  return logbook.list('weight', range).flatMap((entry): Insight | [] => {
+    const finding = profile && weightFinding(logbook, entry, profile);
+    if (!finding) return [];
+    return {
+      ...finding,
+      id: `weight/${entry.id}`,
+      type: 'weight',
+      day: dayOf(entry.at),
+      atMs: instantOf(entry.at),
+    };
+  });
+}
+
+/** The insights dated within `range`, which ends today at the latest, newest first. */
+export const insightsIn = (logbook: FeedLogbook, range: DayRange, setting: Setting): Insight[] =>
+  [alertInsights, mealInsights, weekInsights, weightInsights]
+    .flatMap((rules) => rules(logbook, range, setting))
+    .filter(({ day }) => day >= range.from && day <= range.to)
+    .sort((first, second) => second.day.localeCompare(first.day) || second.atMs - first.atMs);
+
+/** The newest of the last week. The last two days mostly hold one, and spare the rest a reading. */
+export function latestInsight(logbook: FeedLogbook, setting: Setting): Insight | undefined {
+  const today = dayAt(setting.nowMs, setting.zone);
+  return (
+    insightsIn(logbook, daysEnding(today, 2), setting)[0] ??
+    insightsIn(logbook, daysEnding(shiftDay(today, -2), NEWS_DAYS - 2), setting)[0]
+  );
+}
+
+/** The last day before `day` that can hold an insight, which is where the feed goes on. */
+export function earlierFeedDay(logbook: FeedLogbook, day: Day): Day | undefined {
+  const dayBefore = shiftDay(day, -1);
+  const logged = (['meal', 'weight', 'typedReading', 'sensorDay'] as const)
+    .flatMap((kind) =>
+      logbook
+        .days(kind)
+        .filter((each) => each < day)
+        .slice(-1),
+    )
+    .sort()
+    .at(-1);
+  // That day's week is recapped on the Monday after it.
+  return logged && [shiftDay(mondayOf(logged), 8), dayBefore].sort()[0];
+}
