@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
 
 const APP_ID = 'app.metabolicwellness';
 
@@ -55,4 +56,8 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+// expo-notifications signs up for push, but every notification here is made on the phone.
+export default withEntitlementsPlist(config, (mod) => {
+  delete mod.modResults['aps-environment'];
+  return mod;
+});

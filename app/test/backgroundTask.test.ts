@@ -31,7 +31,11 @@ afterEach(() => {
 
 test('is registered for every 15 minutes, and survives a restart of the phone', async () => {
   await scheduleBackgroundRounds();
-  expect(registerTaskAsync).toHaveBeenCalledWith(taskName, { minimumInterval: 900, stopOnTerminate: false, startOnBoot: true });
+  expect(registerTaskAsync).toHaveBeenCalledWith(taskName, {
+    minimumInterval: 900,
+    stopOnTerminate: false,
+    startOnBoot: true,
+  });
 });
 
 test('reads the sensor and uploads, with no screen mounted', async () => {

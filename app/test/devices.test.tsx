@@ -13,9 +13,16 @@ const press = async (name) => {
 };
 
 test("a picked file is previewed and stored, and the picker's copy is deleted", async () => {
-  const copy = { exists: true, delete: jest.fn(), text: async () => clarityCsv([['2025-03-20T08:00:00', 104]]) };
+  const copy = {
+    exists: true,
+    delete: jest.fn(),
+    text: async () => clarityCsv([['2025-03-20T08:00:00', 104]]),
+  };
   File.mockImplementation(() => copy);
-  getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ name: 'march.csv', uri: 'file:///cache/a', size: 300 }] });
+  getDocumentAsync.mockResolvedValue({
+    canceled: false,
+    assets: [{ name: 'march.csv', uri: 'file:///cache/a', size: 300 }],
+  });
   const store = await renderMember();
 
   await goTo('Devices');

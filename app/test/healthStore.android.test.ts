@@ -1,5 +1,10 @@
 import { readingsBetween } from '@metabolic/core/glucose/readings';
-import { ExerciseType, RelationToMeal, SdkAvailabilityStatus, SpecimenSource } from 'react-native-health-connect';
+import {
+  ExerciseType,
+  RelationToMeal,
+  SdkAvailabilityStatus,
+  SpecimenSource,
+} from 'react-native-health-connect';
 import { connectHealthStore, healthLink, importFromHealthStore } from '@/lib/health/healthLink';
 import { signedInMember } from './support/signedInMember';
 import { healthConnect } from './support/simulatedHealthConnect';
@@ -42,7 +47,9 @@ afterEach(() => jest.useRealTimers());
 test('imports a session with its active energy in kcal, and follows an edit', async () => {
   healthConnect.activeKcal = 250;
   await connectAndImport();
-  expect(workouts()).toMatchObject([{ id: 'ride', activity: 'Cycling', minutes: 30, kcal: 250, source: 'health' }]);
+  expect(workouts()).toMatchObject([
+    { id: 'ride', activity: 'Cycling', minutes: 30, kcal: 250, source: 'health' },
+  ]);
   expect(healthConnect.granted.every(({ accessType }) => accessType === 'read')).toBe(true);
 
   healthConnect.records.ExerciseSession = [ride('07:45')];
@@ -53,7 +60,10 @@ test('imports a session with its active energy in kcal, and follows an edit', as
 test('reads every page of glucose, and keeps finger pricks apart', async () => {
   healthConnect.records.BloodGlucose = [
     ...['10:00', '10:05', '10:10', '10:15'].map((clock, index) => glucose(clock, 100 + index)),
-    glucose('11:00', 92, { specimenSource: SpecimenSource.CAPILLARY_BLOOD, relationToMeal: RelationToMeal.FASTING }),
+    glucose('11:00', 92, {
+      specimenSource: SpecimenSource.CAPILLARY_BLOOD,
+      relationToMeal: RelationToMeal.FASTING,
+    }),
   ];
   await connectAndImport();
   const { readings } = readingsBetween(member.store.logbook, { fromMs: NOW - 86_400_000, toMs: NOW });

@@ -9,7 +9,8 @@ let kit;
 beforeEach(() => {
   jest.useFakeTimers({ now: NOW });
   kit = { available: true, locked: false, workouts: [], glucose: [], asked: [] };
-  const answer = (done, result) => (kit.locked ? done({ message: 'Protected health data is inaccessible' }) : done(null, result));
+  const answer = (done, result) =>
+    kit.locked ? done({ message: 'Protected health data is inaccessible' }) : done(null, result);
   // As under the New Architecture, the methods are inherited: a copy of the module has none.
   NativeModules.AppleHealthKit = Object.create({
     isAvailable: (done) => done(null, kit.available),
@@ -31,8 +32,14 @@ async function connected(records) {
   await connectHealthStore(member);
   return member;
 }
-const sample = (id, clock, value, metadata) => ({ id, startDate: `2026-05-04T${clock}:00.000-0400`, value, metadata });
-const readingsOf = ({ store }) => readingsBetween(store.logbook, { fromMs: NOW - 86_400_000, toMs: NOW }).readings;
+const sample = (id, clock, value, metadata) => ({
+  id,
+  startDate: `2026-05-04T${clock}:00.000-0400`,
+  value,
+  metadata,
+});
+const readingsOf = ({ store }) =>
+  readingsBetween(store.logbook, { fromMs: NOW - 86_400_000, toMs: NOW }).readings;
 
 test('asks to read two types and write none, and does not claim to know the answer', async () => {
   expect(await connectHealthStore(await signedInMember())).toBe('undisclosed');
@@ -46,7 +53,16 @@ test('stays off on a device without HealthKit', async () => {
 
 test('imports a workout once, by its time without pauses, as soon as there is a weight', async () => {
   const start = '2026-05-04T07:00:00.000-0400';
-  kit.workouts = [{ id: 'W1', activityName: 'TableTennis', start, end: '2026-05-04T08:00:00.000-0400', duration: 1800, calories: 0 }];
+  kit.workouts = [
+    {
+      id: 'W1',
+      activityName: 'TableTennis',
+      start,
+      end: '2026-05-04T08:00:00.000-0400',
+      duration: 1800,
+      calories: 0,
+    },
+  ];
   const member = await connected([]);
   await importFromHealthStore(member);
   await member.store.save([{ kind: 'weight', body: { at: '2026-05-04T09:00:00+00:00', weightKg: 80 } }]);
@@ -54,13 +70,18 @@ test('imports a workout once, by its time without pauses, as soon as there is a 
   await importFromHealthStore(member);
 
   const workouts = member.store.logbook.list('exercise');
-  expect(workouts).toMatchObject([{ id: 'W1', source: 'health', activity: 'Table tennis', minutes: 30, kcal: 160 }]);
+  expect(workouts).toMatchObject([
+    { id: 'W1', source: 'health', activity: 'Table tennis', minutes: 30, kcal: 160 },
+  ]);
   expect(Date.parse(workouts[0].startedAt)).toBe(Date.UTC(2026, 4, 4, 11));
 });
 
 test('imports glucose in mg/dL, also what another app writes late, and keeps meter values apart', async () => {
   const member = await connected();
-  kit.glucose = [sample('a', '13:05', 112), sample('m', '12:00', 95, { HKWasUserEntered: true, HKBloodGlucoseMealTime: 1 })];
+  kit.glucose = [
+    sample('a', '13:05', 112),
+    sample('m', '12:00', 95, { HKWasUserEntered: true, HKBloodGlucoseMealTime: 1 }),
+  ];
   await importFromHealthStore(member);
   kit.glucose.push(sample('b', '03:00', 88));
   await importFromHealthStore(member);

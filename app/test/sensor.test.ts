@@ -17,7 +17,8 @@ let keeper;
 
 const wait = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
 const link = () => sensorLink.read(member.store.logbook);
-const stored = () => readingsBetween(member.store.logbook, { fromMs: Date.now() - 20 * 1440 * MINUTE, toMs: Date.now() });
+const stored = () =>
+  readingsBetween(member.store.logbook, { fromMs: Date.now() - 20 * 1440 * MINUTE, toMs: Date.now() });
 const values = () => stored().readings.map(({ mgdl }) => mgdl);
 const askedFrom = () => sensor.writes.map(({ bytes }) => bytes[3] ?? 0);
 
@@ -165,7 +166,13 @@ test("a new session's readings are timed from its own start", async () => {
   await wait();
   const minutesAgo = ({ atMs, mgdl }) => [Math.round((Date.now() - atMs) / MINUTE), mgdl];
   expect(stored().readings.map(minutesAgo)).toEqual([
-    [82, 100], [77, 101], [72, 102], [67, 103], [62, 104], [5, 140], [0, 141],
+    [82, 100],
+    [77, 101],
+    [72, 102],
+    [67, 103],
+    [62, 104],
+    [5, 140],
+    [0, 141],
   ]);
 });
 

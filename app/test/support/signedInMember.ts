@@ -5,7 +5,13 @@ import { onboardedChanges } from '../../../core/test/support/records';
 
 /** A signed-in member of 80 kg, with no screen mounted. */
 export async function signedInMember(records = onboardedChanges()) {
-  const account = { token: randomUUID(), userId: randomUUID(), phone: '+12025550100', role: 'member', isNew: false };
+  const account = {
+    token: randomUUID(),
+    userId: randomUUID(),
+    phone: '+12025550100',
+    role: 'member',
+    isNew: false,
+  };
   const store = await openUserStore(account.userId);
   await store.save(records);
   saveSession(account);

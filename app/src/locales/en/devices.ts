@@ -92,12 +92,12 @@ export const devices = {
   import: {
     title: 'Import a file',
     intro: 'Bring in your sensor’s history',
-    introDetail: 'You see what was found before anything is saved.',
+    introDetail: 'You check it before anything is saved.',
     choose: 'Choose a file',
     chooseAnother: 'Choose another file',
     formats: { clarity: 'Dexcom Clarity', libreView: 'LibreView', nightscout: 'Nightscout' },
     howTo: {
-      clarity: 'On the Clarity website, choose Export to get a CSV file.',
+      clarity: 'On the Clarity website, choose Export.',
       libreView: 'On the LibreView website, choose Download glucose data.',
       nightscout: 'Save your site’s entries as a JSON file.',
     },
@@ -123,7 +123,7 @@ export const devices = {
     allHeld: 'You already have every reading in this file.',
     confirm: 'Import {{readings}}',
     done: '{{readings}} imported',
-    doneDetail: 'You can remove this import in Devices at any time.',
+    doneDetail: 'You can remove them again in Devices.',
     seeGlucose: 'See my glucose',
     saveFailed:
       'Not everything could be saved. Check that your phone has free space, then import again. Nothing is added twice.',

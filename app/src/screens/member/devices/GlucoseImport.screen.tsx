@@ -58,7 +58,7 @@ export function GlucoseImportScreen({ navigation }: ScreenProps<'GlucoseImport'>
         </PageLayout>
       );
     case 'preview':
-      return <ImportPreview found={step.found} onImport={store} onPickAnother={pick} />;
+      return <ImportPreview key={step.found.key} found={step.found} onImport={store} onPickAnother={pick} />;
     case 'done': {
       const seeGlucose = (): void =>
         navigation.popTo('Tabs', {

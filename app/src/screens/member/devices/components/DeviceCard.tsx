@@ -66,13 +66,8 @@ export function LinkButtons({ onSync, onDisconnect, farewell }: LinkButtonsProps
   const disconnect = useAttempt(onDisconnect, farewell);
   return (
     <ButtonRow>
-      <PillButton variant="secondary" className="grow basis-32" label={t('devices.syncNow')} {...sync} />
-      <PillButton
-        variant="secondary"
-        className="grow basis-32"
-        label={t('devices.disconnect')}
-        {...disconnect}
-      />
+      <PillButton variant="secondary" className="grow px-3" label={t('devices.syncNow')} {...sync} />
+      <PillButton variant="secondary" className="grow px-3" label={t('devices.disconnect')} {...disconnect} />
     </ButtonRow>
   );
 }

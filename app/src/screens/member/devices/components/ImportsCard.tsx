@@ -5,7 +5,9 @@ import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { useMemo, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { askToConfirm } from '@/components/confirm';
+import { Copy } from '@/components/Copy';
 import { useNotice } from '@/components/Notice';
 import { Panel } from '@/components/Panel';
 import { PillButton } from '@/components/PillButton';
@@ -36,22 +38,25 @@ function StoredOrigin({ origin: { id, label } }: { origin: Entry<'glucoseOrigin'
       notify(t('devices.stored.removed'));
   }
   return (
-    <Row
-      title={label}
-      detail={
-        extent &&
-        `${readingCount(extent.count)} · ${period(dayAt(extent.fromMs, zone), dayAt(extent.toMs, zone))}`
-      }
-      end={
-        <PillButton
-          variant="dangerLink"
-          className="-mr-3"
-          label={t('devices.stored.remove')}
-          aria-label={t('devices.stored.removeNamed', { name: label })}
-          onPress={remove}
-        />
-      }
-    />
+    <View className="flex-row items-center gap-3 border-border border-t pt-3">
+      <View className="flex-1">
+        <Copy variant="label" numberOfLines={2}>
+          {label}
+        </Copy>
+        {extent && (
+          <Copy variant="caption">
+            {readingCount(extent.count)} · {period(dayAt(extent.fromMs, zone), dayAt(extent.toMs, zone))}
+          </Copy>
+        )}
+      </View>
+      <PillButton
+        variant="dangerLink"
+        className="-mr-3"
+        label={t('devices.stored.remove')}
+        aria-label={t('devices.stored.removeNamed', { name: label })}
+        onPress={remove}
+      />
+    </View>
   );
 }
 

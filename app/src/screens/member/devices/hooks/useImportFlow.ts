@@ -6,6 +6,7 @@ import type {
 } from '@metabolic/core/glucose/import/parsedExport';
 import { parseExport } from '@metabolic/core/glucose/import/parseExport';
 import type { SensorReading } from '@metabolic/core/glucose/readings';
+import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useWorkspace } from '@/contexts/Workspace.context';
 import { useSingleRun } from '@/hooks/useSingleRun';
@@ -14,6 +15,8 @@ import { pickTextFile } from '@/lib/import/pickedFile';
 import { storeImport } from '@/lib/import/storeImport';
 
 export interface FoundExport {
+  /** New for each pick, so that one file's zone and date order never carry over to the next. */
+  key: string;
   fileName: string;
   parsed: ParsedExport;
 }
@@ -60,7 +63,7 @@ export function useImportFlow(): ImportFlow {
     setStep(
       'problem' in parsed
         ? { name: 'refused', fileName, ...parsed }
-        : { name: 'preview', found: { fileName, parsed } },
+        : { name: 'preview', found: { key: randomUUID(), fileName, parsed } },
     );
   });
 
