@@ -23,6 +23,11 @@
   --color-protein: #f43f5e;
   --color-fat: #eab308;
   --color-fiber: #22c55e;
+  --color-band-very-low: #b91f24;
+  --color-band-low: #f87171;
+  --color-band-in-range: #22c55e;
+  --color-band-high: #facc15;
+  --color-band-very-high: #f97316;
 }
 
 @layer theme {

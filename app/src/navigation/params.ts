@@ -34,7 +34,7 @@ export type RouteParams = {
   WeekPlan: undefined;
 
   MealPage: { mealId: string };
-  TypedReading: { id?: string; tag?: 'fasting' | 'beforeMeal' | 'afterMeal' } | undefined;
+  TypedReading: { id?: string; tag?: 'fasting' | 'beforeMeal' | 'afterMeal'; at?: Moment } | undefined;
 
   Devices: undefined;
   GlucoseImport: undefined;

@@ -4,11 +4,12 @@ import { utcDay } from '../time/day';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/duration';
 import { readingsBetween, type SensorLogbook } from './readings';
 import { unpackDay, type SensorReading } from './sensorReading';
+import { trendOf } from './sensorValue';
 import { typedReadingsBetween, withInstant } from './typedReading';
 
 export const TREND_LASTS_MS = 15 * MINUTE_MS;
 export const STALE_AFTER_MS = HOUR_MS;
-export const RECENT_MS = 6 * HOUR_MS;
+export const RECENT_MS = { sensor: 6 * HOUR_MS, sample: 6 * HOUR_MS, typed: 7 * DAY_MS } as const;
 
 /** A sensor's clock can run a little ahead of the phone's. */
 export const CLOCK_SLACK_MS = 5 * MINUTE_MS;
@@ -16,24 +17,21 @@ export const CLOCK_SLACK_MS = 5 * MINUTE_MS;
 export interface LatestGlucose extends SensorReading {
   from: 'sensor' | 'typed' | 'sample';
   ageMs: number;
-  /** The sensor's readings in the six hours that end with this one. */
+  /** The readings of its kind in the `RECENT_MS` that end with this one. */
   recent: SensorReading[];
 }
 
 /** Staleness follows the reading's own time: a sync that succeeds can still bring old readings. */
 export const isStale = (readingMs: number, nowMs: number): boolean => nowMs - readingMs > STALE_AFTER_MS;
 
-/** From the rate of change over about 15 minutes, with the arrows' usual limits of 1 and 2 mg/dL a minute. */
+/** From the rate of change over about 15 minutes. */
 export function derivedTrend(readings: readonly SensorReading[]): Trend | undefined {
   const last = readings.at(-1);
   if (!last) return undefined;
   const minutesBefore = ({ atMs }: SensorReading): number => (last.atMs - atMs) / MINUTE_MS;
   const earlier = readings.find((reading) => minutesBefore(reading) <= 17);
   if (!earlier || minutesBefore(earlier) < 9 || earlier.beyondRange || last.beyondRange) return undefined;
-  const perMinute = (last.mgdl - earlier.mgdl) / minutesBefore(earlier);
-  if (Math.abs(perMinute) < 1) return 'flat';
-  if (perMinute > 0) return perMinute > 2 ? 'rising_fast' : 'rising';
-  return perMinute < -2 ? 'falling_fast' : 'falling';
+  return trendOf((last.mgdl - earlier.mgdl) / minutesBefore(earlier));
 }
 
 function newestSensorMs(logbook: SensorLogbook, isSample: boolean, untilMs: number): number | undefined {
@@ -60,7 +58,7 @@ function latestFromSensor(
 ): LatestGlucose | undefined {
   const toMs = newestSensorMs(logbook, isSample, nowMs + CLOCK_SLACK_MS);
   if (toMs === undefined) return undefined;
-  const trace = readingsBetween(logbook, { fromMs: toMs - RECENT_MS, toMs });
+  const trace = readingsBetween(logbook, { fromMs: toMs - RECENT_MS.sensor, toMs });
   const reading = trace.readings.at(-1);
   if (!reading) return undefined;
   const ageMs = Math.max(0, nowMs - reading.atMs);
@@ -77,10 +75,14 @@ function latestTyped(logbook: Logbook<'typedReading'>, nowMs: number): LatestGlu
   const entry = latestEntry(logbook, 'typedReading');
   if (!entry) return undefined;
   // After a flight west over midnight, the newest reading is filed under an earlier day.
-  const fromMs = withInstant(entry).atMs;
-  const { atMs, mgdl } =
-    typedReadingsBetween(logbook, { fromMs, toMs: fromMs + DAY_MS }).at(-1) ?? withInstant(entry);
-  return { atMs, mgdl, from: 'typed', ageMs: Math.max(0, nowMs - atMs), recent: [] };
+  const filedLast = withInstant(entry);
+  const around = typedReadingsBetween(logbook, {
+    fromMs: filedLast.atMs - RECENT_MS.typed,
+    toMs: filedLast.atMs + DAY_MS,
+  });
+  const { atMs, mgdl } = around.at(-1) ?? filedLast;
+  const recent = around.filter((reading) => atMs - reading.atMs <= RECENT_MS.typed);
+  return { atMs, mgdl, from: 'typed', ageMs: Math.max(0, nowMs - atMs), recent };
 }
 
 /** The newest real reading, typed or from a sensor. A sample one stands in only while that is stale or absent. */

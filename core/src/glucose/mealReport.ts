@@ -111,7 +111,6 @@ function reportFrom(
   if (response && hasGap(curve, minutesSinceMeal)) labels.push('gap');
   if (hasMealNearby(logbook, meal)) labels.push('mealNearby');
 
-  const beyondRange = readings.filter((reading) => reading.beyondRange === 'high');
   return {
     meal,
     response,
@@ -123,7 +122,7 @@ function reportFrom(
     readingsBefore: curve.filter(inBaseline).length,
     readingsInWindow: curve.filter(inWindow).length,
     followedToEnd: curve.some(({ minutes }) => minutes >= RETURN_MINUTES),
-    peakBeyondRange: curveAround(eatenMs, beyondRange).some(inWindow),
+    peakBeyondRange: curve.some((point) => inWindow(point) && point.beyondRange === 'high'),
   };
 }
 

@@ -17,9 +17,8 @@ export const isGap = (fromMinutes: number, toMinutes: number): boolean =>
   toMinutes - fromMinutes > GAP_MINUTES + TOLERANCE;
 
 /** A value at some minutes after a meal began. */
-export interface CurvePoint {
+export interface CurvePoint extends Pick<SensorReading, 'mgdl' | 'beyondRange'> {
   minutes: number;
-  mgdl: number;
 }
 
 /** Unrounded, except for the minutes to baseline and the score. */
@@ -41,7 +40,7 @@ export interface MealResponse {
 export const curveAround = (eatenMs: number, readings: readonly SensorReading[]): CurvePoint[] =>
   readings
     .filter(({ needsCalibration }) => !needsCalibration)
-    .map(({ atMs, mgdl }) => ({ minutes: (atMs - eatenMs) / MINUTE_MS, mgdl }));
+    .map(({ atMs, mgdl, beyondRange }) => ({ minutes: (atMs - eatenMs) / MINUTE_MS, mgdl, beyondRange }));
 
 export const inBaseline = ({ minutes }: CurvePoint): boolean => minutes >= -BASELINE_MINUTES && minutes < 0;
 

@@ -8,6 +8,7 @@ export interface GlucoseStatistics {
   cvPercent: number;
   gmiPercent: number;
   highest: SensorReading;
+  lowest: SensorReading;
   percentIn: Record<Band, number>;
 }
 
@@ -17,6 +18,7 @@ export const meanOf = (values: readonly number[]): number =>
 export function glucoseStatistics(readings: readonly SensorReading[]): GlucoseStatistics | undefined {
   let [highest] = readings;
   if (!highest) return undefined;
+  let lowest = highest;
   const meanMgdl = meanOf(readings.map(({ mgdl }) => mgdl));
   const percentIn = { veryLow: 0, low: 0, inRange: 0, high: 0, veryHigh: 0 };
   let squares = 0;
@@ -24,6 +26,7 @@ export function glucoseStatistics(readings: readonly SensorReading[]): GlucoseSt
     squares += (reading.mgdl - meanMgdl) ** 2;
     percentIn[bandOf(reading.mgdl)]++;
     if (reading.mgdl > highest.mgdl) highest = reading;
+    if (reading.mgdl < lowest.mgdl) lowest = reading;
   }
   for (const band of BANDS) percentIn[band] *= 100 / readings.length;
   const sdMgdl = Math.sqrt(squares / Math.max(1, readings.length - 1));
@@ -34,6 +37,7 @@ export function glucoseStatistics(readings: readonly SensorReading[]): GlucoseSt
     // Bergenstal et al., Diabetes Care 2018.
     gmiPercent: 3.31 + 0.02392 * meanMgdl,
     highest,
+    lowest,
     percentIn,
   };
 }

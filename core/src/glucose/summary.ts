@@ -51,7 +51,12 @@ export interface GlucoseSummary {
 }
 
 /** The 14 days that end with `day`. */
-export function glucoseSummary(logbook: GlucoseLogbook, day: Day, zone: Zone, nowMs: number): GlucoseSummary {
+export function glucoseSummary(
+  logbook: Logbook<'glucoseOrigin' | 'sensorDay' | 'typedReading'>,
+  day: Day,
+  zone: Zone,
+  nowMs: number,
+): GlucoseSummary {
   const range = daysEnding(day, SUMMARY_DAYS);
   const firstDay = dayBounds(range.from, zone);
   const { endMs } = dayBounds(day, zone);

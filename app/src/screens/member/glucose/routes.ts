@@ -1,3 +1,8 @@
 import type { FeatureRoutes } from '@/navigation/params';
+import { MealPageScreen } from './MealPage.screen';
+import { TypedReadingSheet } from './sheets/TypedReading.sheet';
 
-export const glucoseRoutes: FeatureRoutes = {};
+export const glucoseRoutes: FeatureRoutes = {
+  pages: { MealPage: () => MealPageScreen },
+  sheets: { TypedReading: () => TypedReadingSheet },
+};

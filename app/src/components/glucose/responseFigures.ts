@@ -1,0 +1,45 @@
+import type { AverageResponse } from '@metabolic/core/glucose/comparison';
+import type { MealReport } from '@metabolic/core/glucose/mealReport';
+import type { MealResponse } from '@metabolic/core/glucose/mealResponse';
+import type { GlucoseUnit } from '@metabolic/core/units/glucose';
+import { t } from 'i18next';
+import { formatReading, formatRise } from '@/lib/format/glucose';
+import { formatGlucose } from '@/lib/format/number';
+import { formatMinutes } from '@/lib/format/time';
+import type { Figure } from './Figures';
+
+const timeToReturn = (minutes: number): string => (minutes === 0 ? '–' : formatMinutes(minutes));
+
+export function responseFigures(
+  { riseMgdl, peakMgdl, minutesToBaseline }: MealResponse,
+  { followedToEnd, peakBeyondRange }: MealReport,
+  unit: GlucoseUnit,
+): Figure[] {
+  const notBack = t(followedToEnd ? 'glucose.response.notBack' : 'glucose.response.notBackYet');
+  return [
+    { label: t('glucose.response.rise'), value: formatRise(riseMgdl, unit) },
+    {
+      label: t('glucose.response.peak'),
+      value: formatReading({ mgdl: peakMgdl, beyondRange: peakBeyondRange ? 'high' : undefined }, unit),
+    },
+    {
+      label: t('glucose.response.backIn'),
+      value: minutesToBaseline === null ? notBack : timeToReturn(minutesToBaseline),
+    },
+  ];
+}
+
+export function averageFigures(
+  { riseMgdl, peakMgdl, minutesToBaseline, daysNotBack }: AverageResponse,
+  unit: GlucoseUnit,
+): Figure[] {
+  return [
+    { label: t('glucose.response.rise'), value: formatRise(riseMgdl, unit) },
+    { label: t('glucose.response.peak'), value: formatGlucose(peakMgdl, unit) },
+    {
+      label: t('glucose.response.backIn'),
+      value: timeToReturn(minutesToBaseline ?? 0),
+      note: daysNotBack > 0 ? t('glucose.compare.daysNotBack', { count: daysNotBack }) : undefined,
+    },
+  ];
+}

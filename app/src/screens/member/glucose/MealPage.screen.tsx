@@ -1,0 +1,45 @@
+import { METER_AFTER } from '@metabolic/core/glucose/mealReport';
+import { MINUTE_MS } from '@metabolic/core/time/duration';
+import { instantOf } from '@metabolic/core/time/moment';
+import { t } from 'i18next';
+import Utensils from 'lucide-react-native/icons/utensils';
+import type { ReactNode } from 'react';
+import { EmptyState } from '@/components/EmptyState';
+import { MealDetails } from '@/components/glucose/MealDetails';
+import { PillButton } from '@/components/PillButton';
+import { useLogbook } from '@/hooks/useLogbook';
+import { PageLayout } from '@/layouts/Page.layout';
+import type { ScreenProps } from '@/navigation/params';
+
+export function MealPageScreen({ navigation, route }: ScreenProps<'MealPage'>): ReactNode {
+  const { mealId } = route.params;
+  const meal = useLogbook('meal').get('meal', mealId);
+  if (!meal) {
+    return (
+      <PageLayout title={t('glucose.meal.title')}>
+        <EmptyState icon={Utensils} title={t('glucose.meal.gone')}>
+          <PillButton variant="secondary" label={t('common.done')} onPress={navigation.goBack} />
+        </EmptyState>
+      </PageLayout>
+    );
+  }
+
+  const addReading = (): void => {
+    const isAfter = Date.now() - instantOf(meal.eatenAt) >= METER_AFTER.from * MINUTE_MS;
+    navigation.navigate('TypedReading', { tag: isAfter ? 'afterMeal' : undefined });
+  };
+  return (
+    <PageLayout
+      title={t(`mealTypes.${meal.mealType}`)}
+      action={
+        <PillButton
+          variant="link"
+          label={t('common.edit')}
+          onPress={() => navigation.navigate('MealEditor', { mealId })}
+        />
+      }
+    >
+      <MealDetails meal={meal} onAddReading={addReading} />
+    </PageLayout>
+  );
+}
