@@ -16,9 +16,13 @@ const config: ExpoConfig = {
     package: APP_ID,
     // The store's key stays in this phone's keystore, so a restored copy could not be read.
     allowBackup: false,
-    permissions: ['EXERCISE', 'ACTIVE_CALORIES_BURNED', 'BLOOD_GLUCOSE', 'HEALTH_DATA_IN_BACKGROUND'].map(
-      (type) => `android.permission.health.READ_${type}`,
-    ),
+    permissions: [
+      // Without it, Android may hold a dose reminder back to save battery.
+      'android.permission.SCHEDULE_EXACT_ALARM',
+      ...['EXERCISE', 'ACTIVE_CALORIES_BURNED', 'BLOOD_GLUCOSE', 'HEALTH_DATA_IN_BACKGROUND'].map(
+        (type) => `android.permission.health.READ_${type}`,
+      ),
+    ],
     // Expo's template and libraries ask for these, and the app has no use for them.
     blockedPermissions: ['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW'].map(
       (name) => `android.permission.${name}`,
@@ -33,7 +37,7 @@ const config: ExpoConfig = {
     '@react-native-community/datetimepicker',
     'expo-font',
     'expo-localization',
-    'expo-notifications',
+    ['expo-notifications', { icon: './src/assets/notification-icon.png', color: '#0A6CD6' }],
     'expo-background-fetch',
     'react-native-health-connect',
     [

@@ -3,6 +3,7 @@ import './global.css';
 import '@/lib/zodSetup';
 import '@/lib/i18n';
 import '@/lib/offlineShell';
+import '@/lib/notifier/answers';
 import '@/lib/background/backgroundTask';
 import { App } from '@/App';
 

@@ -44,3 +44,4 @@ jest.mock('expo-background-fetch', () => ({
 }));
 jest.mock('react-native-ble-plx', () => require('./simulatedSensor').bleLibrary);
 jest.mock('react-native-health-connect', () => require('./simulatedHealthConnect').healthConnectLibrary);
+jest.mock('expo-notifications', () => require('./notificationCentre'));
