@@ -1,7 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
+import { EnergyCard } from '@/components/meals/EnergyCard';
+import { useToday } from '@/hooks/useTime';
 import { TabLayout } from '@/layouts/Tab.layout';
+import { AddButtons } from './components/AddButtons';
+import { ScheduleCard } from './components/ScheduleCard';
 
 export function TodayScreen(): ReactNode {
-  return <TabLayout title={t('tabs.Today')}>{null}</TabLayout>;
+  const navigation = useNavigation();
+  const today = useToday();
+  return (
+    <TabLayout title={t('tabs.Today')}>
+      <EnergyCard
+        day={today}
+        onPress={() => navigation.navigate('Tabs', { screen: 'Meals', params: { day: today } })}
+      />
+      <AddButtons />
+      <ScheduleCard />
+    </TabLayout>
+  );
 }

@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { t } from 'i18next';
+import Droplet from 'lucide-react-native/icons/droplet';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Footprints from 'lucide-react-native/icons/footprints';
+import Utensils from 'lucide-react-native/icons/utensils';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Copy } from '@/components/Copy';
+import { IconDisc } from '@/components/Icon';
+import { Tap } from '@/components/Tap';
+import { useNothingLogged } from '../hooks/useNothingLogged';
+
+const BUTTONS = [
+  { name: 'meal', icon: Utensils, route: 'MealEditor' },
+  { name: 'glucose', icon: Droplet, route: 'TypedReading' },
+  { name: 'exercise', icon: Footprints, route: 'ExerciseEntry' },
+  { name: 'more', icon: Ellipsis, route: 'MoreLogs' },
+] as const;
+
+export function AddButtons(): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <>
+      {useNothingLogged() && (
+        <View className="items-center px-2 pt-1">
+          <Copy variant="heading" className="text-center">
+            {t('today.nothingLogged')}
+          </Copy>
+          <Copy variant="caption" className="text-center">
+            {t('today.nothingLoggedHelp')}
+          </Copy>
+        </View>
+      )}
+      <View className="flex-row flex-wrap gap-2">
+        {BUTTONS.map(({ name, icon, route }) => (
+          <Tap
+            key={name}
+            aria-label={t(`today.add.${name}.spoken`)}
+            onPress={() => navigation.navigate(route)}
+            className="min-w-16 grow items-center rounded-3xl bg-surface px-1 py-3"
+          >
+            <View className="min-w-14 items-center gap-1.5">
+              <IconDisc icon={icon} className="rounded-xl" />
+              <Copy variant="label" className="font-semibold text-[0.8125rem]">
+                {t(`today.add.${name}.label`)}
+              </Copy>
+            </View>
+          </Tap>
+        ))}
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import type { ClockTime } from '@metabolic/core/time/moment';
+import { t } from 'i18next';
+import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Copy } from '@/components/Copy';
+import { Icon, IconDisc } from '@/components/Icon';
+import { PillButton } from '@/components/PillButton';
+import { Tag, type Tint } from '@/components/Tag';
+import { Tap } from '@/components/Tap';
+import { formatClock } from '@/lib/format/time';
+
+/** One thing in the day, planned or done. */
+export interface ScheduleLine {
+  /** Unique across every source. */
+  key: string;
+  time: ClockTime;
+  icon: LucideIcon;
+  title: string;
+  detail?: string;
+  /** Nothing more to do: the icon becomes a tick. */
+  done?: boolean;
+  /** Such as "Missed". */
+  status?: { label: string; tone?: Tint };
+  onPress: () => unknown;
+  /** The first is the main one. `spoken` names the line too, and holds the label's words. */
+  actions?: { label: string; spoken: string; onPress: () => unknown }[];
+}
+
+export function ScheduleRow({ line, isNext }: { line: ScheduleLine; isNext: boolean }): ReactNode {
+  const { time, icon, title, detail, done, status, onPress, actions = [] } = line;
+  const clock = formatClock(time);
+  return (
+    <View testID="schedule-line" className="flex-row flex-wrap items-center justify-end gap-2">
+      <Tap onPress={onPress} className="shrink grow basis-[10rem] flex-row items-center gap-3">
+        {done ? (
+          <View className="size-10 items-center justify-center rounded-full bg-good-tint">
+            <Icon icon={Check} color="good" />
+          </View>
+        ) : (
+          <IconDisc icon={icon} />
+        )}
+        <View className="flex-1 items-start">
+          <Copy variant="overline" tone={isNext ? 'accent' : 'muted'}>
+            {done ? t('today.doneAt', { clock }) : isNext ? t('today.nextAt', { clock }) : clock}
+          </Copy>
+          <Copy variant="strong">{title}</Copy>
+          {detail ? (
+            <Copy variant="caption" numberOfLines={2}>
+              {detail}
+            </Copy>
+          ) : null}
+        </View>
+        {status && <Tag {...status} />}
+      </Tap>
+      {actions.map((action, index) => (
+        <PillButton
+          key={action.label}
+          label={action.label}
+          aria-label={action.spoken}
+          onPress={action.onPress}
+          variant={isNext && index === 0 ? 'primary' : 'secondary'}
+          className="min-h-11 px-4"
+        />
+      ))}
+    </View>
+  );
+}

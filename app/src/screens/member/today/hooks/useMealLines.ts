@@ -1,0 +1,58 @@
+import { openPlansOn, planEaten } from '@metabolic/core/meals/plans';
+import type { Entry } from '@metabolic/core/sync/kinds';
+import { singleDay, type Day } from '@metabolic/core/time/day';
+import { clockOf } from '@metabolic/core/time/moment';
+import { useNavigation } from '@react-navigation/native';
+import { t } from 'i18next';
+import { MEAL_ICONS } from '@/components/mealIcons';
+import { kcalText, partNames } from '@/components/meals/wording';
+import { useLogbook } from '@/hooks/useLogbook';
+import { useSave } from '@/hooks/useSave';
+import { deviceZone } from '@/lib/clock';
+import { formatClock } from '@/lib/format/time';
+import type { ScheduleLine } from '../components/ScheduleRow';
+
+const describe = ({
+  mealType,
+  items,
+}: Entry<'meal' | 'mealPlan'>): Pick<ScheduleLine, 'icon' | 'title' | 'detail'> => ({
+  icon: MEAL_ICONS[mealType],
+  title: t(`mealTypes.${mealType}`),
+  detail: `${kcalText(items)} · ${partNames(items)}`,
+});
+
+/** The meals eaten, and the planned ones still to come. */
+export function useMealLines(today: Day): ScheduleLine[] {
+  const navigation = useNavigation();
+  const logbook = useLogbook('meal', 'mealPlan');
+  const save = useSave();
+
+  function logPlan(plan: Entry<'mealPlan'>): Promise<unknown> {
+    const change = planEaten(logbook, plan, Date.now(), deviceZone);
+    const clock = formatClock(clockOf(change.body.eatenAt));
+    return save([change], t('meals.loggedAt', { meal: t(`mealTypes.${plan.mealType}`), clock }));
+  }
+
+  return [
+    ...logbook.list('meal', singleDay(today)).map((meal) => ({
+      ...describe(meal),
+      key: `meal ${meal.id}`,
+      time: clockOf(meal.eatenAt),
+      done: true,
+      onPress: () => navigation.navigate('MealPage', { mealId: meal.id }),
+    })),
+    ...openPlansOn(logbook, today).map((plan) => ({
+      ...describe(plan),
+      key: `mealPlan ${plan.id}`,
+      time: plan.time,
+      onPress: () => navigation.navigate('WeekPlan'),
+      actions: [
+        {
+          label: t('meals.log'),
+          spoken: t('meals.logPlanned', { meal: t(`mealNames.${plan.mealType}`) }),
+          onPress: () => logPlan(plan),
+        },
+      ],
+    })),
+  ];
+}

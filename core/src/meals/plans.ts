@@ -1,0 +1,43 @@
+import type { Entry } from '../sync/kinds';
+import type { Change, Logbook } from '../sync/logbook';
+import { singleDay, weekdayOf, type Day } from '../time/day';
+import { dayAt, instantOn, momentAt } from '../time/moment';
+import type { Zone } from '../time/zone';
+import { foodsKey } from './sameFoods';
+
+/** In time order. */
+export const plansOnWeekday = (logbook: Logbook<'mealPlan'>, weekday: number): Entry<'mealPlan'>[] =>
+  logbook
+    .list('mealPlan')
+    .filter(({ weekdays }) => weekdays.includes(weekday))
+    .sort((first, second) => first.time.localeCompare(second.time));
+
+/** The day's plans that are still to eat. A meal of the same type and foods, logged by hand, settles one too. */
+export function openPlansOn(logbook: Logbook<'meal' | 'mealPlan'>, day: Day): Entry<'mealPlan'>[] {
+  const meals = logbook.list('meal', singleDay(day));
+  const open = plansOnWeekday(logbook, weekdayOf(day)).filter(
+    ({ id }) => !meals.some(({ planId }) => planId === id),
+  );
+  for (const meal of meals.filter(({ planId }) => planId === undefined)) {
+    const settled = open.findIndex(
+      (plan) => plan.mealType === meal.mealType && foodsKey(plan.items) === foodsKey(meal.items),
+    );
+    if (settled >= 0) open.splice(settled, 1);
+  }
+  return open;
+}
+
+/** Logs a plan as eaten today: at its time, or now if that has not come yet. */
+export function planEaten(
+  logbook: Logbook<'meal'>,
+  { id: planId, mealType, items, time }: Entry<'mealPlan'>,
+  nowMs: number,
+  zone: Zone,
+): Extract<Change, { kind: 'meal'; body: object }> {
+  const day = dayAt(nowMs, zone);
+  const eatenAt = momentAt(Math.min(nowMs, instantOn(day, time, zone)), zone);
+  // Two devices that log the same plan make one meal; but one since moved to another day is not overwritten.
+  const id = `${planId}/${day}`;
+  const moved = logbook.get('meal', id)?.eatenAt.startsWith(day) === false;
+  return { kind: 'meal', id: moved ? undefined : id, body: { mealType, items, eatenAt, planId } };
+}
