@@ -29,9 +29,18 @@ export type RouteParams = {
   CustomFood: { id?: string; name?: string } | undefined;
 
   MealEditor:
-    | { mealId?: string; mealType?: MealType; eatenAt?: Moment; food?: FoodSnapshot; grams?: number }
+    | {
+        mealId?: string;
+        mealType?: MealType;
+        eatenAt?: Moment;
+        day?: Day;
+        food?: FoodSnapshot;
+        grams?: number;
+      }
     | undefined;
+  MealOptions: { mealId: string };
   WeekPlan: undefined;
+  PlanEditor: { planId?: string; mealId?: string; mealType?: MealType; weekday?: number } | undefined;
 
   MealPage: { mealId: string };
   TypedReading: { id?: string; tag?: 'fasting' | 'beforeMeal' | 'afterMeal'; at?: Moment } | undefined;

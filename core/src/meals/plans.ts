@@ -3,20 +3,24 @@ import type { Change, Logbook } from '../sync/logbook';
 import { singleDay, weekdayOf, type Day } from '../time/day';
 import { dayAt, instantOn, momentAt } from '../time/moment';
 import type { Zone } from '../time/zone';
+import { withCurrentFoods } from './repeats';
 import { foodsKey } from './sameFoods';
 
-/** In time order. */
-export const plansOnWeekday = (logbook: Logbook<'mealPlan'>, weekday: number): Entry<'mealPlan'>[] =>
+/** In time order. A plan is still to be eaten, so it follows corrections to a custom food. */
+export const mealPlans = (logbook: Logbook<'mealPlan' | 'customFood'>): Entry<'mealPlan'>[] =>
   logbook
     .list('mealPlan')
-    .filter(({ weekdays }) => weekdays.includes(weekday))
+    .map((plan) => ({ ...plan, items: withCurrentFoods(logbook, plan.items) }))
     .sort((first, second) => first.time.localeCompare(second.time));
 
 /** The day's plans that are still to eat. A meal of the same type and foods, logged by hand, settles one too. */
-export function openPlansOn(logbook: Logbook<'meal' | 'mealPlan'>, day: Day): Entry<'mealPlan'>[] {
+export function openPlansOn(
+  logbook: Logbook<'meal' | 'mealPlan' | 'customFood'>,
+  day: Day,
+): Entry<'mealPlan'>[] {
   const meals = logbook.list('meal', singleDay(day));
-  const open = plansOnWeekday(logbook, weekdayOf(day)).filter(
-    ({ id }) => !meals.some(({ planId }) => planId === id),
+  const open = mealPlans(logbook).filter(
+    ({ id, weekdays }) => weekdays.includes(weekdayOf(day)) && !meals.some(({ planId }) => planId === id),
   );
   for (const meal of meals.filter(({ planId }) => planId === undefined)) {
     const settled = open.findIndex(

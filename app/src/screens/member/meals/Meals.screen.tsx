@@ -1,7 +1,43 @@
+import type { Day } from '@metabolic/core/time/day';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { t } from 'i18next';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { Segments } from '@/components/fields/Choices';
+import { useChosenDay } from '@/hooks/useChosenDay';
 import { TabLayout } from '@/layouts/Tab.layout';
+import type { TabParams } from '@/navigation/params';
+import { DayView } from './components/DayView';
+import { WeekView } from './components/WeekView';
 
-export function MealsScreen(): ReactNode {
-  return <TabLayout title={t('tabs.Meals')}>{null}</TabLayout>;
+const SPANS = ['day', 'week'] as const;
+
+export function MealsScreen({ route: { params } }: BottomTabScreenProps<TabParams, 'Meals'>): ReactNode {
+  const [day, setDay] = useChosenDay();
+  const [span, setSpan] = useState<(typeof SPANS)[number]>('day');
+  const [followed, setFollowed] = useState<typeof params>();
+
+  function openDay(opened: Day): void {
+    setDay(opened);
+    setSpan('day');
+  }
+  if (params !== followed) {
+    setFollowed(params);
+    if (params?.day) openDay(params.day);
+  }
+
+  return (
+    <TabLayout title={t('tabs.Meals')}>
+      <Segments
+        label={t('meals.span')}
+        options={SPANS.map((value) => ({ value, label: t(`meals.spans.${value}`) }))}
+        value={span}
+        onChange={setSpan}
+      />
+      {span === 'day' ? (
+        <DayView day={day} onChangeDay={setDay} />
+      ) : (
+        <WeekView lastDay={day} onChangeLastDay={setDay} onOpenDay={openDay} />
+      )}
+    </TabLayout>
+  );
 }

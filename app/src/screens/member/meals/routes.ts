@@ -1,3 +1,6 @@
 import type { FeatureRoutes } from '@/navigation/params';
+import { MealOptionsSheet } from './sheets/MealOptions.sheet';
 
-export const mealsRoutes: FeatureRoutes = {};
+export const mealsRoutes: FeatureRoutes = {
+  sheets: { MealOptions: () => MealOptionsSheet },
+};

@@ -24,7 +24,7 @@ const describe = ({
 /** The meals eaten, and the planned ones still to come. */
 export function useMealLines(today: Day): ScheduleLine[] {
   const navigation = useNavigation();
-  const logbook = useLogbook('meal', 'mealPlan');
+  const logbook = useLogbook('meal', 'mealPlan', 'customFood');
   const save = useSave();
 
   function logPlan(plan: Entry<'mealPlan'>): Promise<unknown> {
