@@ -92,12 +92,7 @@ export const PlotDrawing = memo(function PlotDrawing({ plot, height, summary }: 
               </AxisLabel>
             ))}
             {plot.x.ticks.map(({ value, label }) => (
-              <AxisLabel
-                key={value}
-                x={x(value)}
-                y={height - 4}
-                textAnchor={value === plot.x.domain[1] ? 'end' : 'middle'}
-              >
+              <AxisLabel key={value} x={x(value)} y={height - 4} textAnchor="middle">
                 {label}
               </AxisLabel>
             ))}

@@ -32,7 +32,7 @@ export interface Plot {
 }
 
 /** The room around the plotted area, which holds the axis labels. */
-export const INSET = { top: 8, right: 6, bottom: 24, left: 34 } as const;
+export const INSET = { top: 8, right: 10, bottom: 24, left: 34 } as const;
 
 export type Scale = ScaleLinear<number, number>;
 

@@ -75,11 +75,11 @@ export function ComparisonCard({
           {actionLabel}
         </Copy>
       ) : null}
-      {notes?.map((note) => (
-        <Copy key={note} tone="muted" className="font-medium text-xs">
-          {note}
+      {notes && notes.length > 0 && (
+        <Copy tone="muted" className="mt-auto font-medium text-xs">
+          {notes.join('\n')}
         </Copy>
-      ))}
+      )}
     </Panel>
   );
 }

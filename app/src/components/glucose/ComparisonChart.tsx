@@ -89,13 +89,17 @@ export function ComparisonChart({ meals }: { meals: MealCurve[] }): ReactNode {
         height={HEIGHT}
         probe={probe}
       />
-      <View aria-hidden className="flex-row flex-wrap justify-center gap-x-4 gap-y-1">
+      <View aria-hidden className="flex-row flex-wrap justify-center gap-x-3 gap-y-1">
         {curves.map(({ mealType }) => (
           <View key={mealType} className="flex-row items-center gap-1.5">
             <View className="h-1 w-3 rounded-full" style={{ backgroundColor: palette[mealType] }} />
             <Copy variant="caption">{t(`mealTypes.${mealType}`)}</Copy>
           </View>
         ))}
+        <View className="flex-row items-center gap-1.5">
+          <View className="size-3 rounded-sm bg-muted opacity-25" />
+          <Copy variant="caption">{t('glucose.compare.scored')}</Copy>
+        </View>
       </View>
     </Panel>
   );

@@ -111,7 +111,7 @@ export function DayChart({ day, data, onOpenMeal }: DayChartProps): ReactNode {
       summary={spokenSummary(data, zone, unit)}
       plot={plot}
       height={HEIGHT}
-      probe={(ms) => (ms >= plot.x.domain[0] && ms <= plot.x.domain[1] ? probe(ms) : undefined)}
+      probe={probe}
       above={(width) =>
         data.meals.length > 0 && (
           <MealMarkers meals={data.meals} domain={plot.x.domain} width={width} onOpen={onOpenMeal} />

@@ -116,7 +116,7 @@ function SevenDays({ day, onOpenMeal }: MealComparisonProps): ReactNode {
         reports={week.flatMap(({ reports }) => reports)}
       />
       <ComparisonChart meals={week} />
-      <WeekScores day={day} week={week} onOpenMeal={onOpenMeal} />
+      <WeekScores week={week} onOpenMeal={onOpenMeal} />
     </>
   );
 }

@@ -6,6 +6,7 @@ import type { GlucoseUnit } from '@metabolic/core/units/glucose';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { usePalette } from '@/contexts/Palette.context';
 import { useProfile } from '@/hooks/useLogbook';
 import { useNow, useToday } from '@/hooks/useTime';
 import { formatMeterChange, formatReadingWithUnit } from '@/lib/format/glucose';
@@ -48,6 +49,7 @@ export function MealResult({ report, onAddReading }: MealResultProps): ReactNode
   const { meal, response, meter, labels, curve } = report;
   const unit = useProfile().glucoseUnit;
   const today = useToday();
+  const palette = usePalette();
   const minutesSince = (useNow() - instantOf(meal.eatenAt)) / MINUTE_MS;
   const cautions = response ? labels : labels.filter((label) => meter && label === 'mealNearby');
 
@@ -66,9 +68,17 @@ export function MealResult({ report, onAddReading }: MealResultProps): ReactNode
             <Copy variant="figure" className="text-4xl">
               {response.score}
             </Copy>
-            <Copy tone="muted">{t('glucose.meal.outOf')}</Copy>
+            <Copy tone="muted" className="grow">
+              {t('glucose.meal.outOf')}
+            </Copy>
+            <Copy variant="caption">{t('glucose.meal.scoreKey')}</Copy>
           </View>
-          <View className="h-px bg-default" />
+          <View className="-mt-1 mb-1 h-2 overflow-hidden rounded-full bg-default">
+            <View
+              className="h-2 rounded-full"
+              style={{ width: `${response.score}%`, backgroundColor: palette[meal.mealType] }}
+            />
+          </View>
           <Figures figures={responseFigures(response, report, unit)} />
         </>
       ) : (

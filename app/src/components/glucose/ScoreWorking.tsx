@@ -6,7 +6,6 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useProfile } from '@/hooks/useLogbook';
 import { formatNumber } from '@/lib/format/number';
-import { formatMinutes } from '@/lib/format/time';
 import { Copy } from '../Copy';
 import { Panel } from '../Panel';
 
@@ -47,7 +46,7 @@ export function ScoreWorking({
   const returned =
     minutesToBaseline === null
       ? t(report.followedToEnd ? 'glucose.working.neverBack' : 'glucose.working.notBackYet')
-      : t('glucose.working.backAfter', { time: formatMinutes(minutesToBaseline) });
+      : t('glucose.working.backAfter', { minutes: minutesToBaseline });
   const late = report.labels.includes('inProgress')
     ? 'glucose.working.backPending'
     : 'glucose.working.backLate';
@@ -69,7 +68,7 @@ export function ScoreWorking({
             detail={t('glucose.working.riseHelp', {
               baseline: exact(baselineMgdl),
               peak: exact(peakMgdl),
-              time: formatMinutes(Math.round(peakMinutes)),
+              minutes: Math.round(peakMinutes),
               points: formatNumber(POINTS_PER_MGDL * mgdlFrom(1, unit), 1),
               unit,
             })}

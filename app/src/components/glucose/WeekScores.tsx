@@ -1,6 +1,5 @@
-import { AVERAGE_DAYS, type WeekComparison } from '@metabolic/core/glucose/comparison';
+import type { WeekComparison } from '@metabolic/core/glucose/comparison';
 import type { MealReport } from '@metabolic/core/glucose/mealReport';
-import { daysEnding, daysIn, type Day } from '@metabolic/core/time/day';
 import { dayOf } from '@metabolic/core/time/moment';
 import { cn } from 'heroui-native/utils';
 import { t } from 'i18next';
@@ -18,7 +17,6 @@ import { Tap } from '../Tap';
 const CELL = 'min-h-11 flex-1 items-center justify-center rounded-2xl';
 
 interface WeekScoresProps {
-  day: Day;
   week: WeekComparison[];
   onOpenMeal?: (mealId: string) => void;
 }
@@ -52,9 +50,10 @@ function ScoreCell({
 }
 
 /** The meals behind a 7-day average, newest first. */
-export function WeekScores({ day, week, onOpenMeal }: WeekScoresProps): ReactNode {
+export function WeekScores({ week, onOpenMeal }: WeekScoresProps): ReactNode {
   const reports = week.flatMap((column) => column.reports);
-  if (reports.length === 0) return null;
+  if (!reports.some(({ response, meter }) => response ?? meter)) return null;
+  const days = [...new Set(reports.map(({ meal }) => dayOf(meal.eatenAt)))].sort().reverse();
   return (
     <Panel className="gap-1.5">
       <Copy variant="heading">{t('glucose.compare.dayByDay')}</Copy>
@@ -66,22 +65,20 @@ export function WeekScores({ day, week, onOpenMeal }: WeekScoresProps): ReactNod
           </View>
         ))}
       </View>
-      {daysIn(daysEnding(day, AVERAGE_DAYS))
-        .reverse()
-        .map((each) => (
-          <View key={each} className="flex-row items-center gap-1.5">
-            <Copy variant="label" tone="muted" className="flex-1">
-              {formatDate(each, 'EEE d')}
-            </Copy>
-            {week.map((column) => (
-              <ScoreCell
-                key={column.mealType}
-                report={column.reports.find(({ meal }) => dayOf(meal.eatenAt) === each)}
-                onOpenMeal={onOpenMeal}
-              />
-            ))}
-          </View>
-        ))}
+      {days.map((each) => (
+        <View key={each} className="flex-row items-center gap-1.5">
+          <Copy variant="label" tone="muted" className="flex-1">
+            {formatDate(each, 'EEE d')}
+          </Copy>
+          {week.map((column) => (
+            <ScoreCell
+              key={column.mealType}
+              report={column.reports.find(({ meal }) => dayOf(meal.eatenAt) === each)}
+              onOpenMeal={onOpenMeal}
+            />
+          ))}
+        </View>
+      ))}
       {reports.some(({ meter }) => meter) && (
         <Copy variant="caption" className="pt-1">
           {t('glucose.compare.meterKey')}

@@ -30,7 +30,7 @@ export const roundTicks = (domain: Extent, unit: GlucoseUnit, count: number): nu
 export function glucoseAxis(values: number[], unit: GlucoseUnit): Axis {
   const domain = extentWithBand(values);
   const clearOfBand = TARGET_MGDL.high + TICK_ROOM * (domain[1] - domain[0]);
-  const above = roundTicks(domain, unit, 5).filter((mgdl) => mgdl > clearOfBand);
+  const above = roundTicks(domain, unit, 4).filter((mgdl) => mgdl > clearOfBand);
   return {
     domain,
     ticks: [...TARGET_BAND, ...above].map((value) => ({ value, label: formatGlucose(value, unit) })),

@@ -8,8 +8,6 @@ import { formatGlucose } from '@/lib/format/number';
 import { formatMinutes } from '@/lib/format/time';
 import type { Figure } from './Figures';
 
-const timeToReturn = (minutes: number): string => (minutes === 0 ? '–' : formatMinutes(minutes));
-
 export function responseFigures(
   { riseMgdl, peakMgdl, minutesToBaseline }: MealResponse,
   { followedToEnd, peakBeyondRange }: MealReport,
@@ -24,7 +22,7 @@ export function responseFigures(
     },
     {
       label: t('glucose.response.backIn'),
-      value: minutesToBaseline === null ? notBack : timeToReturn(minutesToBaseline),
+      value: minutesToBaseline === null ? notBack : formatMinutes(minutesToBaseline),
     },
   ];
 }
@@ -38,7 +36,7 @@ export function averageFigures(
     { label: t('glucose.response.peak'), value: formatGlucose(peakMgdl, unit) },
     {
       label: t('glucose.response.backIn'),
-      value: timeToReturn(minutesToBaseline ?? 0),
+      value: minutesToBaseline === null ? t('glucose.compare.notBack') : formatMinutes(minutesToBaseline),
       note: daysNotBack > 0 ? t('glucose.compare.daysNotBack', { count: daysNotBack }) : undefined,
     },
   ];

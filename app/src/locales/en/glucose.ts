@@ -103,6 +103,8 @@ export const glucose = {
     daysOfWeek: '{{count}} of 7 days',
     daysNotBack_one: 'not back on {{count}} day',
     daysNotBack_other: 'not back on {{count}} days',
+    notBack: 'Not back',
+    scored: 'Scored',
     meterAverage: '{{change}} on average (meter)',
     key: 'The higher the score, from 0 to 100, the gentler the meal. Rise and peak are in {{unit}}.',
     noScores:
@@ -117,9 +119,10 @@ export const glucose = {
   meal: {
     title: 'Meal',
     gone: 'This meal is no longer in your log',
-    outOf: 'score out of 100',
+    outOf: 'of 100',
+    scoreKey: 'A higher score is gentler',
     curve: 'Around this meal',
-    curveKey: 'The level dashed line is your {{baseline}} before the meal.',
+    curveKey: 'The dashed level is {{baseline}}, from before the meal.',
     spoken: 'Glucose went from {{baseline}} before the meal to a peak of {{peak}}, {{when}} it.',
     spokenPartial: 'The readings around this meal run from {{lowest}} to {{highest}}.',
     waiting: 'The score comes once a sensor has given 8 readings after the meal.',
@@ -147,17 +150,18 @@ export const glucose = {
     start: 'Every meal starts at',
     rise: 'A rise of {{rise}}',
     riseHelp:
-      'From {{baseline}} before the meal to {{peak}} after {{time}}. Each {{unit}} takes off {{points}} points.',
-    noRiseHelp: 'Glucose stayed at or under its {{baseline}} from before the meal.',
+      'From {{baseline}} before the meal to {{peak}}, {{minutes}} minutes after it. Each {{unit}} takes off {{points}} points.',
+    noRiseHelp:
+      'Glucose stayed at or under its {{baseline}} from before the meal. If it was still falling from an earlier rise, the score says little about this meal.',
     backInTime: 'Back within 2 hours',
     backPending: 'Not back so far',
     backLate: 'Not back within 2 hours',
-    backAfter: 'Back at the level before the meal after {{time}}.',
+    backAfter: 'Back at the level before the meal after {{minutes}} minutes.',
     neverBack: 'Still above the level before the meal after 4 hours.',
     notBackYet: 'Still above the level before the meal at the last reading.',
     score: 'Score',
     heldAtZero: 'A score never goes under 0.',
-    area: 'Area above the starting level in 2 hours: {{area}} {{unit}} × min.',
+    area: 'Area above the starting level in 2 hours: {{area}}\u00a0{{unit}}\u00a0×\u00a0min.',
   },
 
   reading: {

@@ -1,9 +1,10 @@
 import { METER_AFTER } from '@metabolic/core/glucose/mealReport';
 import { MINUTE_MS } from '@metabolic/core/time/duration';
 import { instantOf } from '@metabolic/core/time/moment';
+import { useIsFocused } from '@react-navigation/native';
 import { t } from 'i18next';
 import Utensils from 'lucide-react-native/icons/utensils';
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { EmptyState } from '@/components/EmptyState';
 import { MealDetails } from '@/components/glucose/MealDetails';
 import { PillButton } from '@/components/PillButton';
@@ -14,6 +15,13 @@ import type { ScreenProps } from '@/navigation/params';
 export function MealPageScreen({ navigation, route }: ScreenProps<'MealPage'>): ReactNode {
   const { mealId } = route.params;
   const meal = useLogbook('meal').get('meal', mealId);
+  const [wasThere] = useState(meal !== undefined);
+  const isFocused = useIsFocused();
+  // Deleting the meal in the editor leaves nothing to come back to.
+  useEffect(() => {
+    if (wasThere && !meal && isFocused) navigation.goBack();
+  }, [wasThere, meal, isFocused, navigation]);
+
   if (!meal) {
     return (
       <PageLayout title={t('glucose.meal.title')}>

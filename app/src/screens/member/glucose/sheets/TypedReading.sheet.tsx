@@ -1,3 +1,4 @@
+import { TARGET_MGDL } from '@metabolic/core/glucose/bands';
 import { READING_TAGS } from '@metabolic/core/schemas/glucose';
 import { t } from 'i18next';
 import { useState, type ReactNode } from 'react';
@@ -13,7 +14,7 @@ import { useSave } from '@/hooks/useSave';
 import { useSingleRun } from '@/hooks/useSingleRun';
 import { SheetLayout } from '@/layouts/Sheet.layout';
 import { momentNow } from '@/lib/clock';
-import { formatReadingWithUnit } from '@/lib/format/glucose';
+import { formatGlucoseRange, formatReadingWithUnit } from '@/lib/format/glucose';
 import type { ScreenProps } from '@/navigation/params';
 import { useReadingForm } from '../hooks/useReadingForm';
 
@@ -64,6 +65,9 @@ export function TypedReadingSheet({ route: { params } }: ScreenProps<'TypedReadi
         name="mgdl"
         label={t('glucose.reading.value')}
         unit={glucoseUnit}
+        hint={t('glucose.day.target', {
+          range: formatGlucoseRange(TARGET_MGDL.low, TARGET_MGDL.high, glucoseUnit),
+        })}
         large
         autoFocus={!edited}
         onSubmitEditing={submit}
