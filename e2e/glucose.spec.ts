@@ -76,7 +76,7 @@ test('acceptance 7: three cards show the rise and score of the formula, and open
     /100.*A rise of 80 mg\/dL−64.*Not back within 2 hours−10.*Score26/,
   );
   await expect(within(page, 'meal-foods')).toContainText('360 kcal');
-  await expect(shown(page, /White rice, cooked had the highest glycemic load/)).toBeVisible();
+  await expect(shown(page, 'Highest known load: White rice, cooked.')).toBeVisible();
   await expect(within(page, 'food-alternative').first()).toContainText('load 40 →');
   await expectAccessible(page);
   await button(page, 'Back').click();
@@ -120,7 +120,7 @@ test('a reading is typed in two taps from Home, then corrected, deleted and brou
 }) => {
   const { page, account } = await openMember({ now: at('09:00'), profile: { glucoseUnit: 'mmol/L' } });
   const field = page.getByRole('textbox', { name: 'Glucose' });
-  await button(page, 'Glucose').click();
+  await button(page, 'Add a glucose reading').click();
   await expect(field).toBeFocused();
   await page.keyboard.type('126');
   await button(page, 'Save').click();

@@ -2,8 +2,9 @@ import { describe, expect, test } from 'bun:test';
 import { compareDay, compareWeek } from '../src/glucose/comparison';
 import { isCleanResponse, mealReport } from '../src/glucose/mealReport';
 import { mealResponse } from '../src/glucose/mealResponse';
+import { swapCandidate } from '../src/glucose/swapCandidate';
 import { addReadings, level, readingsFrom } from './support/glucose';
-import { newStore, testMeal } from './support/records';
+import { newStore, testFood, testMeal } from './support/records';
 
 const LATER = Date.parse('2027-02-01');
 
@@ -207,4 +208,11 @@ describe('comparing meals', () => {
     await eat(store, '2027-01-06T08:00:00+00:00', 'breakfast', hill(150));
     expect(compareWeek(store.logbook, '2027-01-06', LATER)[0].average).toMatchObject({ days: 1, score: 60 });
   });
+});
+
+test('the swap is for the food with the highest load, if that leaves anything to gain', () => {
+  const portion = (gi, grams) => ({ food: testFood({ gi }), grams });
+  expect(swapCandidate([portion(90, 20), portion(60, 200), portion(null, 500)])).toEqual(portion(60, 200));
+  expect(swapCandidate([portion(30, 50)])).toBeUndefined();
+  expect(swapCandidate([portion(null, 500), { kcal: 300, carbsG: 60 }])).toBeUndefined();
 });

@@ -1,6 +1,5 @@
 import type { GlucoseDay } from '@metabolic/core/glucose/summary';
 import type { TypedReading } from '@metabolic/core/glucose/typedReading';
-import { isFoodPortion } from '@metabolic/core/nutrition/totals';
 import type { Entry } from '@metabolic/core/sync/kinds';
 import { clockOf, instantOf, type Moment } from '@metabolic/core/time/moment';
 import { t } from 'i18next';
@@ -15,6 +14,7 @@ import { formatClock } from '@/lib/format/time';
 import { Copy } from '../Copy';
 import { Icon } from '../Icon';
 import { MEAL_ICONS } from '../mealIcons';
+import { partNames } from '../meals/wording';
 import { Panel } from '../Panel';
 import { Tap } from '../Tap';
 import { BandTag } from './BandTag';
@@ -68,10 +68,7 @@ export function DayLog({ data: { meals, typed }, onOpenMeal, onOpenReading }: Da
     icon: MEAL_ICONS[meal.mealType],
     color: meal.mealType,
     title: t(`mealTypes.${meal.mealType}`),
-    detail: meal.items
-      .filter(isFoodPortion)
-      .map(({ food }) => food.name)
-      .join('; '),
+    detail: partNames(meal.items),
     end: <MealScore meal={meal} />,
     onPress: onOpenMeal && (() => onOpenMeal(meal.id)),
   });

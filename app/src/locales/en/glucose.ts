@@ -136,13 +136,7 @@ export const glucose = {
       mealNearby: 'Something else was eaten within two hours, so the curve shows both.',
     },
     foods: 'What was in it',
-    quickEntry: 'Quick entry',
-    quickCarbs: '{{grams}} g carbs',
-    kcal: '{{kcal}} kcal',
-    portion: '{{grams}} g',
-    portionLoad: '{{grams}} g · load {{load}}',
-    nextTime: 'Try next time',
-    nextTimeHelp: '{{food}} had the highest glycemic load in this meal. These have a lower GI.',
+    highestLoad: 'Highest known load: {{food}}.',
   },
 
   working: {

@@ -1,5 +1,4 @@
 import type { ComparedMeal } from '@metabolic/core/glucose/comparison';
-import { momentOn, type ClockTime } from '@metabolic/core/time/moment';
 import { useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
 import { t } from 'i18next';
 import { useState, type ReactNode } from 'react';
@@ -9,7 +8,7 @@ import { GlucoseDayView } from '@/components/glucose/GlucoseDayView';
 import { MealComparison } from '@/components/glucose/MealComparison';
 import { useChosenDay } from '@/hooks/useChosenDay';
 import { useLogbook } from '@/hooks/useLogbook';
-import { useToday, useZone } from '@/hooks/useTime';
+import { useToday } from '@/hooks/useTime';
 import { TabLayout } from '@/layouts/Tab.layout';
 import type { TabParams } from '@/navigation/params';
 import { StaleSensorBanner } from './components/StaleSensorBanner';
@@ -17,15 +16,11 @@ import { AddReadingButtons, ConnectSensorPrompt, FirstReadingPrompt } from './co
 
 const VIEWS = ['day', 'compare'] as const;
 
-/** Where the editor starts for a meal that is added to a past day. */
-const USUAL_TIMES: Record<ComparedMeal, ClockTime> = { breakfast: '08:00', lunch: '13:00', dinner: '19:00' };
-
 export function GlucoseScreen(): ReactNode {
   const navigation = useNavigation();
   const { params } = useRoute<RouteProp<TabParams, 'Glucose'>>();
   const logbook = useLogbook('glucoseOrigin', 'sensorDay', 'typedReading');
   const today = useToday();
-  const zone = useZone();
   const [day, setDay] = useChosenDay();
   const [view, setView] = useState<(typeof VIEWS)[number]>('day');
 
@@ -41,7 +36,7 @@ export function GlucoseScreen(): ReactNode {
   const addMeal = (mealType: ComparedMeal): void =>
     navigation.navigate('MealEditor', {
       mealType,
-      eatenAt: day < today ? momentOn(day, USUAL_TIMES[mealType], zone) : undefined,
+      day: day < today ? day : undefined,
     });
   const waysIn = (
     <>

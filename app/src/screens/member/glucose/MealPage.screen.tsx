@@ -47,7 +47,11 @@ export function MealPageScreen({ navigation, route }: ScreenProps<'MealPage'>): 
         />
       }
     >
-      <MealDetails meal={meal} onAddReading={addReading} />
+      <MealDetails
+        meal={meal}
+        onAddReading={addReading}
+        onOpenFood={({ id }, grams) => navigation.navigate('FoodPage', { foodId: id, grams })}
+      />
     </PageLayout>
   );
 }

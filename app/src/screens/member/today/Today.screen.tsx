@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { EnergyCard } from '@/components/meals/EnergyCard';
 import { useToday } from '@/hooks/useTime';
 import { TabLayout } from '@/layouts/Tab.layout';
+import { HomeGlucose } from '../glucose/components/HomeGlucose';
 import { AddButtons } from './components/AddButtons';
 import { ScheduleCard } from './components/ScheduleCard';
 
@@ -16,6 +17,7 @@ export function TodayScreen(): ReactNode {
         day={today}
         onPress={() => navigation.navigate('Tabs', { screen: 'Meals', params: { day: today } })}
       />
+      <HomeGlucose />
       <AddButtons />
       <ScheduleCard />
     </TabLayout>
