@@ -21,7 +21,7 @@ export function FoodShelves({ onChoose }: { onChoose: (shelf: Shelf) => void }):
       </Copy>
       <View className="flex-row flex-wrap gap-2">
         {SHELVES.map((shelf) => (
-          <ChoiceChip key={shelf} label={shelfName(shelf)} onPress={() => onChoose(shelf)} />
+          <ChoiceChip key={shelf} className="grow" label={shelfName(shelf)} onPress={() => onChoose(shelf)} />
         ))}
       </View>
     </View>

@@ -2,16 +2,16 @@ import { loadLevel } from '@metabolic/core/nutrition/levels';
 import { glycemicLoad, totalsOf } from '@metabolic/core/nutrition/totals';
 import type { Food } from '@metabolic/core/schemas/food';
 import { t } from 'i18next';
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useKnownFoods } from '@/hooks/foods/useKnownFoods';
 import { usePortionInput } from '@/hooks/foods/usePortionInput';
+import { gramsText } from '@/lib/foods/wording';
 import { formatNumber } from '@/lib/format/number';
 import { NutrientBars } from '../charts/NutrientBars';
 import { Copy } from '../Copy';
+import { ChoiceChip } from '../fields/Choices';
 import { TextBox } from '../fields/TextBox';
-import { IconButton } from '../Icon';
 import { Panel } from '../Panel';
 import { GiBadge } from './GiBadge';
 import { ServingChips } from './ServingChips';
@@ -79,18 +79,6 @@ export function PortionCard({
             inputMode="decimal"
             enterKeyHint="done"
             autoComplete="off"
-            end={
-              switchUnit && (
-                <IconButton
-                  icon={ArrowLeftRight}
-                  size={18}
-                  color="accent-text"
-                  className="-mr-3 -ml-2"
-                  label={t(`foods.switchFrom.${unit}`)}
-                  onPress={switchUnit}
-                />
-              )
-            }
           />
           <View accessible testID="portion-energy" className="min-w-[7.5rem] grow items-end">
             <Copy variant="figure">{formatNumber(totals.kcal)}</Copy>
@@ -99,7 +87,18 @@ export function PortionCard({
             </Copy>
           </View>
         </View>
-        <ServingChips servings={food.servings} lastGrams={lastGrams} grams={grams} onChoose={choose} />
+        {(food.servings.length > 0 || lastGrams !== undefined || switchUnit) && (
+          <View className="flex-row flex-wrap gap-2">
+            <ServingChips servings={food.servings} grams={grams} onChoose={choose} />
+            {lastGrams !== undefined && (
+              <ChoiceChip
+                label={t('foods.lastTime', { portion: gramsText(lastGrams) })}
+                onPress={() => choose(lastGrams)}
+              />
+            )}
+            {switchUnit && <ChoiceChip label={t(`foods.switchFrom.${unit}`)} onPress={switchUnit} />}
+          </View>
+        )}
         <NutrientBars grams={{ ...totals, fiber: food.fiberG === null ? null : totals.fiber }} />
       </Panel>
     </View>

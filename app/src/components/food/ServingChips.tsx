@@ -6,7 +6,6 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { gramsText } from '@/lib/foods/wording';
 import { formatNumber } from '@/lib/format/number';
 import { Copy } from '../Copy';
 import { ChoiceChip } from '../fields/Choices';
@@ -50,41 +49,29 @@ function ServingCounter({ serving, count, onChoose }: CounterProps): ReactNode {
 
 interface ServingChipsProps {
   servings: Serving[];
-  lastGrams: number | undefined;
   grams: number | undefined;
   onChoose: (grams: number) => void;
 }
 
-export function ServingChips({ servings, lastGrams, grams, onChoose }: ServingChipsProps): ReactNode {
+export function ServingChips({ servings, grams, onChoose }: ServingChipsProps): ReactNode {
   const [chosen, setChosen] = useState(
     () => servings.find((serving) => serving.grams === grams) ?? servings[0],
   );
   const count = chosen && grams ? roundTo(grams / chosen.grams, 3) : 0;
   const isCounting = count > 0 && Number.isInteger(count * 2);
-  if (servings.length === 0 && lastGrams === undefined) return null;
 
-  return (
-    <View className="flex-row flex-wrap gap-2">
-      {servings.map((serving) =>
-        isCounting && serving.label === chosen?.label ? (
-          <ServingCounter key={serving.label} serving={serving} count={count} onChoose={onChoose} />
-        ) : (
-          <ChoiceChip
-            key={serving.label}
-            label={serving.label}
-            onPress={() => {
-              setChosen(serving);
-              onChoose(serving.grams);
-            }}
-          />
-        ),
-      )}
-      {lastGrams !== undefined && (
-        <ChoiceChip
-          label={t('foods.lastTime', { portion: gramsText(lastGrams) })}
-          onPress={() => onChoose(lastGrams)}
-        />
-      )}
-    </View>
+  return servings.map((serving) =>
+    isCounting && serving.label === chosen?.label ? (
+      <ServingCounter key={serving.label} serving={serving} count={count} onChoose={onChoose} />
+    ) : (
+      <ChoiceChip
+        key={serving.label}
+        label={serving.label}
+        onPress={() => {
+          setChosen(serving);
+          onChoose(serving.grams);
+        }}
+      />
+    ),
   );
 }

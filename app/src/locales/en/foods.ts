@@ -95,6 +95,7 @@ export const customFood = {
   servingMissing: 'Enter what one serving weighs.',
   oneServing: '1 serving',
   energy: 'Energy',
+  blanks: 'Energy and carbs are needed. Anything left blank adds nothing to your totals.',
   fiberConvention: 'On this label, fibre is',
   fiberInCarbs: 'Part of carbs',
   fiberApart: 'Listed apart',

@@ -1,8 +1,9 @@
 import { snapshotOf } from '@metabolic/core/foods/snapshot';
 import type { Food } from '@metabolic/core/schemas/food';
+import { useIsFocused } from '@react-navigation/native';
 import { t } from 'i18next';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Copy } from '@/components/Copy';
 import { EmptyState } from '@/components/EmptyState';
 import { PortionCard } from '@/components/food/PortionCard';
@@ -57,6 +58,14 @@ function KnownFoodPage({ food, initialGrams, navigation }: KnownFoodProps): Reac
 export function FoodPageScreen({ route: { params }, navigation }: Props): ReactNode {
   const known = useKnownFoods();
   const food = known.find(params.foodId);
+
+  // Coming back from deleting the food, there is nothing left here to see.
+  const [wasKnown] = useState(food !== undefined);
+  const shouldLeave = useIsFocused() && wasKnown && !food;
+  useEffect(() => {
+    if (shouldLeave) navigation.goBack();
+  }, [shouldLeave, navigation]);
+
   if (food) {
     const initialGrams = params.grams ?? known.gramsFor(food);
     return <KnownFoodPage key={food.id} food={food} initialGrams={initialGrams} navigation={navigation} />;

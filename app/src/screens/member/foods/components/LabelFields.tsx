@@ -63,6 +63,9 @@ export function LabelFields({
         {grams('protein')}
         {grams('fat')}
       </View>
+      <Copy variant="caption" className="px-1">
+        {t('customFood.blanks')}
+      </Copy>
       {suggestedKcal !== undefined && (
         <Banner
           tone="caution"
