@@ -10,11 +10,13 @@ import { TOKEN_SCHEME } from './middleware/signedIn';
 import { routeGroup } from './routes/contract';
 import { docsRoutes } from './routes/docs.route';
 import { ROUTE_GROUPS } from './routes/groups';
+import { socketRoutes } from './routes/socket.route';
 import { webAppRoutes } from './routes/webApp.route';
 import type { Backend } from './services/backend';
 import { Refusal } from './services/refusal';
+import type { Switchboard } from './socket/switchboard';
 
-export function createApi(backend: Backend, webDir?: string): Hono<ApiEnv> {
+export function createApi(backend: Backend, switchboard: Switchboard, webDir?: string): Hono<ApiEnv> {
   const api = routeGroup();
   api.use(
     (c, next) => {
@@ -36,6 +38,7 @@ export function createApi(backend: Backend, webDir?: string): Hono<ApiEnv> {
   api.openAPIRegistry.registerComponent('securitySchemes', TOKEN_SCHEME, { type: 'http', scheme: 'bearer' });
   api.doc31('/openapi.json', { openapi: '3.1.0', info: { title: 'Metabolic Wellness API', version } });
   api.route('/', docsRoutes);
+  api.route('/', socketRoutes(backend, switchboard));
   if (webDir) api.route('/', webAppRoutes(webDir));
 
   api.notFound((c) => answerError(new Refusal('not_found', 'There is no such route. See /docs.'), c));

@@ -1,3 +1,4 @@
+import { websocket } from '@hono/bun';
 import { MINUTE_MS, SECOND_MS } from '@metabolic/core/time/duration';
 import type { Server } from 'bun';
 import type { DestinationStream } from 'pino';
@@ -7,14 +8,18 @@ import { OperatorError } from './config/operatorError';
 import type { Settings } from './config/settings';
 import type { Connection } from './db/connection';
 import { openDatabase } from './db/open';
+import { CHANNEL } from './services/announcements';
 import type { Backend } from './services/backend';
 import { smsSenderFor, type SmsSender } from './services/sms';
 import { removeExpired } from './services/upkeep';
+import { Switchboard } from './socket/switchboard';
 
 const UPKEEP_EVERY_MS = 10 * MINUTE_MS;
 const SHUTDOWN_GRACE_MS = 5 * SECOND_MS;
 // Longer than the minute for which proxies commonly keep a connection, so that none reuses a closed one.
 const IDLE_TIMEOUT_SEC = 75;
+// Room for the longest message with every character escaped.
+const MAX_FRAME_BYTES = 64_000;
 
 export interface ServerOverrides {
   sms?: SmsSender;
@@ -34,14 +39,21 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
-function listen(backend: Backend, webDir?: string): Server<unknown> {
+function listen(backend: Backend, switchboard: Switchboard, webDir?: string): Server<unknown> {
   const { HOST: hostname, PORT: port } = backend.settings;
-  const { fetch } = createApi(backend, webDir);
+  const { fetch } = createApi(backend, switchboard, webDir);
   try {
     return Bun.serve({
       hostname,
       port,
       fetch,
+      websocket: {
+        ...websocket,
+        idleTimeout: IDLE_TIMEOUT_SEC,
+        maxPayloadLength: MAX_FRAME_BYTES,
+        // A client that has fallen behind would otherwise miss events without knowing.
+        closeOnBackpressureLimit: true,
+      },
       idleTimeout: IDLE_TIMEOUT_SEC,
       development: false,
       reusePort: false,
@@ -60,12 +72,18 @@ export async function startServer(
   const { sms = smsSenderFor(settings), now = Date.now } = overrides;
   const log = createLog(settings, overrides.logOutput);
   const connection = overrides.connection ?? (await openDatabase(settings));
-  const closeDatabase = async (): Promise<void> => (overrides.connection ? undefined : connection.close());
   const backend: Backend = { db: connection.db, settings, log, sms, now };
+  const switchboard = new Switchboard(backend);
+  const stopListening = await connection.listen(CHANNEL, switchboard);
+  async function closeDatabase(): Promise<void> {
+    await stopListening();
+    await switchboard.settled();
+    if (!overrides.connection) await connection.close();
+  }
 
   let server: Server<unknown>;
   try {
-    server = listen(backend, overrides.webDir);
+    server = listen(backend, switchboard, overrides.webDir);
   } catch (error) {
     await closeDatabase();
     throw error;
@@ -83,6 +101,7 @@ export async function startServer(
     backend,
     async stop() {
       clearInterval(upkeepTimer);
+      switchboard.setListening(false);
       const cutOff = setTimeout(() => void server.stop(true), SHUTDOWN_GRACE_MS);
       await Promise.all([server.stop(), upkeep]);
       clearTimeout(cutOff);

@@ -30,6 +30,18 @@ test('a restore brings back what was backed up, under a new epoch', async () => 
   expect(after.epoch).not.toBe(before.epoch);
 });
 
+test('a restore brings back threads, slots and appointments', async () => {
+  const coaching = async () => {
+    const { threads, messages, slots, appointments } = await readEveryTable(server.db);
+    return [threads, messages, slots, appointments];
+  };
+  const before = await coaching();
+  await server.db.delete(users);
+  await restore(backup);
+  expect(await coaching()).toEqual(before);
+  before.forEach((rows) => expect(rows).not.toBeEmpty());
+});
+
 test('text with any line separator survives', async () => {
   const record = exampleRecord('meal', { id: 'a\u2028b\u2029c\r\nd\u0085' });
   await member.sync([record]);

@@ -1,37 +1,19 @@
 import { afterEach, beforeEach, describe, expect, setDefaultTimeout, test } from 'bun:test';
-import { once } from 'node:events';
-import { connect, createServer } from 'node:net';
 import { sql } from 'drizzle-orm';
 import { newPhone } from './support/client';
+import { crowdOf, openSocket, raceFor, slotIn, until } from './support/coaching';
 import { createPostgresDatabase, POSTGRES_URL } from './support/database';
+import { lineTo } from './support/line';
 import { exampleRecord } from './support/records';
-import { SLOW_MS, startTestServer } from './support/server';
+import { COACH_PHONE, SLOW_MS, startTestServer } from './support/server';
 
 setDefaultTimeout(SLOW_MS);
-
-/** A line to the database at `url` that can be cut: at once, or when the server next sends `cutAt`. */
-async function lineTo(url) {
-  const target = new URL(url);
-  const sockets = new Set();
-  const line = { isDown: false, cutAt: undefined, cut: () => sockets.forEach((socket) => socket.destroy()) };
-  const listener = createServer((near) => {
-    if (line.isDown) return near.destroy();
-    const far = connect(Number(target.port || 5432), target.hostname);
-    for (const socket of [near, far]) sockets.add(socket.on('error', () => {}));
-    near.on('data', (data) => (line.cutAt && data.includes(line.cutAt) ? line.cut() : far.write(data)));
-    near.on('close', () => far.destroy());
-    far.pipe(near);
-  });
-  await once(listener.listen(0, '127.0.0.1'), 'listening');
-  const relayed = Object.assign(new URL(url), { host: `127.0.0.1:${listener.address().port}` });
-  return Object.assign(line, { url: relayed.href, close: () => listener.close() });
-}
 
 describe.skipIf(!POSTGRES_URL)('on PostgreSQL', () => {
   let database;
   const servers = [];
-  async function start(DATABASE_URL = database.url) {
-    const server = await startTestServer(undefined, { DATABASE_URL });
+  async function start(DATABASE_URL = database.url, settings = {}) {
+    const server = await startTestServer(undefined, { DATABASE_URL, ...settings });
     servers.push(server);
     return server;
   }
@@ -90,6 +72,49 @@ describe.skipIf(!POSTGRES_URL)('on PostgreSQL', () => {
       create trigger hang_up before insert on records for each row execute function hang_up()`);
     expect((await member.sync([exampleRecord('meal')])).code).toBe('unavailable');
     expect((await server.get('/health')).status).toBe(200);
+  });
+
+  test('a database that stops answering gives 503 in good time, and heals', async () => {
+    const line = await lineTo(database.url);
+    const server = await start(line.url, { DATABASE_TIMEOUT_SEC: '1' });
+    const member = await server.signIn();
+    line.isSilent = true;
+    expect(await member.get('/me')).toMatchObject({ status: 503, body: { code: 'unavailable' } });
+    line.isSilent = false;
+    expect((await member.get('/me')).status).toBe(200);
+    line.close();
+  });
+
+  test('of 200 members who book one slot through two instances, exactly one wins', async () => {
+    const instances = await Promise.all([start(), start()]);
+    const slot = await slotIn(instances[0], await instances[0].signIn(COACH_PHONE), 24);
+    expect(await raceFor(slot, instances, await crowdOf(instances[0], 200))).toEqual({ 200: 1, 409: 199 });
+  });
+
+  test('a message reaches a coach on another instance, also after the database drops and returns', async () => {
+    const line = await lineTo(database.url);
+    const [first, second] = await Promise.all([start(line.url), start(line.url)]);
+    const [member, coach] = [await first.signIn(), await second.signIn(COACH_PHONE)];
+    const connectBoth = () => Promise.all([openSocket(first, member), openSocket(second, coach)]);
+    // More bytes than a NOTIFY can carry.
+    const text = '語'.repeat(4000);
+
+    const before = await connectBoth();
+    await before[0].say(text);
+    expect((await before[1].next('message.new')).text).toBe(text);
+
+    line.isDown = true;
+    line.cut();
+    expect(await Promise.all(before.map(({ closed }) => closed))).toEqual([4503, 4503]);
+    line.isDown = false;
+
+    const after = await until(() => connectBoth().catch(() => undefined));
+    await after[0].say('Still there?');
+    expect(await after[1].next('message.new')).toMatchObject({ text: 'Still there?', number: 2 });
+
+    await first.withToken(coach.token).post('/auth/sign-out');
+    expect(await after[1].closed).toBe(4401);
+    line.close();
   });
 
   test('a database that does not exist stops the start with the reason', async () => {

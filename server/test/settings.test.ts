@@ -4,6 +4,7 @@ import { readSettings } from '../src/config/settings';
 test('with nothing set, the server is private and keeps its data', () => {
   expect(readSettings({ PORT: '', DATABASE_URL: ' ' })).toEqual({
     PORT: 3000,
+    DATABASE_TIMEOUT_SEC: 15,
     HOST: '127.0.0.1',
     DATA_DIR: 'data',
     COACH_PHONES: [],

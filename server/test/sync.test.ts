@@ -121,7 +121,7 @@ describe('fetching', () => {
   test('a sync with nothing new makes no query after the one for its token', async () => {
     const { epoch, cursor } = await member.sync([exampleRecord('meal')]);
     const caller = await identify(server.backend, member.token);
-    const answer = await syncRecords(undefined, caller, { epoch, cursor, records: [] });
+    const answer = await syncRecords({ db: undefined }, caller, { epoch, cursor, records: [] });
     expect(answer).toEqual({ epoch, cursor, verdicts: [], changes: [], more: false });
   });
 

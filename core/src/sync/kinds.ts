@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import { sensorDayUnion } from '../glucose/sensorDayUnion';
+import { heldThreadSchema, queuedMessageSchema } from '../schemas/coaching';
 import { deviceValueSchema } from '../schemas/device';
 import { exerciseEntrySchema, exercisePlanSchema } from '../schemas/exercise';
 import { customFoodSchema } from '../schemas/food';
@@ -79,6 +80,8 @@ const KINDS = {
   insight: kind(alertInsightSchema, { when: ({ readingAt }) => readingAt, idOf: alertInsightId }),
   dismissedStep: kind(dismissedStepSchema, timed),
 
+  thread: kind(heldThreadSchema, { idOf: ({ threadId }) => threadId, deviceOnly: true }),
+  queuedMessage: kind(queuedMessageSchema, { deviceOnly: true }),
   deviceValue: kind(deviceValueSchema, { deviceOnly: true }),
 };
 

@@ -17,6 +17,7 @@ const settingsSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
   DATA_DIR: z.string().default('data'),
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'Must be a postgres:// address' }).optional(),
+  DATABASE_TIMEOUT_SEC: z.coerce.number().int().min(1).max(3600).default(15),
   COACH_PHONES: phoneList.default([]),
   SMS_GATEWAY_URL: z.url({ protocol: /^https?$/, error: 'Must be an http(s):// address' }).optional(),
   SMS_GATEWAY_TOKEN: z.string().optional(),

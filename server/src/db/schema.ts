@@ -1,5 +1,19 @@
 // After a change here, run `npm run migration -w server -- --name <what changed>`.
-import { bigint, index, integer, pgTable, primaryKey, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import type { Role } from '@metabolic/core/schemas/account';
+import type { MessageStatus } from '@metabolic/core/schemas/coaching';
+import { sql } from 'drizzle-orm';
+import {
+  bigint,
+  boolean,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  timestamp,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
 const instant = (name: string) => timestamp(name, { withTimezone: true });
 
@@ -10,6 +24,10 @@ export const users = pgTable('users', {
   /** Names the history that `lastChange` counts in. A new one makes devices send and fetch everything. */
   epoch: uuid('epoch').notNull().defaultRandom(),
   lastChange: bigint('last_change', { mode: 'number' }).notNull().default(0),
+  // Sync keeps these two in step with the records, so that the inbox reads none.
+  name: text('name'),
+  /** A `LogDigest` as JSON. Null unless the member shares their logs. */
+  digest: text('digest'),
 });
 
 /** Whatever belongs to a user goes when the user does. */
@@ -70,5 +88,76 @@ export const records = pgTable(
     primaryKey({ columns: [table.userId, table.kind, table.id] }),
     index('records_by_change').on(table.userId, table.change),
     index('records_by_day').on(table.userId, table.day),
+  ],
+);
+
+/** What a coach wrote or offered stays with the member when the coach's account goes. */
+const authorColumn = (name: string) => uuid(name).references(() => users.id, { onDelete: 'set null' });
+
+export const threads = pgTable('threads', {
+  memberId: userColumn('member_id').primaryKey(),
+  lastNumber: integer('last_number').notNull(),
+  lastSentAt: instant('last_sent_at').notNull(),
+  /** When the oldest unanswered message was sent. */
+  waitingSince: instant('waiting_since'),
+});
+
+export const messages = pgTable(
+  'messages',
+  {
+    threadId: uuid('thread_id')
+      .notNull()
+      .references(() => threads.memberId, { onDelete: 'cascade' }),
+    number: integer('number').notNull(),
+    id: uuid('id').notNull().defaultRandom(),
+    senderId: authorColumn('sender_id'),
+    from: text('sender_role').$type<Role>().notNull(),
+    tempId: text('temp_id').notNull(),
+    text: text('text').notNull(),
+    sentAt: instant('sent_at').notNull(),
+    status: text('status').$type<MessageStatus>().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.threadId, table.number] }),
+    uniqueIndex('messages_sent_once').on(table.senderId, table.threadId, table.tempId),
+    index('messages_unread')
+      .on(table.threadId)
+      .where(sql`status <> 'read'`),
+  ],
+);
+
+/** A slot is booked while it has an appointment that is not cancelled, so deleting a member reopens theirs. */
+export const slots = pgTable(
+  'slots',
+  {
+    id: uuid('id').primaryKey().defaultRandom(),
+    coachId: authorColumn('coach_id'),
+    startAt: instant('start_at').notNull(),
+    minutes: integer('minutes').notNull(),
+    cancelled: boolean('cancelled').notNull().default(false),
+  },
+  (table) => [
+    index('slots_by_start').on(table.startAt),
+    index('slots_by_coach').on(table.coachId, table.startAt),
+  ],
+);
+
+export const appointments = pgTable(
+  'appointments',
+  {
+    id: uuid('id').primaryKey().defaultRandom(),
+    slotId: uuid('slot_id')
+      .notNull()
+      .references(() => slots.id),
+    memberId: userColumn('member_id'),
+    status: text('status').$type<'requested' | 'confirmed' | 'cancelled'>().notNull(),
+    cancelledBy: text('cancelled_by').$type<Role>(),
+    createdAt: instant('created_at').notNull(),
+  },
+  (table) => [
+    uniqueIndex('appointments_one_a_slot')
+      .on(table.slotId)
+      .where(sql`status <> 'cancelled'`),
+    index('appointments_by_member').on(table.memberId),
   ],
 );

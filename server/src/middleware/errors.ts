@@ -6,7 +6,7 @@ import { Refusal } from '../services/refusal';
 import { routePattern } from './accessLog';
 import type { ApiEnv } from './environment';
 
-function asRefusal(error: Error): Refusal {
+export function asRefusal(error: unknown): Refusal {
   if (error instanceof Refusal) return error;
   if (error instanceof HTTPException && error.status === ERROR_STATUS.unsupported_media_type) {
     return new Refusal(

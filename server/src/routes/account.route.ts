@@ -27,6 +27,6 @@ const eraseAccount = createRoute({
 export const accountRoutes = routeGroup()
   .openapi(showAccount, (c) => c.json(accountSchema.parse(c.var.caller), 200))
   .openapi(eraseAccount, async (c) => {
-    await deleteAccount(c.var.backend.db, c.var.caller);
+    await deleteAccount(c.var.backend.db, c.var.caller, c.var.backend.now());
     return c.body(null, 204);
   });

@@ -1,8 +1,9 @@
 // The parts that every route's OpenAPI contract is made of.
 import { OpenAPIHono } from '@hono/zod-openapi';
 import { apiErrorSchema } from '@metabolic/core/schemas/apiError';
+import { serverIdSchema } from '@metabolic/core/schemas/coaching';
 import { describeInvalid } from '@metabolic/core/schemas/values';
-import type { z } from 'zod';
+import { z } from 'zod';
 import type { ApiEnv } from '../middleware/environment';
 import { Refusal } from '../services/refusal';
 
@@ -26,6 +27,9 @@ export const jsonAnswer = <Schema extends z.ZodType>(
   schema: Schema,
   description: string,
 ): Json<Schema> & { description: string } => ({ content: { 'application/json': { schema } }, description });
+
+/** The `params` of a path with `{id}`. */
+export const ID_PARAM = z.object({ id: serverIdSchema });
 
 /** Spread into a route's `responses`. */
 export const REFUSALS = { default: jsonAnswer(apiErrorSchema, 'A refusal. Act on its `code`.') };

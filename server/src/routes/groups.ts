@@ -1,7 +1,11 @@
 import { accountRoutes } from './account.route';
+import { appointmentRoutes } from './appointments.route';
 import { catalogueRoutes } from './catalogue.route';
 import { healthRoutes } from './health.route';
+import { inboxRoutes } from './inbox.route';
+import { messageRoutes } from './messages.route';
 import { signInRoutes } from './signIn.route';
+import { slotRoutes } from './slots.route';
 import { syncRoutes } from './sync.route';
 
 /** Every group of routes, in the order of the docs page. */
@@ -10,6 +14,10 @@ export const ROUTE_GROUPS = [
   accountRoutes,
   syncRoutes,
   catalogueRoutes,
+  inboxRoutes,
+  messageRoutes,
+  slotRoutes,
+  appointmentRoutes,
   // For whoever runs the server.
   healthRoutes,
 ];

@@ -20,5 +20,5 @@ const exchange = createRoute({
 });
 
 export const syncRoutes = routeGroup().openapi(exchange, async (c) =>
-  c.json(await syncRecords(c.var.backend.db, c.var.caller, c.req.valid('json')), 200),
+  c.json(await syncRecords(c.var.backend, c.var.caller, c.req.valid('json')), 200),
 );

@@ -58,7 +58,7 @@ async function repeatDeletions(tx: Db): Promise<void> {
     .from(users)
     .innerJoin(sessions, eq(sessions.userId, users.id))
     .innerJoin(deletedTokens, eq(deletedTokens.tokenHash, sessions.tokenHash));
-  for (const account of returned) await deleteAccount(tx, account);
+  for (const account of returned) await deleteAccount(tx, account, Date.now());
 }
 
 /** All or nothing. Returns the number of accounts restored. */

@@ -3,6 +3,7 @@ import { MAX_SYNC_RECORDS, type SyncRecord } from '@metabolic/core/schemas/sync'
 import { isKind, kindsOwnedBy, rulesOf, type Kind } from '@metabolic/core/sync/kinds';
 import { ownerOf } from '@metabolic/core/sync/merge';
 import type { RecordRef } from '@metabolic/core/sync/shelves';
+import type { Day, DayRange } from '@metabolic/core/time/day';
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { rowsOf, type Db } from '../db/connection';
 import { records } from '../db/schema';
@@ -62,6 +63,36 @@ export async function readKind(db: Db, userId: string, kind: Kind): Promise<Sync
     sql`select ${ROW} from ${records} where user_id = ${userId} and kind = ${kind} and body is not null`,
   );
   return rows.map((row) => fromRow(row).record);
+}
+
+/** The records of these kinds that have no day or one in `range`, less the deleted. */
+export async function readDays(
+  db: Db,
+  userId: string,
+  kinds: readonly Kind[],
+  range: DayRange,
+): Promise<SyncRecord[]> {
+  const wanted = sql`user_id = ${userId} and kind in ${kinds} and body is not null`;
+  const rows = await rowsOf<Row>(
+    db,
+    sql`select ${ROW} from ${records} where ${wanted} and day between ${range.from} and ${range.to}
+        union all select ${ROW} from ${records} where ${wanted} and day is null`,
+  );
+  return rows.map((row) => fromRow(row).record);
+}
+
+export async function lastDayOf(
+  db: Db,
+  userId: string,
+  kinds: readonly Kind[],
+  notAfter: Day,
+): Promise<Day | undefined> {
+  const [row] = await rowsOf<{ day: Day }>(
+    db,
+    sql`select day from ${records} where user_id = ${userId} and kind in ${kinds} and day <= ${notAfter}
+        order by day desc limit 1`,
+  );
+  return row?.day;
 }
 
 /** Numbers the records in order, from `lastChange + 1`. */

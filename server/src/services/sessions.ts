@@ -1,8 +1,9 @@
-import type { Account } from '@metabolic/core/schemas/account';
+import type { Account, Role } from '@metabolic/core/schemas/account';
 import { ONLY_ID } from '@metabolic/core/sync/kinds';
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import type { Db } from '../db/connection';
 import { deletedTokens, records, sessions, users } from '../db/schema';
+import { announce } from './announcements';
 import type { Backend } from './backend';
 import { newSecret, sha256 } from './hashing';
 import { accountDeleted, Refusal } from './refusal';
@@ -24,8 +25,11 @@ export async function openSession(tx: Db, phone: string, nowMs: number): Promise
   return token;
 }
 
-export async function closeSession({ db }: Backend, { tokenHash }: Caller): Promise<void> {
-  await db.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
+export async function closeSession({ db }: Backend, { tokenHash, userId }: Caller): Promise<void> {
+  await db.transaction(async (tx) => {
+    await tx.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
+    await announce(tx, { type: 'signedOut', userId });
+  });
 }
 
 const prepareLookup = (db: Db) =>
@@ -54,11 +58,13 @@ const prepareLookup = (db: Db) =>
 // Every request runs this query, so it is built once.
 const lookups = new WeakMap<Db, ReturnType<typeof prepareLookup>>();
 
+export const roleOf = ({ COACH_PHONES }: Backend['settings'], phone: string): Role =>
+  COACH_PHONES.includes(phone) ? 'coach' : 'member';
+
 export async function identify({ db, settings }: Backend, token: string): Promise<Caller> {
   const tokenHash = sha256(token);
   const [user] = await lookups.getOrInsertComputed(db, prepareLookup).execute({ tokenHash });
-  if (user)
-    return { ...user, tokenHash, role: settings.COACH_PHONES.includes(user.phone) ? 'coach' : 'member' };
+  if (user) return { ...user, tokenHash, role: roleOf(settings, user.phone) };
   if (await db.$count(deletedTokens, eq(deletedTokens.tokenHash, tokenHash))) throw accountDeleted();
   throw new Refusal('unauthorized', 'Sign in, and send the token as "Authorization: Bearer <token>".');
 }

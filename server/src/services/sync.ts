@@ -6,6 +6,9 @@ import { refKey } from '@metabolic/core/sync/staging';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Db } from '../db/connection';
 import { users } from '../db/schema';
+import type { Backend } from './backend';
+import { lockUser } from './members';
+import { summaryAfter } from './memberSummary';
 import { readChanges, readRecords, writeRecords, type ChangeSpan, type StoredRecord } from './recordRows';
 import { accountDeleted } from './refusal';
 import type { Caller } from './sessions';
@@ -42,17 +45,24 @@ function settle(sent: SyncRecord[], stored: StoredRecord[]): { known: SyncRecord
 }
 
 /** The user's row stays locked until the commit, so that changes become visible in the order of their numbers. */
-function store(db: Db, userId: string, sent: SyncRecord[]): Promise<History & { known: ChangeSpan }> {
+function store(
+  { db, now }: Backend,
+  userId: string,
+  sent: SyncRecord[],
+): Promise<History & { known: ChangeSpan }> {
   return db.transaction(async (tx) => {
-    const [user] = await tx.select().from(users).where(eq(users.id, userId)).for('no key update');
-    if (!user) throw accountDeleted();
-
+    const user = await lockUser(tx, userId);
     const owners = new Map(sent.flatMap((record) => ownerOf(record) ?? []).map((ref) => [refKey(ref), ref]));
     const { known, news } = settle(sent, await readRecords(tx, userId, [...sent, ...owners.values()]));
     const lastChange = user.lastChange + known.length + news.length;
     if (lastChange > user.lastChange) {
-      await writeRecords(tx, userId, [...known, ...news], user.lastChange);
-      await tx.update(users).set({ lastChange }).where(eq(users.id, userId));
+      const written = [...known, ...news];
+      await writeRecords(tx, userId, written, user.lastChange);
+      const summary = await summaryAfter(tx, user, written, now());
+      await tx
+        .update(users)
+        .set({ lastChange, ...summary })
+        .where(eq(users.id, userId));
     }
     return {
       epoch: user.epoch,
@@ -74,7 +84,12 @@ async function startNewEpoch(db: Db, { userId, epoch }: Syncer): Promise<History
 }
 
 /** `syncer` must have been read after the request arrived. */
-export async function syncRecords(db: Db, syncer: Syncer, request: SyncRequest): Promise<SyncResponse> {
+export async function syncRecords(
+  backend: Backend,
+  syncer: Syncer,
+  request: SyncRequest,
+): Promise<SyncResponse> {
+  const { db } = backend;
   const isAhead = request.epoch === syncer.epoch && request.cursor > syncer.lastChange;
   const history = isAhead ? await startNewEpoch(db, syncer) : syncer;
 
@@ -84,7 +99,7 @@ export async function syncRecords(db: Db, syncer: Syncer, request: SyncRequest):
   );
   const sent = checked.flatMap((each) => ('record' in each ? [each.record] : []));
   const { epoch, lastChange, known } =
-    sent.length > 0 ? await store(db, syncer.userId, sent) : { ...history, known: NO_CHANGES };
+    sent.length > 0 ? await store(backend, syncer.userId, sent) : { ...history, known: NO_CHANGES };
 
   const after = request.epoch === epoch ? request.cursor : 0;
   if (lastChange - after === known.upTo - known.after) {

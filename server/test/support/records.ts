@@ -41,6 +41,8 @@ const EXAMPLE_BODIES = {
   weight: { at, weightKg: 80.5 },
   bloodPressure: { at, systolic: 120, diastolic: 80 },
   pulse: { at, bpm: 64 },
+  insight: { rule: 'low', readingAt: at, createdAt: at, notified: true },
+  dismissedStep: { rule: 'example', subject: day, at },
 };
 
 export function recordOf(kind, body, overrides = {}) {
