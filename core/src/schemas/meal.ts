@@ -13,11 +13,14 @@ export const foodPortionSchema = z.object({
 });
 export type FoodPortion = z.infer<typeof foodPortionSchema>;
 
+export const QUICK_ENTRY_BOUNDS = { kcal: { min: 0, max: 10_000 }, carbsG: { min: 0, max: 2000 } } as const;
+
 /** Energy and carbohydrate alone, for a meal whose foods are not listed. */
 export const quickEntrySchema = z.object({
-  kcal: z.number().min(0).max(10_000),
-  carbsG: z.number().min(0).max(2000),
+  kcal: numberWithin(QUICK_ENTRY_BOUNDS.kcal),
+  carbsG: numberWithin(QUICK_ENTRY_BOUNDS.carbsG),
 });
+export type QuickEntry = z.infer<typeof quickEntrySchema>;
 
 export const mealPartSchema = z.union([foodPortionSchema, quickEntrySchema]);
 export type MealPart = z.infer<typeof mealPartSchema>;

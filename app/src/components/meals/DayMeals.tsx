@@ -10,6 +10,7 @@ import { useLogbook } from '@/hooks/useLogbook';
 import { formatClock } from '@/lib/format/time';
 import { Copy } from '../Copy';
 import { EmptyState } from '../EmptyState';
+import { MealScore } from '../glucose/MealScore';
 import { IconButton } from '../Icon';
 import { Panel } from '../Panel';
 import { LoadTag } from './LoadTag';
@@ -34,6 +35,7 @@ function LoggedMeal({ meal, onOpen, onOptions }: MealHandlers & { meal: Entry<'m
           <Copy variant="caption">{nutrientsText(items)}</Copy>
           <View className="flex-row flex-wrap items-center gap-2">
             <LoadTag parts={items} />
+            <MealScore meal={meal} className="ml-auto font-semibold text-foreground" />
           </View>
         </View>
       </Panel>

@@ -27,8 +27,8 @@ export function useMealLines(today: Day): ScheduleLine[] {
   const logbook = useLogbook('meal', 'mealPlan', 'customFood');
   const save = useSave();
 
-  function logPlan(plan: Entry<'mealPlan'>): Promise<unknown> {
-    const change = planEaten(logbook, plan, Date.now(), deviceZone);
+  function logPlan(plan: Entry<'mealPlan'>, nowMs: number): Promise<unknown> {
+    const change = planEaten(logbook, plan, nowMs, deviceZone);
     const clock = formatClock(clockOf(change.body.eatenAt));
     return save([change], t('meals.loggedAt', { meal: t(`mealTypes.${plan.mealType}`), clock }));
   }
@@ -45,12 +45,12 @@ export function useMealLines(today: Day): ScheduleLine[] {
       ...describe(plan),
       key: `mealPlan ${plan.id}`,
       time: plan.time,
-      onPress: () => navigation.navigate('WeekPlan'),
+      onPress: () => navigation.navigate('PlanEditor', { planId: plan.id }),
       actions: [
         {
           label: t('meals.log'),
           spoken: t('meals.logPlanned', { meal: t(`mealNames.${plan.mealType}`) }),
-          onPress: () => logPlan(plan),
+          onPress: () => logPlan(plan, Date.now()),
         },
       ],
     })),

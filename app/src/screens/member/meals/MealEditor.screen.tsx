@@ -1,0 +1,24 @@
+import { t } from 'i18next';
+import Utensils from 'lucide-react-native/icons/utensils';
+import { useMemo, type ReactNode } from 'react';
+import { EmptyState } from '@/components/EmptyState';
+import { useWorkspace } from '@/contexts/Workspace.context';
+import { PageLayout } from '@/layouts/Page.layout';
+import type { ScreenProps } from '@/navigation/params';
+import { EatenMealComposer } from './components/EatenMealComposer';
+import { NewMealComposer } from './components/NewMealComposer';
+
+export function MealEditorScreen({ route: { params = {} } }: ScreenProps<'MealEditor'>): ReactNode {
+  const { logbook } = useWorkspace().store;
+  const { mealId } = params;
+  // Read once, so that a change from another device never replaces what is being typed.
+  const logged = useMemo(() => (mealId ? logbook.get('meal', mealId) : undefined), [logbook, mealId]);
+
+  if (!mealId) return <NewMealComposer key={JSON.stringify(params)} params={params} />;
+  if (logged) return <EatenMealComposer key={mealId} logged={logged} />;
+  return (
+    <PageLayout title={t('composer.editTitle')}>
+      <EmptyState icon={Utensils} title={t('meals.gone')} />
+    </PageLayout>
+  );
+}
