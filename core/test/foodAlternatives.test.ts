@@ -20,6 +20,7 @@ test.each([
   ['the same GI', 'Other', { gi: 80 }],
   ['a GI within measuring error', 'Other', { gi: 77 }],
   ['a need for cooking', 'Other, dry', {}],
+  ['a known effect on medicines', 'Grapefruit', {}],
   ['no GI', 'Other', { gi: null }],
   ['a higher load', 'Other', { gi: 70, carbsG: 60 }],
   ['added fat', 'Other', { fatG: 15 }],

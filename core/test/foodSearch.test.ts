@@ -31,6 +31,10 @@ const everyday = indexFoods(
     namedFood('Cola'),
     namedFood('Diet cola'),
     namedFood('Cantaloupe'),
+    namedFood('Feta', { category: 'cheese' }),
+    namedFood('Cheese pizza'),
+    namedFood('Corn pops'),
+    namedFood('Popcorn'),
   ],
   'everyday',
 );
@@ -65,6 +69,8 @@ describe('the first result', () => {
     ['a British word', 'courgettes', 'Zucchini'],
     ['a space too many', 'corn flakes', 'Cornflakes'],
     ['a space too few', 'icecream', 'Ice cream'],
+    ['a space that makes another name', 'pop corn', 'Popcorn'],
+    ['the kind of food added', 'feta cheese', 'Feta'],
     ['a count', '2 eggs', 'Egg, boiled'],
     ['a measure', '1/2 cup of brown rice 100g', 'Brown rice, cooked'],
     ['a way of cooking', 'grilled tomato', 'Tomato'],
@@ -78,6 +84,25 @@ describe('the first result', () => {
 
 test('a word that is spelt right brings up no look-alikes', () => {
   expect(names('beer')).toEqual(['Beer']);
+});
+
+test('a near match is a food that a part of the query names in full', () => {
+  expect(names('homestyle banana loaf cakes')).toEqual(['Banana, raw']);
+  expect(names('tomato toast')).toEqual(['Toast', 'Tomato']);
+});
+
+test('words scattered over the names of another food do not find it', () => {
+  const index = indexFoods([namedFood('Cauliflower, raw', { otherNames: ['cauliflower rice'] })], 'everyday');
+  expect(names('raw rice', {}, [index])).toEqual([]);
+  expect(names('raw cauliflower rice', {}, [index])).toEqual(['Cauliflower, raw']);
+});
+
+test('meat comes cooked unless the query says raw', () => {
+  const meats = ['Quail, raw', 'Quail, meat and skin, roasted'].map((name) =>
+    namedFood(name, { category: 'meat' }),
+  );
+  expect(names('quail', {}, [indexFoods(meats, 'further')])[0]).toMatch(/roasted/);
+  expect(names('raw quail', {}, [indexFoods(meats, 'further')])).toEqual(['Quail, raw']);
 });
 
 test("USDA's foods come below the everyday ones, however well they match", () => {

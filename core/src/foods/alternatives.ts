@@ -14,9 +14,11 @@ const LEAST_GI_GAP = 5;
 const SOLIDS = { dryFrom: 65, wetUpTo: 30 };
 /** What counts as added: a rise in fat's share of the energy, and grams of sugar in 100 g. */
 const ADDED = { fatShare: 0.2, sugarG: 10 };
-const RICH_WORDS = /\b(candied|sweetened|frosted|frosting|glazed|syrup|chocolate|fried|fries|buttered)\b/g;
+const RICH_WORDS =
+  /\b(candied|sweetened|frosted|frosting|glazed|syrup|chocolate|fried|fries|buttered|premium)\b/g;
 const BAND_WORTH: Record<Level, number> = { low: 0.15, medium: 0, high: -0.25 };
-const INGREDIENT = /, dry\b|\bflour(,|$)/;
+/** Ingredients, and grapefruit, which interacts with some statins and blood pressure medicines. */
+const NEVER_OFFERED = /, dry\b|\bflour(,|$)|grapefruit/i;
 
 export interface Alternative {
   food: Food;
@@ -97,7 +99,7 @@ export function lowerGiAlternatives(
 
   const { min, max } = BOUNDS.portionGrams;
   const list = lower
-    .filter(({ gi, name }) => status.gi - (gi ?? 0) >= LEAST_GI_GAP && !INGREDIENT.test(name))
+    .filter(({ gi, name }) => status.gi - (gi ?? 0) >= LEAST_GI_GAP && !NEVER_OFFERED.test(name))
     .map((other) => ({ other, ratio: likeness(food, other) }))
     .filter(({ other, ratio }) => loadOf(other, ratio) <= loadOf(food, 1) && !isRicher(food, other, ratio))
     .map((each) => ({

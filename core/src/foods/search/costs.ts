@@ -1,16 +1,16 @@
 /** What each shortfall of a match costs. The food with the lowest sum comes first. */
 export const COST = {
   // Faults: the query is not found as it was typed.
-  missingFood: 600,
-  missingWord: 450,
-  missingSide: 300,
+  missingFood: 800,
+  missingWord: 350,
+  missingSide: 240,
   twoTypos: 230,
   typo: 170,
   /** Taken off a typo that sounds the same. */
   soundsAlike: 30,
 
   // Whose food it is.
-  furtherTier: 100,
+  furtherTier: 120,
   /** A word that only begins one of USDA's is more likely a slip for an everyday word. */
   furtherPrefix: 75,
   familiar: -90,
@@ -21,14 +21,16 @@ export const COST = {
   prefix: 14,
   /** For the start of a word that only one food has; less for commoner words. */
   rarePrefix: 12,
-  respaced: 2,
+  respaced: 0.5,
   inAnotherName: 16,
   unsaidWord: 14,
   unsaidDetail: 5,
+  /** Meat and fish are eaten cooked, unless the query says otherwise. */
+  unsaidRawFlesh: 25,
   /** The most that unsaid words can add up to, so that a long name stays within its tier. */
   unsaidAtMost: 60,
   headUnsaid: 8,
-  headNotLast: 2,
+  headNotLast: 3,
   otherName: 1,
   /** For the last food of a table; the first pays nothing. */
   lateInTable: 0.9,

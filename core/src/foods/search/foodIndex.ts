@@ -1,7 +1,7 @@
 import SearchableMap from 'minisearch/SearchableMap';
 import type { Food } from '../../schemas/food';
 import { COST } from './costs';
-import { LINKS, SIDE_LINKS, UNSAID } from './vocabulary';
+import { KIND_WORDS, LINKS, SIDE_LINKS, UNSAID } from './vocabulary';
 import { spellingsOf, termOf, wordsOf } from './words';
 
 /** `own` holds a member's custom foods; `further` holds USDA's, which come after the everyday ones. */
@@ -19,6 +19,8 @@ export interface IndexedName {
   unsaidCosts: number[];
   /** The term that says what the food is: "bread" in "Banana bread, toasted". */
   headId: number;
+  /** How many of the terms come before the first comma, after which there are only details. */
+  mainTerms: number;
 }
 
 export interface FoodIndex {
@@ -29,6 +31,11 @@ export interface FoodIndex {
   terms: Map<string, Term>;
   /** Words as they are spelt, for look-up by prefix and by edit distance. */
   spellings: SearchableMap<Term>;
+}
+
+function unsaidCostOf(word: string, isDetail: boolean, category: string): number {
+  if (word === 'raw' && (category === 'meat' || category === 'fish')) return COST.unsaidRawFlesh;
+  return UNSAID.has(word) ? 0 : isDetail ? COST.unsaidDetail : COST.unsaidWord;
 }
 
 /** The order of `foods` settles ties, so plain and common foods go first. */
@@ -48,8 +55,8 @@ export function indexFoods(foods: readonly Food[], tier: Tier): FoodIndex {
     return term;
   }
 
-  function indexName(text: string, position: number): IndexedName {
-    const name: IndexedName = { termIds: [], unsaidCosts: [], headId: -1 };
+  function indexName(text: string, position: number, category: string): IndexedName {
+    const name: IndexedName = { termIds: [], unsaidCosts: [], headId: -1, mainTerms: 0 };
     let isDetail = false;
     for (const clause of text.split(/, |\(/)) {
       let isSide = false;
@@ -61,15 +68,20 @@ export function indexFoods(foods: readonly Food[], tier: Tier): FoodIndex {
         if (name.termIds.includes(term.id)) continue;
         if (term.foods[term.foods.length - 1] !== position) term.foods.push(position);
         name.termIds.push(term.id);
-        name.unsaidCosts.push(UNSAID.has(word) ? 0 : isDetail ? COST.unsaidDetail : COST.unsaidWord);
+        name.unsaidCosts.push(unsaidCostOf(word, isDetail, category));
+        if (!isDetail) name.mainTerms++;
       }
       isDetail = true;
     }
     return name;
   }
 
-  const names = foods.map((food, position) =>
-    [food.name, ...food.otherNames].map((text) => indexName(text, position)),
-  );
+  const names = foods.map(({ name, otherNames, category }, position) => {
+    const texts = [name, ...otherNames];
+    const kind = KIND_WORDS.get(category);
+    // In brackets, it counts as a detail and not as what the food is called.
+    if (kind && tier === 'everyday') texts.push(`(${kind})`);
+    return texts.map((text) => indexName(text, position, category));
+  });
   return { tier, foods, names, terms, spellings };
 }

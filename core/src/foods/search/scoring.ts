@@ -41,6 +41,18 @@ function layOut(word: LookedUpWord, index: FoodIndex, neededFound: Uint8Array): 
   return { ...word, byTerm, byFood };
 }
 
+/** Whether the query says all of a name, as "salted almonds" does "Almonds". */
+function isSpeltOut(name: IndexedName, words: WordCosts[], prefixesCount: boolean): boolean {
+  const says = (cost = NO_MATCH): boolean =>
+    cost !== NO_MATCH && (prefixesCount || cost === 0 || cost >= CHEAPEST_TYPO);
+  const isSaid = (id: number, at: number): boolean =>
+    at >= name.mainTerms || name.unsaidCosts[at] === 0 || words.some(({ byTerm }) => says(byTerm[id]));
+  return name.mainTerms > 0 && name.termIds.every(isSaid);
+}
+
+const holdsEveryWord = ({ termIds }: IndexedName, words: WordCosts[]): boolean =>
+  words.every(({ needed, byTerm }) => !needed || termIds.some((id) => byTerm[id] !== NO_MATCH));
+
 /** How far one name is from saying what the query says, no more and no less. */
 function misfitOf(name: IndexedName, words: WordCosts[], position: number): number {
   const { termIds, unsaidCosts, headId } = name;
@@ -66,18 +78,24 @@ function misfitOf(name: IndexedName, words: WordCosts[], position: number): numb
   return misfit + headCost + (COST.unsaidAtMost * unsaid) / (COST.unsaidAtMost + unsaid);
 }
 
-/** The foods that have every needed word or, with `near`, at least half of them. */
+/** The foods that have every needed word or, with `near`, those that a part of the query names. */
 export function scoreFoods(index: FoodIndex, lookedUp: LookedUpWord[], near: boolean): Match[] {
   const { foods, tier } = index;
   const neededFound = new Uint8Array(foods.length);
   const words = lookedUp.map((word) => layOut(word, index, neededFound));
   const neededCount = words.filter((word) => word.needed).length;
-  const enough = near ? Math.min(2, Math.ceil(neededCount / 2)) : neededCount;
+  const enough = near ? 1 : neededCount;
 
   const matches: Match[] = [];
   foods.forEach((food, position) => {
     const found = neededFound[position] ?? 0;
     if (found < enough) return;
+    const names = index.names[position] ?? [];
+    const lacksWord = found < neededCount;
+    // Words picked from several names make no match alone: "Cauliflower, raw" or "cauliflower rice" is not raw rice.
+    const fits = (name: IndexedName): boolean =>
+      holdsEveryWord(name, words) || isSpeltOut(name, words, !lacksWord);
+    if (neededCount > 1 && !names.some(fits)) return;
 
     let cost = (tier === 'further' ? COST.furtherTier : 0) + (COST.lateInTable * position) / foods.length;
     let fault = 0;
@@ -90,12 +108,12 @@ export function scoreFoods(index: FoodIndex, lookedUp: LookedUpWord[], near: boo
 
     let misfit = Infinity;
     let byName = false;
-    index.names[position]?.forEach((name, at) => {
+    names.forEach((name, at) => {
       const nameMisfit = misfitOf(name, words, position);
       byName ||= at === 0 ? nameMisfit < Infinity : nameMisfit <= COST.headNotLast;
       misfit = Math.min(misfit, nameMisfit + (at === 0 ? 0 : COST.otherName));
     });
-    matches.push({ food, tier, cost: cost + misfit, fault, lacksWord: found < neededCount, byName });
+    matches.push({ food, tier, cost: cost + misfit, fault, lacksWord, byName });
   });
   return matches;
 }

@@ -23,20 +23,35 @@ export interface SearchOutcome {
   verdict: 'found' | 'near' | 'nothing' | 'noWords' | 'tooLong';
 }
 
-function matchesIn(indexes: readonly FoodIndex[], words: string[], loosely: boolean): Match[] {
-  return indexes.flatMap((index) =>
-    readingsOf(words, index).flatMap((reading, at) => {
-      const lookedUp = reading.map((word) => ({ ...word, matches: matchesOf(word, index, loosely) }));
-      const matches = scoreFoods(index, lookedUp, loosely);
-      if (at > 0) for (const match of matches) match.cost += COST.respaced;
-      return matches;
-    }),
-  );
+/** A search goes on to the next attempt only when one finds nothing. */
+const ATTEMPTS = ['asTyped', 'doubting', 'near'] as const;
+
+function matchesIn(index: FoodIndex, words: string[], attempt: (typeof ATTEMPTS)[number]): Match[] {
+  // USDA's long names hold a part of almost any query.
+  if (attempt === 'near' && index.tier === 'further') return [];
+  const readings = readingsOf(words, index);
+  return (attempt === 'near' ? readings.slice(0, 1) : readings).flatMap((reading, at) => {
+    const lookedUp = reading.map((word) => ({
+      ...word,
+      matches: matchesOf(word, index, attempt === 'doubting'),
+    }));
+    const matches = scoreFoods(index, lookedUp, attempt === 'near');
+    if (at > 0) for (const match of matches) match.cost += COST.respaced;
+    return matches;
+  });
+}
+
+function firstMatches(indexes: readonly FoodIndex[], words: string[]): Match[] {
+  for (const attempt of ATTEMPTS) {
+    const matches = indexes.flatMap((index) => matchesIn(index, words, attempt));
+    if (matches.length > 0) return matches;
+  }
+  return [];
 }
 
 /** How much more fault than the best match's is still worth showing. */
 const toleranceBeside = (best: Match): number =>
-  best.lacksWord || best.tier === 'further' ? COST.typo : COST.soundsAlike;
+  best.lacksWord ? Infinity : best.tier === 'further' ? COST.typo : COST.soundsAlike;
 
 /** The one food search, on the phone and on the server; they differ only in the indexes that they hold. */
 export function searchFoods(
@@ -48,9 +63,7 @@ export function searchFoods(
   const words = wordsToSearch(query);
   if (words.length === 0) return { foods: [], verdict: 'noWords' };
 
-  let matches = matchesIn(indexes, words, false);
-  if (matches.length === 0) matches = matchesIn(indexes, words, true);
-
+  const matches = firstMatches(indexes, words);
   for (const match of matches) {
     if (!match.byName || !(match.tier === 'own' || recentIds?.has(match.food.id))) continue;
     match.cost += COST.familiar - (match.tier === 'further' ? COST.furtherTier : 0);

@@ -1,3 +1,5 @@
+import type { FoodCategory } from '../categories';
+
 // What search knows of English. Names of whole foods belong in the catalogue's `otherNames`; these lists
 // hold the words that can turn up in any name.
 
@@ -37,13 +39,37 @@ export const ASIDES = new Set(
   one two three four five six half quarter some few couple x g gm gram kg ml l oz ounce lb cup tbsp tsp
   tablespoon teaspoon spoon spoonful slice piece pc bowl plate glass mug can tin bottle pint bag pack packet pot
   scoop handful serving portion side square bunch small medium large big mini regular normal original classic
-  plain fresh homemade organic natural my leftover cooked sliced chopped diced shredded grated peeled ripe`),
+  plain fresh homemade organic natural my leftover cooked sliced chopped diced shredded grated peeled ripe
+  seedless boneless skinless lightly thinly thin thick percent pct fillet`),
 );
 
 /** Ways of cooking and serving that change a food little, so that its plain entry will do. */
 export const MILD_WORDS = new Set(
-  list('boiled steamed grilled baked roasted broiled poached toasted sauteed stewed braised hot cold warm'),
+  list(`
+  boiled steamed grilled baked roasted roast broiled poached toasted sauteed stewed braised seared hot cold warm
+  salted unsalted`),
 );
 
 /** A name loses nothing when a query leaves these out: "Rice, cooked" is rice. */
 export const UNSAID = new Set(list('raw cooked boiled steamed plain fresh regular brewed'));
+
+/** The word that every food of a category answers to, as in "feta cheese" or "cashew nuts". */
+export const KIND_WORDS = new Map<string, string>([
+  ['pasta', 'pasta'],
+  ['breads', 'bread'],
+  ['flatbreads', 'bread'],
+  ['cereals', 'cereal'],
+  ['vegetables', 'vegetable'],
+  ['fruit', 'fruit'],
+  ['dried-fruit', 'dried fruit'],
+  ['nuts', 'nut'],
+  ['cheese', 'cheese'],
+  ['meat', 'meat'],
+  ['fish', 'fish seafood'],
+  ['soups', 'soup'],
+  ['cookies', 'cookie'],
+  ['sweets', 'candy'],
+  ['desserts', 'dessert'],
+  ['cold-drinks', 'drink'],
+  ['alcohol', 'alcohol'],
+] satisfies [FoodCategory, string][]);

@@ -5,7 +5,12 @@ import { soundOf, termOf } from './words';
 
 const LONGEST_WORD = 24;
 
-function addTypos(matches: Map<Term, number>, text: string, { spellings }: FoodIndex): void {
+function addTypos(
+  matches: Map<Term, number>,
+  text: string,
+  { spellings }: FoodIndex,
+  mostEdits: number,
+): void {
   const add = (term: Term, cost: number): void => {
     if (cost < (matches.get(term) ?? Infinity)) matches.set(term, cost);
   };
@@ -19,12 +24,12 @@ function addTypos(matches: Map<Term, number>, text: string, { spellings }: FoodI
   }
 
   const sound = soundOf(text);
-  for (const [spelling, [term, edits]] of spellings.fuzzyGet(text, text.length > 3 ? 2 : 1)) {
+  for (const [spelling, [term, edits]] of spellings.fuzzyGet(text, mostEdits)) {
     const soundsAlike = soundOf(spelling) === sound;
     const startsAlike = spelling[0] === text[0];
     // In a short word, one edit too many makes another word.
-    const shortest = edits === 1 ? (startsAlike ? 4 : 5) : startsAlike ? 6 : 8;
-    if (text.length < (soundsAlike ? edits + 2 : shortest)) continue;
+    const shortest = edits === 1 ? (startsAlike ? 4 : 5) : startsAlike ? 7 : 8;
+    if (text.length < shortest - (soundsAlike ? 1 : 0)) continue;
     add(term, (edits === 1 ? COST.typo : COST.twoTypos) - (soundsAlike ? COST.soundsAlike : 0));
   }
 }
@@ -33,7 +38,7 @@ function addTypos(matches: Map<Term, number>, text: string, { spellings }: FoodI
  * The terms that a word can stand for, each with its cost. A word that the index knows is taken for a typo
  * only when `doubting`, so that "beer" does not bring up beef.
  */
-export function matchesOf(word: QueryWord, index: FoodIndex, doubting: boolean): Map<Term, number> {
+function lookUp(word: QueryWord, index: FoodIndex, doubting: boolean): Map<Term, number> {
   const { text } = word;
   const matches = new Map<Term, number>();
   const prefixCost = COST.prefix + (index.tier === 'further' ? COST.furtherPrefix : 0);
@@ -44,7 +49,22 @@ export function matchesOf(word: QueryWord, index: FoodIndex, doubting: boolean):
   const exact = index.terms.get(termOf(text));
   if (exact) matches.set(exact, 0);
 
-  const mayBeTypo = word.needed && text.length >= 3 && text.length <= LONGEST_WORD;
-  if (mayBeTypo && (matches.size === 0 || (doubting && text.length > 3))) addTypos(matches, text, index);
+  if (!word.needed || text.length < 3 || text.length > LONGEST_WORD) return matches;
+  if (matches.size === 0) addTypos(matches, text, index, text.length > 5 ? 2 : 1);
+  else if (doubting && text.length > 3) addTypos(matches, text, index, 1);
+  return matches;
+}
+
+const MAX_REMEMBERED = 200;
+const remembered = new WeakMap<FoodIndex, Map<string, Map<Term, number>>>();
+
+/** Remembers its answers, since each keystroke asks again for the words before the last. */
+export function matchesOf(word: QueryWord, index: FoodIndex, doubting: boolean): Map<Term, number> {
+  const answers = remembered.get(index) ?? new Map<string, Map<Term, number>>();
+  remembered.set(index, answers);
+  if (answers.size >= MAX_REMEMBERED) answers.clear();
+  const key = `${word.text} ${word.needed} ${doubting}`;
+  const matches = answers.get(key) ?? lookUp(word, index, doubting);
+  answers.set(key, matches);
   return matches;
 }
