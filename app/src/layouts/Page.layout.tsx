@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { cn } from 'heroui-native/utils';
 import { t } from 'i18next';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import type { ReactNode, Ref } from 'react';
+import { View, type ScrollView } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Copy } from '@/components/Copy';
@@ -17,10 +17,11 @@ interface FullScreenProps {
   footer?: ReactNode;
   /** False where the screen brings its own list. */
   scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
 }
 
 /** A whole screen that keeps clear of the status bar, the home bar and the keyboard. */
-export function FullScreenLayout({ header, children, footer, scroll = true }: FullScreenProps): ReactNode {
+export function FullScreenLayout({ header, children, footer, scroll = true, scrollRef }: FullScreenProps): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
   return (
     <View role="main" className="flex-1 bg-background">
@@ -29,7 +30,7 @@ export function FullScreenLayout({ header, children, footer, scroll = true }: Fu
         <View className="flex-1" style={{ paddingTop: top, paddingBottom: bottom }}>
           {header && <View className={COLUMN}>{header}</View>}
           {scroll ? (
-            <ScrollColumn className="pt-2">{children}</ScrollColumn>
+            <ScrollColumn ref={scrollRef} className="pt-2">{children}</ScrollColumn>
           ) : (
             <View className={cn(COLUMN, 'flex-1')}>{children}</View>
           )}
@@ -40,29 +41,32 @@ export function FullScreenLayout({ header, children, footer, scroll = true }: Fu
   );
 }
 
-interface PageLayoutProps extends Omit<FullScreenProps, 'header'> {
-  title: string;
+interface PageHeaderProps {
+  title?: string;
   /** At the end of the header. */
   action?: ReactNode;
-  onBack?: () => void;
+  onBack: () => void;
 }
+
+export function PageHeader({ title, action, onBack }: PageHeaderProps): ReactNode {
+  return (
+    <View className="min-h-14 flex-row items-center gap-1 px-2 pt-1">
+      <IconButton icon={ChevronLeft} size={26} label={t('common.back')} onPress={onBack} />
+      {title ? (
+        <Copy variant="heading" numberOfLines={3} className="flex-1 font-bold text-xl">
+          {title}
+        </Copy>
+      ) : null}
+      {action}
+    </View>
+  );
+}
+
+type PageLayoutProps = Omit<FullScreenProps, 'header'> & Partial<PageHeaderProps> & { title: string };
 
 /** A screen above the tabs, with a way back. */
 export function PageLayout({ title, action, onBack, ...screen }: PageLayoutProps): ReactNode {
   const navigation = useNavigation();
-  const header = (
-    <View className="min-h-14 flex-row items-center gap-1 px-2 pt-1">
-      <IconButton
-        icon={ChevronLeft}
-        size={26}
-        label={t('common.back')}
-        onPress={onBack ?? navigation.goBack}
-      />
-      <Copy variant="heading" numberOfLines={3} className="flex-1 font-bold text-xl">
-        {title}
-      </Copy>
-      {action}
-    </View>
-  );
+  const header = <PageHeader title={title} action={action} onBack={onBack ?? navigation.goBack} />;
   return <FullScreenLayout header={header} {...screen} />;
 }

@@ -1,9 +1,8 @@
-import { accountSchema, signedInSchema, type Account, type SignedIn } from '@metabolic/core/schemas/account';
-import { createApi, type Api } from './api';
+import { accountSchema, codeSentSchema, signedInSchema, type Account, type SignedIn } from '@metabolic/core/schemas/account';
+import { ApiFailure, createApi, type Api } from './api';
 
-export async function requestCode(phone: string): Promise<void> {
-  await createApi().post('/auth/code', { phone });
-}
+export const requestCode = async (phone: string): Promise<{ expiresInSec: number }> =>
+  codeSentSchema.parse((await createApi().post('/auth/code', { phone })).data);
 
 export const verifyCode = async (phone: string, code: string): Promise<SignedIn> =>
   signedInSchema.parse((await createApi().post('/auth/verify', { phone, code })).data);
@@ -13,4 +12,9 @@ export const fetchAccount = async (api: Api): Promise<Account> =>
 
 export async function revokeToken(api: Api): Promise<void> {
   await api.post('/auth/sign-out');
+}
+
+export async function eraseAccount(api: Api): Promise<void> {
+  // A Wi-Fi sign-in page answers 200, and has erased nothing.
+  if ((await api.delete('/me')).status !== 204) throw new ApiFailure();
 }

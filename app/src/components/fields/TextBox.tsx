@@ -11,6 +11,8 @@ export interface TextBoxProps extends FieldFrameProps, Omit<TextInputProps, 'cla
   unit?: string;
   /** For the one figure that a sheet is about. */
   large?: boolean;
+  /** Marks the box alone, where several share one message. */
+  invalid?: boolean;
   start?: ReactNode;
   end?: ReactNode;
 }
@@ -23,6 +25,7 @@ export function TextBox({
   className,
   unit,
   large,
+  invalid = Boolean(error),
   start,
   end,
   onFocus,
@@ -33,11 +36,11 @@ export function TextBox({
   const palette = usePalette();
   return (
     <FieldFrame {...{ label, hideLabel, hint, error, className }}>
-      <View className={cn(useFieldBox(), focused && 'border-line', error && 'border-alert')}>
+      <View className={cn(useFieldBox(), focused && 'border-line', invalid && 'border-alert')}>
         {start}
         <TextInput
           aria-label={label}
-          aria-invalid={Boolean(error)}
+          aria-invalid={invalid}
           accessibilityHint={error ?? unit}
           placeholderTextColor={palette.muted}
           className={cn(

@@ -1,8 +1,9 @@
 import type { FeatureRoutes } from '@/navigation/params';
+import { AboutScreen } from './About.screen';
 import { AccountMenuSheet } from './AccountMenu.sheet';
 import { RefusedLogsScreen } from './RefusedLogs.screen';
 
 export const accountRoutes: FeatureRoutes = {
-  pages: { RefusedLogs: () => RefusedLogsScreen },
+  pages: { About: () => AboutScreen, RefusedLogs: () => RefusedLogsScreen },
   sheets: { AccountMenu: () => AccountMenuSheet },
 };

@@ -1,3 +1,4 @@
 import type { FeatureRoutes } from '@/navigation/params';
+import { ProfileScreen } from './Profile.screen';
 
-export const profileRoutes: FeatureRoutes = {};
+export const profileRoutes: FeatureRoutes = { pages: { Profile: () => ProfileScreen } };

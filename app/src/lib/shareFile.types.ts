@@ -1,0 +1,5 @@
+export interface TextFile {
+  name: string;
+  mimeType: 'text/csv' | 'application/json';
+  text: string;
+}

@@ -1,0 +1,41 @@
+import { everythingJson } from '@metabolic/core/export/everythingJson';
+import { glucoseCsv } from '@metabolic/core/export/glucoseCsv';
+import { mealsCsv } from '@metabolic/core/export/mealsCsv';
+import { dayOf } from '@metabolic/core/time/moment';
+import { t } from 'i18next';
+import { useNotice } from '@/components/Notice';
+import { useWorkspace } from '@/contexts/Workspace.context';
+import { useOffline } from '@/hooks/useSyncStatus';
+import { deviceZone, momentNow } from '@/lib/clock';
+import { shareFile } from '@/lib/shareFile';
+import type { TextFile } from '@/lib/shareFile.types';
+
+export type ExportName = 'everything' | 'meals' | 'glucose';
+
+export function useExport(): (name: ExportName) => Promise<void> {
+  const { store, syncer, account } = useWorkspace();
+  const offline = useOffline();
+  const notify = useNotice();
+
+  function fileOf(name: ExportName): TextFile {
+    const now = momentNow();
+    const stem = `metabolic-wellness-${name}-${dayOf(now)}`;
+    if (name === 'everything') {
+      const text = everythingJson(store.logbook, { phone: account.phone }, now);
+      return { name: `${stem}.json`, mimeType: 'application/json', text };
+    }
+    const text = name === 'meals' ? mealsCsv(store.logbook) : glucoseCsv(store.logbook, deviceZone);
+    return { name: `${stem}.csv`, mimeType: 'text/csv', text };
+  }
+
+  return async (name) => {
+    // Another device may have logged something since the last sync.
+    const isCurrent = !offline && (await syncer.once().then(() => true, () => false));
+    try {
+      await shareFile(fileOf(name));
+      if (!isCurrent) notify(t('profile.exports.deviceOnly'));
+    } catch {
+      notify(t('profile.exports.failed'), { failure: true });
+    }
+  };
+}
