@@ -75,7 +75,10 @@ test('sample readings alone export no rows', async () => {
 });
 
 test('the JSON holds every synced kind, with sensor days unpacked', async () => {
-  const logbook = await logbookWith([...onboardedChanges(), ...origin('file', 'file', [reading('23:00', 126)])]);
+  const logbook = await logbookWith([
+    ...onboardedChanges(),
+    ...origin('file', 'file', [reading('23:00', 126)]),
+  ]);
   const { account, records } = JSON.parse(everythingJson(logbook, { phone: '+12025550100' }, AT));
   expect(ALL_KINDS.filter((kind) => !rulesOf(kind).deviceOnly && !(kind in records))).toEqual(['sensorDay']);
   expect(records.sensorReading).toEqual([{ originId: 'file', at: '2027-01-05T23:00:00.000Z', mgdl: 126 }]);

@@ -31,7 +31,10 @@ test.each([
 
 test('a calling code typed key by key becomes the country', () => {
   const typed = (country, keys) =>
-    [...keys].reduce((entry, key) => absorbCallingCode({ ...entry, text: entry.text + key }), { country, text: '' });
+    [...keys].reduce((entry, key) => absorbCallingCode({ ...entry, text: entry.text + key }), {
+      country,
+      text: '',
+    });
   expect(typed('GB', '+12025550100')).toEqual({ country: 'US', text: '2025550100' });
   expect(typed('CA', '+1613')).toEqual({ country: 'CA', text: '613' });
   expect(typed('US', '00353')).toEqual({ country: 'IE', text: '' });

@@ -21,7 +21,13 @@ interface FullScreenProps {
 }
 
 /** A whole screen that keeps clear of the status bar, the home bar and the keyboard. */
-export function FullScreenLayout({ header, children, footer, scroll = true, scrollRef }: FullScreenProps): ReactNode {
+export function FullScreenLayout({
+  header,
+  children,
+  footer,
+  scroll = true,
+  scrollRef,
+}: FullScreenProps): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
   return (
     <View role="main" className="flex-1 bg-background">
@@ -30,7 +36,9 @@ export function FullScreenLayout({ header, children, footer, scroll = true, scro
         <View className="flex-1" style={{ paddingTop: top, paddingBottom: bottom }}>
           {header && <View className={COLUMN}>{header}</View>}
           {scroll ? (
-            <ScrollColumn ref={scrollRef} className="pt-2">{children}</ScrollColumn>
+            <ScrollColumn ref={scrollRef} className="pt-2">
+              {children}
+            </ScrollColumn>
           ) : (
             <View className={cn(COLUMN, 'flex-1')}>{children}</View>
           )}

@@ -1,4 +1,10 @@
-import { accountSchema, codeSentSchema, signedInSchema, type Account, type SignedIn } from '@metabolic/core/schemas/account';
+import {
+  accountSchema,
+  codeSentSchema,
+  signedInSchema,
+  type Account,
+  type SignedIn,
+} from '@metabolic/core/schemas/account';
 import { ApiFailure, createApi, type Api } from './api';
 
 export const requestCode = async (phone: string): Promise<{ expiresInSec: number }> =>

@@ -26,7 +26,8 @@ export const heightCmFrom = ({ feet, inches }: FeetAndInches): number =>
   roundTo((feet * INCHES_PER_FOOT + inches) * CM_PER_INCH, 6);
 
 /** A target under this would be underweight. */
-export const lowestTargetKg = (heightCm: number): number => roundTo(UNDERWEIGHT_BMI * (heightCm / 100) ** 2, 6);
+export const lowestTargetKg = (heightCm: number): number =>
+  roundTo(UNDERWEIGHT_BMI * (heightCm / 100) ** 2, 6);
 
 /** Only the year is asked, so everyone who turns 18 in this one passes. */
 export function adultBirthYears(today: Day): Bounds {

@@ -17,7 +17,8 @@ export interface PhoneEntry {
 }
 
 // Contacts apps wrap a copied number in invisible direction marks.
-const clean = (text: string): string => text.normalize('NFKC').replace(/[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g, '');
+const clean = (text: string): string =>
+  text.normalize('NFKC').replace(/[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g, '');
 
 /** Several countries can share a calling code: `preferred` if it is one of them, or else the main one. */
 function countryOfCode(callingCode: string, preferred?: CountryCode): CountryCode | undefined {

@@ -4,7 +4,11 @@ import type { AnswersFormProps } from '@/hooks/useAnswersForm';
 import { FormText } from '../fields/TextBox';
 import { lastKey, nextKey } from './keyboardKeys';
 
-export function ContactFields({ form, onDone, autoFocus }: AnswersFormProps & { autoFocus?: boolean }): ReactNode {
+export function ContactFields({
+  form,
+  onDone,
+  autoFocus,
+}: AnswersFormProps & { autoFocus?: boolean }): ReactNode {
   return (
     <>
       <FormText

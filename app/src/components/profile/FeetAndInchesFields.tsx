@@ -11,12 +11,20 @@ import { nextKey } from './keyboardKeys';
 export function FeetAndInchesFields({ form }: AnswersFormProps): ReactNode {
   const feet = useController({ control: form.control, name: 'feet' });
   const inches = useController({ control: form.control, name: 'inches' });
-  const box = { hideLabel: true, selectTextOnFocus: true, autoComplete: 'off', className: 'grow basis-24' } as const;
+  const box = {
+    hideLabel: true,
+    selectTextOnFocus: true,
+    autoComplete: 'off',
+    className: 'grow basis-24',
+  } as const;
   const { ref: feetRef, ...feetField } = feet.field;
   const { ref: inchesRef, ...inchesField } = inches.field;
 
   return (
-    <FieldFrame label={t('profile.height')} error={(feet.fieldState.error ?? inches.fieldState.error)?.message}>
+    <FieldFrame
+      label={t('profile.height')}
+      error={(feet.fieldState.error ?? inches.fieldState.error)?.message}
+    >
       <View className="flex-row flex-wrap gap-3">
         <TextBox
           {...box}

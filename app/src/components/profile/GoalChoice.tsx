@@ -33,13 +33,22 @@ export function GoalChoice({ form }: AnswersFormProps): ReactNode {
               field.onChange(goal);
               recheckProblems(form);
             }}
-            className={cn('rounded-3xl border-2 bg-surface px-3.5 py-2', chosen ? 'border-line' : 'border-transparent')}
+            className={cn(
+              'rounded-3xl border-2 bg-surface px-3.5 py-2',
+              chosen ? 'border-line' : 'border-transparent',
+            )}
           >
             <Row
               icon={ICONS[goal]}
               title={t(`profile.goals.${goal}.title`)}
               detail={t(`profile.goals.${goal}.detail`)}
-              end={<Icon icon={chosen ? CircleCheck : Circle} color={chosen ? 'accent-text' : 'separator'} size={22} />}
+              end={
+                <Icon
+                  icon={chosen ? CircleCheck : Circle}
+                  color={chosen ? 'accent-text' : 'separator'}
+                  size={22}
+                />
+              }
             />
           </Tap>
         );

@@ -11,7 +11,11 @@ import { Copy } from '../Copy';
 import { PillButton } from '../PillButton';
 
 function explain({ maintenanceKcal, deficitKcal, deficitWithheld, floored }: CalorieTarget): string {
-  const figures = { hold: formatNumber(maintenanceKcal), less: formatNumber(deficitKcal), floor: formatNumber(MIN_KCAL_TARGET) };
+  const figures = {
+    hold: formatNumber(maintenanceKcal),
+    less: formatNumber(deficitKcal),
+    floor: formatNumber(MIN_KCAL_TARGET),
+  };
   const sentences = [
     deficitKcal > 0 ? t('profile.target.lose', figures) : t('profile.target.hold', figures),
     deficitWithheld && t('profile.target.withheld'),

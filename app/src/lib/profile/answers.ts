@@ -8,7 +8,9 @@ import { numberInput, weightRule, type NumberRule } from '../forms/numberInput';
 
 const { goal, sex, units, glucoseUnit, measuresWith } = profileSchema.shape;
 
-const measuresSchema = z.object({ heightCm: z.number(), weightKg: z.number(), targetWeightKg: z.number() }).partial();
+const measuresSchema = z
+  .object({ heightCm: z.number(), weightKg: z.number(), targetWeightKg: z.number() })
+  .partial();
 export type Measures = z.infer<typeof measuresSchema>;
 
 /** A profile as it is being typed, in onboarding and on the Profile screen. A choice not made is null. */
@@ -41,9 +43,15 @@ export function feetAndInchesTexts(heightCm?: number): Pick<Answers, 'feet' | 'i
   return { feet: formatForInput(feet, 0), inches: formatForInput(inches, 1) };
 }
 
-type MeasureAnswers = Pick<Answers, 'units' | 'centimetres' | 'feet' | 'inches' | 'weight' | 'targetWeight' | 'exact'>;
+type MeasureAnswers = Pick<
+  Answers,
+  'units' | 'centimetres' | 'feet' | 'inches' | 'weight' | 'targetWeight' | 'exact'
+>;
 
-export const writeMeasures = ({ heightCm, weightKg, targetWeightKg }: Measures, system: UnitSystem): MeasureAnswers => ({
+export const writeMeasures = (
+  { heightCm, weightKg, targetWeightKg }: Measures,
+  system: UnitSystem,
+): MeasureAnswers => ({
   units: system,
   centimetres: numberInput(CENTIMETRES, heightCm).text,
   ...feetAndInchesTexts(heightCm),

@@ -17,7 +17,14 @@ import type { z } from 'zod';
 import { formatWeight } from '../format/number';
 import { textInput } from '../forms/inputs';
 import { numberInput, weightRule } from '../forms/numberInput';
-import { answersSchema, CENTIMETRES, feetAndInchesTexts, writeMeasures, type AnswerName, type Answers } from './answers';
+import {
+  answersSchema,
+  CENTIMETRES,
+  feetAndInchesTexts,
+  writeMeasures,
+  type AnswerName,
+  type Answers,
+} from './answers';
 
 export type Problems = Partial<Record<AnswerName, string>>;
 
@@ -53,7 +60,9 @@ class Reader {
 
 function readEmail(reader: Reader): string | undefined {
   const email = reader.parse('email', textInput());
-  return profileSchema.shape.email.safeParse(email).success ? email : reader.refuse('email', t('profile.problems.email'));
+  return profileSchema.shape.email.safeParse(email).success
+    ? email
+    : reader.refuse('email', t('profile.problems.email'));
 }
 
 function readFeetAndInches(reader: Reader): number | undefined {
@@ -64,8 +73,10 @@ function readFeetAndInches(reader: Reader): number | undefined {
 
   const feet = readTypedNumber(feetText);
   const inches = readTypedNumber(inchesText.trim() || '0');
-  if (!('value' in feet) || !Number.isInteger(feet.value)) return reader.refuse('feet', t('profile.problems.feet'));
-  if (!('value' in inches) || inches.value >= INCHES_PER_FOOT) return reader.refuse('inches', t('profile.problems.inches'));
+  if (!('value' in feet) || !Number.isInteger(feet.value))
+    return reader.refuse('feet', t('profile.problems.feet'));
+  if (!('value' in inches) || inches.value >= INCHES_PER_FOOT)
+    return reader.refuse('inches', t('profile.problems.inches'));
 
   const heightCm = heightCmFrom({ feet: feet.value, inches: inches.value });
   const { min, max } = BOUNDS.heightCm;
@@ -73,17 +84,25 @@ function readFeetAndInches(reader: Reader): number | undefined {
   const limit = (total: number): string => t('profile.feetAndInches', { ...splitInches(total) });
   return reader.refuse(
     'feet',
-    t('fields.outOfRange', { min: limit(Math.ceil(min / CM_PER_INCH)), max: limit(Math.floor(max / CM_PER_INCH)) }),
+    t('fields.outOfRange', {
+      min: limit(Math.ceil(min / CM_PER_INCH)),
+      max: limit(Math.floor(max / CM_PER_INCH)),
+    }),
   );
 }
 
 function readMeasures(reader: Reader): Answers['exact'] {
   const { units, exact, goal } = reader.answers;
-  const weightSchema = (stored?: number): z.ZodType<number, string> => numberInput(weightRule(units), stored).schema;
+  const weightSchema = (stored?: number): z.ZodType<number, string> =>
+    numberInput(weightRule(units), stored).schema;
   return {
     heightCm:
       units === 'metric'
-        ? reader.parse('centimetres', numberInput(CENTIMETRES, exact.heightCm).schema, t('profile.problems.height'))
+        ? reader.parse(
+            'centimetres',
+            numberInput(CENTIMETRES, exact.heightCm).schema,
+            t('profile.problems.height'),
+          )
         : readFeetAndInches(reader),
     weightKg: reader.parse('weight', weightSchema(exact.weightKg), t('profile.problems.weight')),
     targetWeightKg: reader.parse(
@@ -101,7 +120,10 @@ function readBirthYear(reader: Reader, today: Day): number | undefined {
   const year = 'value' in typed && Number.isInteger(typed.value) ? typed.value : 0;
   if (year >= min && year <= max) return year;
   const isMinor = year > max && year <= max + ADULT_AGE;
-  return reader.refuse('birthYear', isMinor ? t('profile.problems.minor', { age: ADULT_AGE }) : t('profile.problems.birthYear', { min, max }));
+  return reader.refuse(
+    'birthYear',
+    isMinor ? t('profile.problems.minor', { age: ADULT_AGE }) : t('profile.problems.birthYear', { min, max }),
+  );
 }
 
 /** Rounded up, so that the figure named is accepted. */
@@ -113,7 +135,10 @@ export function readAnswers(answers: Answers, today: Day): AnswersRead {
   const measures = readMeasures(reader);
   const lowestKg = lowestTargetKg(measures.heightCm ?? 0);
   if (measures.targetWeightKg !== undefined && measures.targetWeightKg < lowestKg) {
-    reader.refuse('targetWeight', t('profile.problems.underweight', { lowest: formatLowestTarget(lowestKg, answers.units) }));
+    reader.refuse(
+      'targetWeight',
+      t('profile.problems.underweight', { lowest: formatLowestTarget(lowestKg, answers.units) }),
+    );
   }
   const values = {
     ...measures,
@@ -125,7 +150,8 @@ export function readAnswers(answers: Answers, today: Day): AnswersRead {
     units: answers.units,
     glucoseUnit: answers.glucoseUnit,
     measuresWith: answers.measuresWith ?? undefined,
-    disclaimerAcceptedAt: answers.disclaimerAcceptedAt ?? reader.refuse('disclaimerAcceptedAt', t('profile.problems.disclaimer')),
+    disclaimerAcceptedAt:
+      answers.disclaimerAcceptedAt ?? reader.refuse('disclaimerAcceptedAt', t('profile.problems.disclaimer')),
   };
   return { values, problems: reader.problems };
 }

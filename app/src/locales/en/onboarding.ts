@@ -90,7 +90,8 @@ export const onboarding = {
 
 export const disclaimer = {
   title: 'This is not medical advice',
-  advice: 'Targets, insights and coaching here are for information only. They do not replace a health professional’s advice.',
+  advice:
+    'Targets, insights and coaching here are for information only. They do not replace a health professional’s advice.',
   treatment:
     'Don’t change a medicine or work out a dose from this app. If you take insulin, are pregnant or have had an eating disorder, talk to your care team before changing how you eat.',
   emergency:
@@ -151,7 +152,14 @@ export const profile = {
     underweight: 'That would be underweight for your height. Choose {{lowest}} or more.',
     disclaimer: 'Please accept this to finish.',
   },
-  sections: { contact: 'You', body: 'Body', goal: 'Goal', glucose: 'Glucose', data: 'Your data', account: 'Account' },
+  sections: {
+    contact: 'You',
+    body: 'Body',
+    goal: 'Goal',
+    glucose: 'Glucose',
+    data: 'Your data',
+    account: 'Account',
+  },
   saved: 'Profile saved',
   exports: {
     everything: { title: 'Export everything', detail: 'Your profile and every log, as JSON' },

@@ -20,12 +20,18 @@ export function AboutScreen(): ReactNode {
   return (
     <PageLayout title={t('account.about')}>
       <Panel>
-        <Row icon={HeartPulse} title={t('common.appName')} detail={t('about.version', { version: Constants.expoConfig?.version })} />
+        <Row
+          icon={HeartPulse}
+          title={t('common.appName')}
+          detail={t('about.version', { version: Constants.expoConfig?.version ?? '' })}
+        />
       </Panel>
       <Panel>
         <DisclaimerText />
         {acceptedAt ? (
-          <Copy variant="label">{t('disclaimer.accepted', { date: formatDate(dayOf(acceptedAt), 'd MMMM yyyy') })}</Copy>
+          <Copy variant="label">
+            {t('disclaimer.accepted', { date: formatDate(dayOf(acceptedAt), 'd MMMM yyyy') })}
+          </Copy>
         ) : null}
       </Panel>
       <Panel>

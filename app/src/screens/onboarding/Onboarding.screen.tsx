@@ -27,7 +27,8 @@ function StepPage({ place, answers, keep, back, next }: Onboarding): ReactNode {
         callback: ({ values, name: changed }) => {
           keep(values);
           // A goal opens more questions, which start below the screen's edge.
-          if (changed === 'goal') requestAnimationFrame(() => scroll.current?.scrollTo({ y: introHeight.current, animated }));
+          if (changed === 'goal')
+            requestAnimationFrame(() => scroll.current?.scrollTo({ y: introHeight.current, animated }));
         },
       }),
     [form, keep, animated],
@@ -36,17 +37,35 @@ function StepPage({ place, answers, keep, back, next }: Onboarding): ReactNode {
   useBackButton(goBack);
 
   // A text field with a problem takes the focus; the disclaimer's box has to be brought into view.
-  const showProblem = (): unknown => isLast && requestAnimationFrame(() => scroll.current?.scrollToEnd({ animated }));
+  const showProblem = (): unknown =>
+    isLast && requestAnimationFrame(() => scroll.current?.scrollToEnd({ animated }));
   const goOn = (): Promise<void> => form.handleSubmit(next, showProblem)();
 
   return (
     <FullScreenLayout
       scrollRef={scroll}
-      header={<SegmentedProgress {...position} label={t('onboarding.position', position)} className="px-4 pt-5 pb-2" />}
+      header={
+        <SegmentedProgress
+          {...position}
+          label={t('onboarding.position', position)}
+          className="px-4 pt-5 pb-2"
+        />
+      }
       footer={
         <ButtonRow>
-          {goBack && <PillButton variant="secondary" className="grow basis-32" label={t('common.back')} onPress={goBack} />}
-          <PillButton className="grow basis-32" label={t(isLast ? 'onboarding.finish' : 'common.next')} onPress={goOn} />
+          {goBack && (
+            <PillButton
+              variant="secondary"
+              className="grow basis-32"
+              label={t('common.back')}
+              onPress={goBack}
+            />
+          )}
+          <PillButton
+            className="grow basis-32"
+            label={t(isLast ? 'onboarding.finish' : 'common.next')}
+            onPress={goOn}
+          />
         </ButtonRow>
       }
     >

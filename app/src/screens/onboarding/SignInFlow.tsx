@@ -31,7 +31,13 @@ export function SignInFlow(): ReactNode {
 
   if (stage === 'welcome') return <WelcomeScreen onDone={leaveWelcome} />;
   if (stage === 'phone' || !attempt) {
-    return <PhoneScreen lastPhone={attempt?.phone} onBack={() => setStage('welcome')} onStarted={() => setStage('attempt')} />;
+    return (
+      <PhoneScreen
+        lastPhone={attempt?.phone}
+        onBack={() => setStage('welcome')}
+        onStarted={() => setStage('attempt')}
+      />
+    );
   }
   const Screen = attempt.state === 'locked' ? LockScreen : CodeScreen;
   return <Screen attempt={attempt} onBack={() => setStage('phone')} />;

@@ -40,8 +40,15 @@ export function WelcomeScreen({ onDone }: { onDone: () => void }): ReactNode {
       }
       footer={
         <>
-          <SegmentedProgress {...position} label={t('welcome.position', position)} className="mb-3 w-20 self-center" />
-          <PillButton label={t(isLast ? 'welcome.start' : 'common.next')} onPress={isLast ? onDone : () => turnTo(place + 1)} />
+          <SegmentedProgress
+            {...position}
+            label={t('welcome.position', position)}
+            className="mb-3 w-20 self-center"
+          />
+          <PillButton
+            label={t(isLast ? 'welcome.start' : 'common.next')}
+            onPress={isLast ? onDone : () => turnTo(place + 1)}
+          />
         </>
       }
     >
@@ -54,7 +61,9 @@ export function WelcomeScreen({ onDone }: { onDone: () => void }): ReactNode {
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={32}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-        onScroll={({ nativeEvent }) => setPlace(Math.min(PANELS.length - 1, Math.max(0, Math.round(nativeEvent.contentOffset.x / width))))}
+        onScroll={({ nativeEvent }) =>
+          setPlace(Math.min(PANELS.length - 1, Math.max(0, Math.round(nativeEvent.contentOffset.x / width))))
+        }
       >
         {PANELS.map(({ name, Drawing }, panel) => (
           <View key={name} aria-hidden={panel !== place} className="gap-2 px-4" style={{ width }}>

@@ -12,7 +12,11 @@ import { AccountCard } from './components/AccountCard';
 import { ExportCard } from './components/ExportCard';
 import { useProfileEditor } from './hooks/useProfileEditor';
 
-const Section = ({ name }: { name: 'contact' | 'body' | 'goal' | 'glucose' | 'data' | 'account' }): ReactNode => (
+const Section = ({
+  name,
+}: {
+  name: 'contact' | 'body' | 'goal' | 'glucose' | 'data' | 'account';
+}): ReactNode => (
   <Copy variant="overline" role="heading" className="-mb-1 px-1 pt-2">
     {t(`profile.sections.${name}`)}
   </Copy>
@@ -21,7 +25,10 @@ const Section = ({ name }: { name: 'contact' | 'body' | 'goal' | 'glucose' | 'da
 export function ProfileScreen(): ReactNode {
   const { form, submit } = useProfileEditor();
   return (
-    <PageLayout title={t('account.profile')} footer={<PillButton label={t('common.save')} onPress={submit} />}>
+    <PageLayout
+      title={t('account.profile')}
+      footer={<PillButton label={t('common.save')} onPress={submit} />}
+    >
       <Section name="contact" />
       <Panel>
         <ContactFields form={form} />

@@ -21,7 +21,10 @@ export function AcceptBox({ form }: AnswersFormProps): ReactNode {
         role="checkbox"
         aria-checked={accepted}
         onPress={() => field.onChange(accepted ? null : momentNow())}
-        className={cn('flex-row items-center gap-3 rounded-2xl p-3', accepted ? 'bg-accent-tint' : 'bg-default')}
+        className={cn(
+          'flex-row items-center gap-3 rounded-2xl p-3',
+          accepted ? 'bg-accent-tint' : 'bg-default',
+        )}
       >
         <View
           className={cn(

@@ -51,7 +51,12 @@ export function AccessRow(props: AccessRowProps): ReactNode {
       </Copy>
       {status === 'denied' &&
         (openSettings ? (
-          <PillButton variant="link" className="-my-1 -ml-3 self-start" label={t('common.enableInSettings')} onPress={openSettings} />
+          <PillButton
+            variant="link"
+            className="-my-1 -ml-3 self-start"
+            label={t('common.enableInSettings')}
+            onPress={openSettings}
+          />
         ) : (
           <Copy variant="label">{t('onboarding.enableInBrowser')}</Copy>
         ))}

@@ -22,7 +22,10 @@ export function SegmentedProgress({ place, count, label, className }: SegmentedP
       className={cn('flex-row gap-1', className)}
     >
       {Array.from({ length: count }, (_, index) => (
-        <View key={index} className={cn('h-1.5 flex-1 rounded-full', index < place ? 'bg-line' : 'bg-border')} />
+        <View
+          key={index}
+          className={cn('h-1.5 flex-1 rounded-full', index < place ? 'bg-line' : 'bg-border')}
+        />
       ))}
     </View>
   );

@@ -17,7 +17,13 @@ export function TextMessageDrawing({ filled = 0 }: { filled?: number }): ReactNo
       <Slab x={136} y={26} w={126} h={42} r={18} color="accent" />
       <Shape d="M152 64v17l19-17Z" color="accent" />
       {Array.from({ length: CODE_LENGTH }, (_, place) => (
-        <Disc key={place} x={156.5 + place * 17} y={47} r={place < filled ? 6 : 3.5} color="accent-foreground" />
+        <Disc
+          key={place}
+          x={156.5 + place * 17}
+          y={47}
+          r={place < filled ? 6 : 3.5}
+          color="accent-foreground"
+        />
       ))}
       <Tick x={214} y={106} scale={1.2} />
       <Sparkle x={66} y={40} color="fat" />
@@ -35,7 +41,11 @@ export function ContactDrawing(): ReactNode {
       <Place x={150} y={64} turn={-5}>
         <Slab x={-84} y={-40} w={168} h={80} r={18} />
         <Person x={-44} y={0} scale={1.3} color="line" />
-        <Stroke d="M-4-4c5-22 11-20 6-4s4-6 9-4-1 9 5 6 6-8 9-5 1 8 7 4 5-14 8-10-2 13 5 10 8-4 14-4" color="foreground" width={2.5} />
+        <Stroke
+          d="M-4-4c5-22 11-20 6-4s4-6 9-4-1 9 5 6 6-8 9-5 1 8 7 4 5-14 8-10-2 13 5 10 8-4 14-4"
+          color="foreground"
+          width={2.5}
+        />
         <Stroke d="M-4 16H44" color="border" width={6} />
       </Place>
       <Place x={226} y={106} turn={9}>
@@ -56,7 +66,11 @@ export function BodyDrawing(): ReactNode {
       <Disc x={160} y={70} r={68} color="accent-tint" />
       <Place x={84} y={72} turn={-8}>
         <Slab x={-14} y={-58} w={28} h={116} r={7} color="fat" />
-        <Stroke d="M-13-44H3M-13-33h9M-13-22H3M-13-11h9M-13 0H3M-13 11h9M-13 22H3M-13 33h9M-13 44H3" color="accent-foreground" width={2} />
+        <Stroke
+          d="M-13-44H3M-13-33h9M-13-22H3M-13-11h9M-13 0H3M-13 11h9M-13 22H3M-13 33h9M-13 44H3"
+          color="accent-foreground"
+          width={2}
+        />
       </Place>
       <Slab x={110} y={22} w={104} h={104} r={26} />
       <Shape d="M128 47Q162 22 196 47L184 66Q162 54 140 66Z" color="accent-tint" />
@@ -82,7 +96,11 @@ export function GoalDrawing(): ReactNode {
       <Disc x={160} y={70} r={68} color="accent-tint" />
       <Disc x={150} y={44} r={13} color="fat" />
       <Stroke d="M150 24v-4M164 30l3-3M170 44h4M136 30l-3-3M130 44h-4" color="fat" width={2.5} />
-      <Shape d={`${path}C266 50 276 100 296 124q8 14-10 14H38q-10 0-10-10t10-10Z`} color="line" opacity={0.16} />
+      <Shape
+        d={`${path}C266 50 276 100 296 124q8 14-10 14H38q-10 0-10-10t10-10Z`}
+        color="line"
+        opacity={0.16}
+      />
       <Stroke d={path} color="line" width={5} />
       <Leaf x={222} y={126} turn={-14} scale={0.8} />
       <Leaf x={230} y={126} turn={26} scale={0.6} />

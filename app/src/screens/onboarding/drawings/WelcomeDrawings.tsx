@@ -38,7 +38,11 @@ export function PlateDrawing(): ReactNode {
           <Stroke d="M-16-9q6 9 0 18M-3-9q6 9 0 18M10-9q6 9 0 18" color="caution-tint" width={2.5} />
         </Place>
         <Shape d="M-4 38c-5-16 10-26 22-22c14-7 30 4 24 18c-3 13-16 20-28 19c-9 0-16-6-18-15Z" color="fat" />
-        <Stroke d="M7 31l4-2M19 26l4 1M31 29l2 3M11 42l3 2M21 37l4-2M27 43l3-2" color="accent-foreground" width={2.5} />
+        <Stroke
+          d="M7 31l4-2M19 26l4 1M31 29l2 3M11 42l3 2M21 37l4-2M27 43l3-2"
+          color="accent-foreground"
+          width={2.5}
+        />
         <Tomato x={-20} y={41} />
         <Tomato x={-12} y={12} />
       </Badge>
@@ -78,7 +82,12 @@ export function CurvesDrawing(): ReactNode {
       <Backdrop />
       <Slab x={24} y={48} w={272} h={156} r={26} />
       <Slab x={38} y={112} w={244} h={76} r={12} color="good-tint" />
-      <Stroke d="M46 168C96 168 96 72 130 72S176 176 226 176q24 0 48-6" color="breakfast" width={3.5} dash={[0.1, 8]} />
+      <Stroke
+        d="M46 168C96 168 96 72 130 72S176 176 226 176q24 0 48-6"
+        color="breakfast"
+        width={3.5}
+        dash={[0.1, 8]}
+      />
       <Stroke d={gentle} color="line" width={5} />
       <Disc x={130} y={72} r={6} color="breakfast" />
       <Disc x={156} y={132} r={9} color="surface" />
@@ -107,7 +116,10 @@ export function CoachDrawing(): ReactNode {
   return (
     <Scene height={HEIGHT}>
       <Backdrop />
-      <Shape d="M104 38h124a20 20 0 0 1 20 20v36a4 4 0 0 1-4 4H104a20 20 0 0 1-20-20V58a20 20 0 0 1 20-20Z" color="accent" />
+      <Shape
+        d="M104 38h124a20 20 0 0 1 20 20v36a4 4 0 0 1-4 4H104a20 20 0 0 1-20-20V58a20 20 0 0 1 20-20Z"
+        color="accent"
+      />
       <Stroke d="M106 59H226M106 77h72" color="accent-foreground" width={7} />
       <Person x={278} y={80} scale={1.1} color="dinner" />
       <Slab x={72} y={112} w={180} h={88} r={20} />

@@ -41,15 +41,37 @@ export function Shape({ d, color, opacity }: { d: string; color: ColorName; opac
 }
 
 /** Without a colour, it is one of the app's cards, outlined. */
-export function Slab({ x, y, w, h, r, color }: At & { w: number; h: number; r: number; color?: ColorName }): ReactNode {
+export function Slab({
+  x,
+  y,
+  w,
+  h,
+  r,
+  color,
+}: At & { w: number; h: number; r: number; color?: ColorName }): ReactNode {
   const palette = usePalette();
   return (
-    <Rect x={x} y={y} width={w} height={h} rx={r} fill={palette[color ?? 'surface']} stroke={color ? undefined : palette.border} strokeWidth={1.5} />
+    <Rect
+      x={x}
+      y={y}
+      width={w}
+      height={h}
+      rx={r}
+      fill={palette[color ?? 'surface']}
+      stroke={color ? undefined : palette.border}
+      strokeWidth={1.5}
+    />
   );
 }
 
 /** Its children are drawn around (0, 0). */
-export function Place({ x, y, turn = 0, scale = 1, children }: At & { turn?: number; scale?: number; children: ReactNode }): ReactNode {
+export function Place({
+  x,
+  y,
+  turn = 0,
+  scale = 1,
+  children,
+}: At & { turn?: number; scale?: number; children: ReactNode }): ReactNode {
   return <G transform={`translate(${x} ${y}) rotate(${turn}) scale(${scale})`}>{children}</G>;
 }
 

@@ -39,7 +39,10 @@ export function useOnboarding(): Onboarding {
       },
   );
   const { place } = draft;
-  const keep = useCallback((answers: Answers) => void save([storedDraft.change({ place, answers })]), [place, save]);
+  const keep = useCallback(
+    (answers: Answers) => void save([storedDraft.change({ place, answers })]),
+    [place, save],
+  );
 
   function move(moved: Draft): void {
     setDraft(moved);
@@ -49,7 +52,10 @@ export function useOnboarding(): Onboarding {
   async function finish(answers: Answers): Promise<void> {
     const complete = completeProfile(answers, today);
     if (complete) {
-      await save((logbook) => [...onboardingChanges(logbook, complete, momentNow()), storedDraft.change(undefined)]);
+      await save((logbook) => [
+        ...onboardingChanges(logbook, complete, momentNow()),
+        storedDraft.change(undefined),
+      ]);
       return;
     }
     // A draft can outlive the rules that passed it.
@@ -61,6 +67,7 @@ export function useOnboarding(): Onboarding {
     ...draft,
     keep,
     back: (answers) => move({ place: place - 1, answers }),
-    next: async (answers) => (place < STEPS.length - 1 ? move({ place: place + 1, answers }) : finish(answers)),
+    next: async (answers) =>
+      place < STEPS.length - 1 ? move({ place: place + 1, answers }) : finish(answers),
   };
 }

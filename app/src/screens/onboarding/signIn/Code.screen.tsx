@@ -26,9 +26,13 @@ export function CodeScreen({ attempt: { phone, resendAtMs }, onBack }: AttemptSc
   const resendWait = useCountdown(resendAtMs);
 
   function verify(typed: string): void {
-    if (typed.length < CODE_LENGTH) return setProblem(t('signIn.failures.incomplete', { length: CODE_LENGTH }));
+    if (typed.length < CODE_LENGTH)
+      return setProblem(t('signIn.failures.incomplete', { length: CODE_LENGTH }));
     // A code that never reached the server stays, to be tried again.
-    void run(() => finishSignIn(phone, typed), (error) => isWorthRetrying(error) || setCode(''));
+    void run(
+      () => finishSignIn(phone, typed),
+      (error) => isWorthRetrying(error) || setCode(''),
+    );
   }
 
   function change(typed: string): void {
@@ -46,7 +50,10 @@ export function CodeScreen({ attempt: { phone, resendAtMs }, onBack }: AttemptSc
     });
 
   return (
-    <SignedOutLayout onBack={onBack} footer={<PillButton label={t('signIn.verify')} busy={busy} onPress={() => verify(code)} />}>
+    <SignedOutLayout
+      onBack={onBack}
+      footer={<PillButton label={t('signIn.verify')} busy={busy} onPress={() => verify(code)} />}
+    >
       <Intro
         drawing={<TextMessageDrawing filled={code.length} />}
         title={t('signIn.codeTitle')}

@@ -43,11 +43,16 @@ export function CountryScreen({ chosen, onChoose }: CountryScreenProps): ReactNo
         initialNumToRender={20}
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="px-4 pb-4"
-        ListEmptyComponent={<EmptyState icon={Globe} title={t('signIn.noCountry')} message={t('signIn.noCountryHelp')} />}
+        ListEmptyComponent={
+          <EmptyState icon={Globe} title={t('signIn.noCountry')} message={t('signIn.noCountryHelp')} />
+        }
         renderItem={({ item: country }) => (
           <Tap
             onPress={() => onChoose(country)}
-            className={cn('min-h-12 flex-row items-center gap-3 rounded-2xl px-3.5 py-2', country === chosen && 'bg-accent-tint')}
+            className={cn(
+              'min-h-12 flex-row items-center gap-3 rounded-2xl px-3.5 py-2',
+              country === chosen && 'bg-accent-tint',
+            )}
           >
             <Copy variant={country === chosen ? 'strong' : 'body'} className="flex-1">
               {countryName(country)}

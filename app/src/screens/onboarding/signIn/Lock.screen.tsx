@@ -27,7 +27,12 @@ export function LockScreen({ attempt: { phone, untilMs }, onBack }: AttemptScree
       footer={
         <>
           <PillButton variant="link" label={t('signIn.changeNumber')} onPress={onBack} />
-          <PillButton label={t('signIn.resend')} disabled={state === 'locked'} busy={busy} onPress={() => run(() => sendSignInCode(phone))} />
+          <PillButton
+            label={t('signIn.resend')}
+            disabled={state === 'locked'}
+            busy={busy}
+            onPress={() => run(() => sendSignInCode(phone))}
+          />
         </>
       }
     >
@@ -46,7 +51,10 @@ export function LockScreen({ attempt: { phone, untilMs }, onBack }: AttemptScree
         </ProgressRing>
       </View>
       <View role="alert">
-        <Intro title={t(`signIn.${state}Title`)} text={t(`signIn.${state}Text`, { phone: formatPhone(phone) })} />
+        <Intro
+          title={t(`signIn.${state}Title`)}
+          text={t(`signIn.${state}Text`, { phone: formatPhone(phone) })}
+        />
       </View>
       {problem ? <Banner tone="alert" text={problem} /> : null}
     </SignedOutLayout>

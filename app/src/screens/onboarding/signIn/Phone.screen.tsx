@@ -38,13 +38,27 @@ export function PhoneScreen({ lastPhone = '', onBack, onStarted }: PhoneScreenPr
     else setProblem(t(`signIn.phoneProblems.${read.problem}`, { country: countryName(entry.country) }));
   }
 
-  if (picksCountry) return <CountryScreen chosen={entry.country} onChoose={(country) => change({ ...entry, country })} />;
+  if (picksCountry)
+    return <CountryScreen chosen={entry.country} onChoose={(country) => change({ ...entry, country })} />;
   const reason = ended && ended !== 'signedOut' ? t(`signIn.ended.${ended}`) : undefined;
   return (
-    <SignedOutLayout onBack={onBack} footer={<PillButton label={t('signIn.send')} busy={busy} onPress={submit} />}>
+    <SignedOutLayout
+      onBack={onBack}
+      footer={<PillButton label={t('signIn.send')} busy={busy} onPress={submit} />}
+    >
       {reason ? <Banner tone="accent" text={reason} /> : null}
-      <Intro drawing={!reason && <TextMessageDrawing />} title={t('signIn.phoneTitle')} text={t('signIn.phoneText')} />
-      <PhoneFields entry={entry} problem={problem} onChange={change} onPickCountry={() => setPicksCountry(true)} onSubmit={submit} />
+      <Intro
+        drawing={!reason && <TextMessageDrawing />}
+        title={t('signIn.phoneTitle')}
+        text={t('signIn.phoneText')}
+      />
+      <PhoneFields
+        entry={entry}
+        problem={problem}
+        onChange={change}
+        onPickCountry={() => setPicksCountry(true)}
+        onSubmit={submit}
+      />
     </SignedOutLayout>
   );
 }

@@ -17,12 +17,22 @@ interface PhoneFieldsProps {
   onSubmit: () => void;
 }
 
-export function PhoneFields({ entry, problem, onChange, onPickCountry, onSubmit }: PhoneFieldsProps): ReactNode {
+export function PhoneFields({
+  entry,
+  problem,
+  onChange,
+  onPickCountry,
+  onSubmit,
+}: PhoneFieldsProps): ReactNode {
   const name = countryName(entry.country);
   return (
     <>
       <FieldFrame label={t('signIn.country')}>
-        <Tap aria-label={t('signIn.chosenCountry', { name })} onPress={onPickCountry} className={useFieldBox()}>
+        <Tap
+          aria-label={t('signIn.chosenCountry', { name })}
+          onPress={onPickCountry}
+          className={useFieldBox()}
+        >
           <Copy className="flex-1 py-2">{name}</Copy>
           <Icon icon={ChevronDown} color="muted" />
         </Tap>

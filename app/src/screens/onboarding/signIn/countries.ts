@@ -30,7 +30,8 @@ const COUNTRIES = [HOME_COUNTRY, ...Object.keys(NAMES).filter((country) => count
 /** The phone's own region first, and then by name. Matches by another name come last. */
 export function findCountries(query: string): CountryCode[] {
   const typed = wordsOf(query.replace(/^\s*00/, ''));
-  const startsWords = (words: string[]): boolean => typed.every((start) => words.some((word) => word.startsWith(start)));
+  const startsWords = (words: string[]): boolean =>
+    typed.every((start) => words.some((word) => word.startsWith(start)));
   const matches = [
     ...COUNTRIES.filter(({ ownWords }) => startsWords(ownWords)),
     ...COUNTRIES.filter(({ ownWords, otherWords }) => startsWords([...ownWords, ...otherWords])),

@@ -17,7 +17,12 @@ export interface Step {
 
 export const STEPS: readonly [Step, ...Step[]] = [
   { name: 'contact', asks: ['name', 'email'], Drawing: ContactDrawing, Fields: ContactStep },
-  { name: 'body', asks: ['centimetres', 'feet', 'inches', 'weight', 'birthYear'], Drawing: BodyDrawing, Fields: BodyFields },
+  {
+    name: 'body',
+    asks: ['centimetres', 'feet', 'inches', 'weight', 'birthYear'],
+    Drawing: BodyDrawing,
+    Fields: BodyFields,
+  },
   { name: 'goal', asks: ['goal', 'targetWeight'], Drawing: GoalDrawing, Fields: GoalStep },
   { name: 'access', asks: ['disclaimerAcceptedAt'], Drawing: AccessDrawing, Fields: AccessStep },
 ];

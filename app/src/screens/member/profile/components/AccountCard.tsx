@@ -20,9 +20,19 @@ export function AccountCard(): ReactNode {
     <>
       <Panel>
         <Row icon={Info} title={t('account.about')} onPress={() => navigation.navigate('About')} />
-        <Row icon={LogOut} title={t('account.signOut')} detail={formatPhone(account.phone)} onPress={signOut} />
+        <Row
+          icon={LogOut}
+          title={t('account.signOut')}
+          detail={formatPhone(account.phone)}
+          onPress={signOut}
+        />
       </Panel>
-      <PillButton variant="dangerLink" label={t('profile.deletion.start')} busy={deletion.busy} onPress={deletion.start} />
+      <PillButton
+        variant="dangerLink"
+        label={t('profile.deletion.start')}
+        busy={deletion.busy}
+        onPress={deletion.start}
+      />
     </>
   );
 }

@@ -19,7 +19,9 @@ export function useAccountDeletion(): { start: () => Promise<void>; busy: boolea
       const code = failureCode(error);
       // An earlier try got through, and this answer has already ended the session.
       if (code === 'account_deleted') return;
-      notify(t(code === 'unreachable' ? 'profile.deletion.offline' : 'profile.deletion.failed'), { failure: true });
+      notify(t(code === 'unreachable' ? 'profile.deletion.offline' : 'profile.deletion.failed'), {
+        failure: true,
+      });
     },
     onSuccess: () => void endSession(account, 'deleted', true),
   });

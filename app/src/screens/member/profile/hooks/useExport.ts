@@ -30,7 +30,12 @@ export function useExport(): (name: ExportName) => Promise<void> {
 
   return async (name) => {
     // Another device may have logged something since the last sync.
-    const isCurrent = !offline && (await syncer.once().then(() => true, () => false));
+    const isCurrent =
+      !offline &&
+      (await syncer.once().then(
+        () => true,
+        () => false,
+      ));
     try {
       await shareFile(fileOf(name));
       if (!isCurrent) notify(t('profile.exports.deviceOnly'));

@@ -17,7 +17,10 @@ export function useProfileEditor(): { form: AnswersForm; submit: () => Promise<v
   const today = useToday();
   const profile = useProfile();
   const weights = useLogbook('weight');
-  const [opened] = useState(() => ({ profile: profileSchema.parse(profile), weightKg: weightKgOn(weights, today) }));
+  const [opened] = useState(() => ({
+    profile: profileSchema.parse(profile),
+    weightKg: weightKgOn(weights, today),
+  }));
   const form = useAnswersForm(answersOf(opened.profile, opened.weightKg), answersSchema.keyof().options);
   const { isDirty } = form.formState;
   const leave = useLeaveGuard(isDirty);
@@ -26,7 +29,10 @@ export function useProfileEditor(): { form: AnswersForm; submit: () => Promise<v
     const edited = completeProfile(answers, today);
     const saved =
       edited &&
-      (await save((logbook) => profileEditChanges(logbook, opened, edited, momentNow()), isDirty ? t('profile.saved') : undefined));
+      (await save(
+        (logbook) => profileEditChanges(logbook, opened, edited, momentNow()),
+        isDirty ? t('profile.saved') : undefined,
+      ));
     if (saved) leave();
   });
   return { form, submit: () => submit() };
