@@ -24,9 +24,13 @@ async function download(page, name) {
   return readFile(await file.path(), 'utf8');
 }
 
-const storedDatabases = (page) => page.evaluate(async () => (await indexedDB.databases()).map(({ name }) => name));
+const storedDatabases = (page) =>
+  page.evaluate(async () => (await indexedDB.databases()).map(({ name }) => name));
 
-test('Profile edits by the rules of onboarding, and saving it untouched changes nothing', async ({ openMember, server }) => {
+test('Profile edits by the rules of onboarding, and saving it untouched changes nothing', async ({
+  openMember,
+  server,
+}) => {
   const { page, account } = await openMember({
     profile: { units: 'imperial' },
     records: [{ kind: 'weight', body: { at: AT, weightKg: LB_233 } }],
@@ -50,7 +54,13 @@ test('Profile edits by the rules of onboarding, and saving it untouched changes 
   await saveProfile(page);
   await expect
     .poll(async () => (await server.sync(account)).get('profile', 'me'))
-    .toMatchObject({ name: 'Ngũgĩ', heightCm: 181, targetWeightKg: 74, units: 'metric', glucoseUnit: 'mmol/L' });
+    .toMatchObject({
+      name: 'Ngũgĩ',
+      heightCm: 181,
+      targetWeightKg: 74,
+      units: 'metric',
+      glucoseUnit: 'mmol/L',
+    });
   expect((await server.sync(account)).list('weight').map(({ weightKg }) => weightKg)).toEqual([80, LB_233]);
 
   await openProfile(page);
@@ -68,7 +78,10 @@ test('Profile edits by the rules of onboarding, and saving it untouched changes 
   await expectTitle(page, 'What’s your number?');
 });
 
-test('exports hold every log, also one just made on another device, with text kept as text', async ({ openMember, server }) => {
+test('exports hold every log, also one just made on another device, with text kept as text', async ({
+  openMember,
+  server,
+}) => {
   const note = 'Back\\slash, "quoted"\nsecond line';
   const items = [note, '=1+1'].map((name) => ({ food: testFood({ name }), grams: 150 }));
   const { page, account } = await openMember({
@@ -93,7 +106,11 @@ test('exports hold every log, also one just made on another device, with text ke
   expect(everything).not.toContain(account.token);
 });
 
-test('deleting needs a connection, erases both devices, and the second uploads nothing', async ({ openMember, openApp, server }) => {
+test('deleting needs a connection, erases both devices, and the second uploads nothing', async ({
+  openMember,
+  openApp,
+  server,
+}) => {
   const { page, account } = await openMember({ records: [{ kind: 'meal', body: testMeal(AT) }] });
   const second = await openApp({ account: await server.signIn(account.phone) });
   await expectTitle(second, 'Today');

@@ -13,8 +13,14 @@ const accept = (page) => page.getByRole('checkbox', { name: /I accept/ }).click(
 async function walkToLastStep(page, atEachStep = async () => {}) {
   const steps = [
     () => fillIn(page, { Name: '美咲' }),
-    () => fillIn(page, { Height: '150', Weight: '55', 'Birth year (optional)': '1957' }).then(() => choice(page, 'Female').click()),
-    () => choice(page, 'Both').click().then(() => fillIn(page, { 'Target weight': '52' })),
+    () =>
+      fillIn(page, { Height: '150', Weight: '55', 'Birth year (optional)': '1957' }).then(() =>
+        choice(page, 'Female').click(),
+      ),
+    () =>
+      choice(page, 'Both')
+        .click()
+        .then(() => fillIn(page, { 'Target weight': '52' })),
     async () => {},
   ];
   for (const [place, fill] of steps.entries()) {
@@ -28,7 +34,10 @@ async function walkToLastStep(page, atEachStep = async () => {}) {
 async function savedOnServer(server, account) {
   await expect.poll(async () => (await server.sync(account)).list('profile')).toHaveLength(1);
   const logbook = await server.sync(account);
-  return { profile: logbook.get('profile', 'me'), weights: logbook.list('weight').map(({ weightKg }) => weightKg) };
+  return {
+    profile: logbook.get('profile', 'me'),
+    weights: logbook.list('weight').map(({ weightKg }) => weightKg),
+  };
 }
 
 /** A browser's notification prompt, answered with `answer`; without one, a browser that has no notifications. */
@@ -40,7 +49,10 @@ const injectNotifications = (page, answer) =>
     Notification.requestPermission = async () => (permission = given);
   }, answer);
 
-test('in metric, each answer is checked, the target shows live, and the disclaimer blocks Finish', async ({ openApp, server }) => {
+test('in metric, each answer is checked, the target shows live, and the disclaimer blocks Finish', async ({
+  openApp,
+  server,
+}) => {
   const account = await server.signIn(server.newPhone());
   const page = await openApp({ account, now: NOW, locale: 'de-DE' });
   await next(page);
@@ -57,7 +69,11 @@ test('in metric, each answer is checked, the target shows live, and the disclaim
 
   await fillIn(page, { Height: '251', Weight: '24,9', 'Birth year (optional)': '2010' });
   await choice(page, 'Male').click();
-  await expect(page.getByRole('alert')).toHaveText(['Enter 100 to 250 cm.', 'Enter 25 to 350 kg.', 'This app is for people aged 18 or older.']);
+  await expect(page.getByRole('alert')).toHaveText([
+    'Enter 100 to 250 cm.',
+    'Enter 25 to 350 kg.',
+    'This app is for people aged 18 or older.',
+  ]);
   await expectAccessible(page);
   await fillIn(page, { Height: '180', Weight: '90', 'Birth year (optional)': '1987' });
   await next(page);
@@ -70,7 +86,9 @@ test('in metric, each answer is checked, the target shows live, and the disclaim
   await choice(page, 'mmol/L').click();
   await choice(page, 'Meter').click();
   await choice(page, 'Weight').click();
-  await expect(page.getByTestId('calorie-target')).toContainText('1.879 kcal a day2.379 to hold your weight, less 500');
+  await expect(page.getByTestId('calorie-target')).toContainText(
+    '1.879 kcal a day2.379 to hold your weight, less 500',
+  );
   await expect(choice(page, 'Meter')).toBeHidden();
   await fillIn(page, { 'Target weight': '59' });
   await next(page);
@@ -108,7 +126,10 @@ test('in metric, each answer is checked, the target shows live, and the disclaim
   });
 });
 
-test('in imperial, limits are named in feet and pounds, and switching units changes no figure', async ({ openApp, server }) => {
+test('in imperial, limits are named in feet and pounds, and switching units changes no figure', async ({
+  openApp,
+  server,
+}) => {
   const account = await server.signIn(server.newPhone());
   const page = await openApp({ account, locale: 'en-US' });
   await fillIn(page, { Name: 'Member' });
@@ -136,18 +157,27 @@ test('in imperial, limits are named in feet and pounds, and switching units chan
   await accept(page);
   await button(page, 'Finish').click();
   const { profile, weights } = await savedOnServer(server, account);
-  expect(profile).toMatchObject({ units: 'imperial', heightCm: 180.34, targetWeightKg: expect.closeTo(90.718, 3) });
+  expect(profile).toMatchObject({
+    units: 'imperial',
+    heightCm: 180.34,
+    targetWeightKg: expect.closeTo(90.718, 3),
+  });
   expect(weights).toEqual([expect.closeTo(105.687, 3)]);
 });
 
-test('the shortest path takes 8 taps and works offline, and a second device follows to Home', async ({ openApp, server }) => {
+test('the shortest path takes 8 taps and works offline, and a second device follows to Home', async ({
+  openApp,
+  server,
+}) => {
   const account = await server.signIn(server.newPhone());
   const other = await openApp({ account });
   await expectTitle(other, TITLES[0]);
   const page = await openApp({ account });
   await expect(field(page, 'Name')).toBeFocused();
   await page.context().setOffline(true);
-  await page.evaluate(() => addEventListener('pointerdown', () => (window.taps = (window.taps ?? 0) + 1), true));
+  await page.evaluate(() =>
+    addEventListener('pointerdown', () => (window.taps = (window.taps ?? 0) + 1), true),
+  );
 
   await page.keyboard.type('Member');
   await next(page);
@@ -198,7 +228,11 @@ test('each permission shows what came of it', async ({ openApp, server }) => {
   for (const { health, notifications, shows } of outcomes) {
     const page = await openApp({
       account: await server.signIn(server.newPhone()),
-      prepare: (opening) => Promise.all([health && injectHealthStore(opening, { answer: health }), injectNotifications(opening, notifications)]),
+      prepare: (opening) =>
+        Promise.all([
+          health && injectHealthStore(opening, { answer: health }),
+          injectNotifications(opening, notifications),
+        ]),
     });
     await walkToLastStep(page);
     expect(await page.evaluate(() => sessionStorage.getItem('healthAsked'))).toBeNull();
@@ -218,7 +252,12 @@ test('each permission shows what came of it', async ({ openApp, server }) => {
 
 test('no step is cut off on a small dark screen with double text', async ({ openApp, server }) => {
   const account = await server.signIn(server.newPhone());
-  const page = await openApp({ account, viewport: { width: 320, height: 568 }, colorScheme: 'dark', prepare: injectHealthStore });
+  const page = await openApp({
+    account,
+    viewport: { width: 320, height: 568 },
+    colorScheme: 'dark',
+    prepare: injectHealthStore,
+  });
   await doubleTextSize(page);
   await walkToLastStep(page, async () => {
     await expectNothingCutOff(page);

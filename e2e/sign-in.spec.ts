@@ -18,7 +18,11 @@ test('acceptance 1: the correct code opens onboarding on a new install', async (
   await expect(page.getByRole('button', { name: /\+\d/ }).first()).toHaveText('United Kingdom+44');
   await expectAccessible(page);
   const search = field(page, 'Search by name or code');
-  for (const [query, found] of Object.entries({ turkiye: /^Türkiye/, '+353': /^Ireland/, usa: /^United States/ })) {
+  for (const [query, found] of Object.entries({
+    turkiye: /^Türkiye/,
+    '+353': /^Ireland/,
+    usa: /^United States/,
+  })) {
     await search.fill(query);
     await expect(page.getByRole('button', { name: /\+\d/ })).toHaveText([found]);
   }
@@ -41,7 +45,10 @@ test('acceptance 1: the correct code opens onboarding on a new install', async (
   await expectTitle(page, 'What’s your name?');
 });
 
-test('acceptance 2: five wrong codes show a 10-minute lock, which outlasts a restart', async ({ openApp, server }) => {
+test('acceptance 2: five wrong codes show a 10-minute lock, which outlasts a restart', async ({
+  openApp,
+  server,
+}) => {
   const page = await openApp({ now: Date.now(), viewport: { width: 320, height: 568 }, colorScheme: 'dark' });
   await button(page, 'Skip').click();
   const phone = server.newPhone();
@@ -74,7 +81,10 @@ test('acceptance 2: five wrong codes show a 10-minute lock, which outlasts a res
   await expectNothingCutOff(page);
 });
 
-test('a coach signs in to the inbox, through a lost connection and a second code', async ({ openApp, server }) => {
+test('a coach signs in to the inbox, through a lost connection and a second code', async ({
+  openApp,
+  server,
+}) => {
   const page = await openApp({ now: Date.now(), locale: 'en-US' });
   await button(page, 'Skip').click();
   const phone = server.newCoachPhone();
@@ -103,7 +113,10 @@ test('a coach signs in to the inbox, through a lost connection and a second code
   await expectTitle(page, 'This is not medical advice');
 });
 
-test('a refused token returns to sign-in, which says why and leads back to Home', async ({ openMember, server }) => {
+test('a refused token returns to sign-in, which says why and leads back to Home', async ({
+  openMember,
+  server,
+}) => {
   const { page, account } = await openMember();
   await server.call('POST', '/auth/sign-out', undefined, account.token);
   await page.reload();

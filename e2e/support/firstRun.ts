@@ -2,7 +2,8 @@ import { button, expect } from './fixtures';
 
 export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 export const choice = (page, name) => page.getByRole('radio', { name: new RegExp(`^${name}`) });
-export const expectTitle = (page, name) => expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
+export const expectTitle = (page, name) =>
+  expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
 
 export async function fillIn(page, answers) {
   for (const [name, text] of Object.entries(answers)) await field(page, name).fill(text);

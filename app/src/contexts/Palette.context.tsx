@@ -6,6 +6,7 @@ const COLOR_NAMES = [
   'foreground',
   'surface',
   'default',
+  'segment',
   'muted',
   'border',
   'separator',

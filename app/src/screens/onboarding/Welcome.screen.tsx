@@ -57,7 +57,7 @@ export function WelcomeScreen({ onDone }: { onDone: () => void }): ReactNode {
         horizontal
         pagingEnabled
         tabIndex={0}
-        className="-mx-4 my-auto shrink-0 grow-0"
+        className="-mx-4 shrink-0 grow"
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={32}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
@@ -66,7 +66,12 @@ export function WelcomeScreen({ onDone }: { onDone: () => void }): ReactNode {
         }
       >
         {PANELS.map(({ name, Drawing }, panel) => (
-          <View key={name} aria-hidden={panel !== place} className="gap-2 px-4" style={{ width }}>
+          <View
+            key={name}
+            aria-hidden={panel !== place}
+            className="justify-center gap-2 px-4"
+            style={{ width }}
+          >
             <View className="mb-4" style={{ height: screen.height * DRAWING_SHARE }}>
               <Drawing />
             </View>

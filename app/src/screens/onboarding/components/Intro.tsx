@@ -3,7 +3,7 @@ import { useWindowDimensions, View, type ViewProps } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Copy } from '@/components/Copy';
 
-const DRAWING_SHARE = 0.17;
+const DRAWING_SHARE = 0.19;
 /** What the drawing, the words and a field need between the status bar and the keyboard. */
 const ROOM_FOR_ALL = 500;
 

@@ -123,7 +123,7 @@ export function CoachDrawing(): ReactNode {
       <Stroke d="M106 59H226M106 77h72" color="accent-foreground" width={7} />
       <Person x={278} y={80} scale={1.1} color="dinner" />
       <Slab x={72} y={112} w={180} h={88} r={20} />
-      <Stroke d="M94 133H228" color="separator" width={7} />
+      <Stroke d="M94 133H228" color="muted" width={7} />
       <Slab x={90} y={148} w={142} h={38} r={10} color="good-tint" />
       <Stroke d="M100 175c22 0 26-17 44-17s30 16 46 16 20-4 32-4" color="line" width={3.5} />
       <Person x={40} y={178} scale={1.2} color="lunch" />
@@ -131,7 +131,7 @@ export function CoachDrawing(): ReactNode {
         <Slab x={-48} y={-38} w={96} h={82} r={16} />
         <Shape d="M-48-18v-4a16 16 0 0 1 16-16h64a16 16 0 0 1 16 16v4Z" color="protein" />
         <Stroke d="M-22-44v11M22-44v11" color="foreground" />
-        <Stroke d="M-30-2H31M-30 13H31M-30 28H11" color="separator" width={7} dash={[0.1, 19.9]} />
+        <Stroke d="M-30-2H31M-30 13H31M-30 28H11" color="muted" width={7} dash={[0.1, 19.9]} />
         <Tick x={10} y={13} />
       </Place>
       <Sparkle x={44} y={62} scale={1.2} color="fat" />

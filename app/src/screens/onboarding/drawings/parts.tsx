@@ -40,7 +40,7 @@ export function Shape({ d, color, opacity }: { d: string; color: ColorName; opac
   return <Path d={d} fill={usePalette()[color]} opacity={opacity} />;
 }
 
-/** Without a colour, it is one of the app's cards, outlined. */
+/** Without a colour, it is an outlined card that stands out from the backdrop in both themes. */
 export function Slab({
   x,
   y,
@@ -57,7 +57,7 @@ export function Slab({
       width={w}
       height={h}
       rx={r}
-      fill={palette[color ?? 'surface']}
+      fill={palette[color ?? 'segment']}
       stroke={color ? undefined : palette.border}
       strokeWidth={1.5}
     />

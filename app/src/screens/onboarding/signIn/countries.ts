@@ -19,8 +19,8 @@ export const HOME_COUNTRY: CountryCode = isSupportedCountry(region) ? region : '
 
 export const countryName = (country: CountryCode): string => NAMES[country];
 
-const COUNTRIES = [HOME_COUNTRY, ...Object.keys(NAMES).filter((country) => country !== HOME_COUNTRY)]
-  .filter(isSupportedCountry)
+const COUNTRIES = [...new Set([HOME_COUNTRY, ...Object.keys(NAMES)])]
+  .filter((country) => isSupportedCountry(country))
   .map((country) => ({
     country,
     ownWords: wordsOf(`${countryName(country)} ${callingCodeOf(country)}`),
