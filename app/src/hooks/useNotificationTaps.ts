@@ -1,13 +1,12 @@
-import { CommonActions } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { navigationRef } from '@/lib/navigationRef';
+import { navigationRef, openDestination } from '@/lib/navigationRef';
 import { awaitedDestination } from '@/lib/notifier/answers';
 
 function openAwaited(): void {
   const destination = awaitedDestination.get();
   if (!destination || !navigationRef.isReady()) return;
   awaitedDestination.set(undefined);
-  navigationRef.dispatch(CommonActions.navigate(destination.name, destination.params, { pop: true }));
+  openDestination(destination);
 }
 
 /** Opens the screen of a tapped notification, also one that started the app. */

@@ -1,4 +1,5 @@
 import type { Day } from '@metabolic/core/time/day';
+import { MINUTE_MS } from '@metabolic/core/time/duration';
 import { dayAt } from '@metabolic/core/time/moment';
 import type { Zone } from '@metabolic/core/time/zone';
 import { useSyncExternalStore } from 'react';
@@ -8,6 +9,10 @@ import { useObservable } from './useObservable';
 
 /** In ms. Moves on each minute and each save. */
 export const useNow = (): number => useObservable(screenClock);
+
+/** The start of the current minute, for work that should not be redone on every save. */
+export const useMinute = (): number =>
+  useSyncExternalStore(screenClock.subscribe, () => screenClock.get() - (screenClock.get() % MINUTE_MS));
 
 export const useZone = (): Zone => useRecordsSource().zone;
 

@@ -48,7 +48,8 @@ export type RouteParams = {
   Devices: undefined;
   GlucoseImport: undefined;
 
-  Insights: undefined;
+  Insights: { view?: 'feed' | 'foods' } | undefined;
+  LowGuidance: undefined;
 
   ExerciseEntry: { id?: string } | undefined;
   MoreLogs: undefined;

@@ -41,22 +41,26 @@ export function alerting(reading: RealReading): AlertReading | undefined {
 
 export const isLow = ({ kind }: Pick<AlertReading, 'kind'>): boolean => kind !== 'veryHigh';
 
-/** Of the readings that end the list on one side of the range, the newest of the gravest kind. */
-function standingAlert(readings: RealReading[]): AlertReading | undefined {
-  let found: AlertReading | undefined;
+/** The readings that end the list on one side of the range, newest first. */
+function closingRun(readings: RealReading[]): AlertReading[] {
+  const run: AlertReading[] = [];
   for (const reading of [...readings].reverse().map(alerting)) {
-    if (!reading || (found && isLow(found) !== isLow(reading))) break;
-    if (reading.kind === 'veryLow') return reading;
-    found ??= reading;
+    if (!reading || isLow(run[0] ?? reading) !== isLow(reading)) break;
+    run.push(reading);
   }
-  return found;
+  return run;
 }
 
 /**
- * The low or high that the member may be in now, whatever has been notified. A later reading back in range ends
- * it, but a sensor, which lags the blood, does not overrule a finger stick.
+ * The fresh readings of the low or high that the member may be in now, newest first. A later reading back in
+ * range ends it, but a sensor, which lags the blood, does not overrule a finger stick.
  */
-export function currentAlert(logbook: ReadingLogbook, nowMs: number): AlertReading | undefined {
+export function standingReadings(logbook: ReadingLogbook, nowMs: number): AlertReading[] {
   const fresh = realReadings(logbook, { fromMs: nowMs - FRESH_MS + 1, toMs: nowMs + CLOCK_SLACK_MS });
-  return standingAlert(fresh) ?? standingAlert(fresh.filter(({ typedId }) => typedId));
+  const run = closingRun(fresh);
+  return run.length > 0 ? run : closingRun(fresh.filter(({ typedId }) => typedId));
 }
+
+/** What the app gives guidance on, whether or not it was notified. */
+export const currentAlert = (logbook: ReadingLogbook, nowMs: number): AlertReading | undefined =>
+  standingReadings(logbook, nowMs)[0];

@@ -11,10 +11,10 @@ import {
   FRESH_MS,
   READING_KINDS,
   alerting,
-  currentAlert,
   isLow,
   realReadings,
   realSensorReadings,
+  standingReadings,
   type AlertReading,
 } from './alertReadings';
 
@@ -101,7 +101,9 @@ export function dueAlerts(logbook: AlertLogbook, nowMs: number, zone: Zone): Due
   const span = { fromMs: nowMs - 2 * DAY_MS, toMs: nowMs };
   const raised = standingAlerts(logbook, span);
 
-  const current = currentAlert(logbook, nowMs);
+  // On the way back up from a very low, passing through "low" is no news.
+  const standing = standingReadings(logbook, nowMs);
+  const current = standing.find(({ kind }) => kind === 'veryLow') ?? standing[0];
   const holdsBack = ({ kind, notifiedMs = -Infinity }: RaisedAlert): boolean =>
     kind === current?.kind && Math.min(nowMs, current.atMs) - notifiedMs < ALLOWANCE_MS;
   const notify = raised.some(holdsBack) ? undefined : current;

@@ -24,6 +24,7 @@ export type FeedLogbook = Logbook<(typeof FEED_KINDS)[number]>;
 
 /** Home's card shows nothing older. */
 const NEWS_DAYS = 7;
+const STRETCH_DAYS = 14;
 
 export type InsightType = 'glucose' | 'weight' | 'habit';
 
@@ -134,4 +135,20 @@ export function earlierFeedDay(logbook: FeedLogbook, day: Day): Day | undefined 
     .at(-1);
   // That day's week is recapped on the Monday after it.
   return logged && [shiftDay(mondayOf(logged), 8), dayBefore].sort()[0];
+}
+
+/** The newest `wanted` or more. It reads no more fortnights than that, however little years of logs have to say. */
+export function insightFeed(
+  logbook: FeedLogbook,
+  wanted: number,
+  setting: Setting,
+): { insights: Insight[]; hasEarlier: boolean } {
+  const insights: Insight[] = [];
+  let day: Day | undefined = dayAt(setting.nowMs, setting.zone);
+  for (let read = 0; day && read < wanted && insights.length < wanted; read++) {
+    const stretch = daysEnding(day, STRETCH_DAYS);
+    insights.push(...insightsIn(logbook, stretch, setting));
+    day = earlierFeedDay(logbook, stretch.from);
+  }
+  return { insights, hasEarlier: day !== undefined };
 }

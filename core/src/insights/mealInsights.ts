@@ -1,5 +1,5 @@
 import { bandOf } from '../glucose/bands';
-import { totalsOf } from '../nutrition/totals';
+import { glycemicLoad, totalsOf } from '../nutrition/totals';
 import type { Food, FoodSnapshot } from '../schemas/food';
 import { DAY_MS } from '../time/duration';
 import { EVIDENCE_DAYS, MIN_MEALS, evidenceByFood, evidenceFrom, riseLevel, type Evidence } from './evidence';
@@ -41,6 +41,8 @@ const within = (days: number, { eatenMs }: MealOutcome, earlier: MealOutcome[]):
 const has = ({ mainFoods }: MealOutcome, { id }: FoodSnapshot): boolean =>
   mainFoods.some(({ food }) => food.id === id);
 
+const loadOf = ({ from }: SwapIdea): number => glycemicLoad(from.food, from.grams) ?? 0;
+
 const isSharp = ({ riseMgdl, reachedMgdl }: MealOutcome): boolean =>
   riseLevel(riseMgdl) === 'sharp' && Math.round(reachedMgdl) >= NOTABLE_PEAK_MGDL;
 
@@ -54,7 +56,9 @@ const sharpMeal: MealRule = (outcome, earlier, catalogue) => {
   const rivals = [...alike, ...within(1, outcome, earlier)].filter(isSharp);
   if (rivals.some(({ riseMgdl }) => riseMgdl + CLEAR_DIFFERENCE_MGDL > outcome.riseMgdl)) return undefined;
   const known = evidenceByFood(earlier);
-  const [swap] = outcome.mainFoods.flatMap((portion) => swapIdea(portion, catalogue, known) ?? []);
+  const [swap] = outcome.mainFoods
+    .flatMap((portion) => swapIdea(portion, catalogue, known) ?? [])
+    .sort((first, second) => loadOf(second) - loadOf(first));
   return { rule: 'sharpMeal', outcome, swap };
 };
 

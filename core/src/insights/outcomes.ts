@@ -31,15 +31,17 @@ export interface MealOutcome {
   mainFoods: FoodPortion[];
 }
 
+export const isLowCarb = ({ items }: Pick<Meal, 'items'>): boolean =>
+  availableCarbsOf(items) < LOW_CARB_MEAL_G;
+
 /**
  * The foods that a meal's rise can fairly be put beside, largest first: each brings a quarter of its carbohydrate
  * or, where there is hardly any, of its energy. The salad beside the rice is not one.
  */
 export function mainFoodsOf({ items }: Pick<Meal, 'items'>): FoodPortion[] {
-  const sizeOf =
-    availableCarbsOf(items) < LOW_CARB_MEAL_G
-      ? (parts: MealPart[]): number => totalsOf(parts).kcal
-      : availableCarbsOf;
+  const sizeOf = isLowCarb({ items })
+    ? (parts: MealPart[]): number => totalsOf(parts).kcal
+    : availableCarbsOf;
   const portions = new Map<string, FoodPortion>();
   for (const { food, grams } of items.filter(isFoodPortion)) {
     portions.set(food.id, { food, grams: grams + (portions.get(food.id)?.grams ?? 0) });

@@ -1,21 +1,13 @@
 import { GLUCOSE_KINDS } from '../glucose/summary';
+import { usualMealTime } from '../meals/habits';
 import { loadLevel } from '../nutrition/levels';
 import { glycemicLoad } from '../nutrition/totals';
-import type { FoodPortion, MealType } from '../schemas/meal';
+import type { FoodPortion, Meal, MealType } from '../schemas/meal';
 import type { Profile } from '../schemas/profile';
 import type { Logbook } from '../sync/logbook';
 import { daysBetween, daysEnding, shiftDay, singleDay, weekdayOf, type Day } from '../time/day';
 import { DAY_MS, HOUR_MS } from '../time/duration';
-import {
-  clockOf,
-  clockTime,
-  dayOf,
-  instantOf,
-  minuteOfDay,
-  momentAt,
-  momentOn,
-  type Moment,
-} from '../time/moment';
+import { clockOf, dayOf, instantOf, momentAt, momentOn, type Moment } from '../time/moment';
 import { realSensorReadings } from './alertReadings';
 import { MIN_MEALS, riseLevel, yourFoods, type Evidence } from './evidence';
 import type { Setting } from './feed';
@@ -39,7 +31,6 @@ const HABIT_DAYS = 14;
 const MIN_HABIT_DAYS = 3;
 const USUAL_MEAL = { lateAfterMs: HOUR_MS, askedForMs: 4 * HOUR_MS, earlyByMs: 1.5 * HOUR_MS };
 const WEIGH_IN_DAYS = 7;
-const PLAN_AFTER_DAYS = 7;
 /** The subject of a step that is offered once. */
 const ONCE = 'once';
 
@@ -53,7 +44,6 @@ export type Step = { subject: string } & (
   | { rule: 'weighIn'; lastDay: Day }
   | { rule: 'meterPair' }
   | { rule: 'trySwap'; swap: SwapIdea; meals: number; evidence?: Evidence }
-  | { rule: 'planMeals' }
 );
 
 export interface StepContext extends Setting {
@@ -110,25 +100,19 @@ const firstReading: StepRule = ({ logbook, profile }) => {
 const firstMeal: StepRule = ({ logbook }) =>
   logbook.days('meal').length === 0 ? { rule: 'firstMeal', subject: ONCE } : undefined;
 
+const countDays = (meals: Meal[]): number => new Set(meals.map(({ eatenAt }) => dayOf(eatenAt))).size;
+
 const usualMeal: StepRule = ({ logbook, today, nowMs, zone }) => {
   const past = logbook.list('meal', daysEnding(shiftDay(today, -1), HABIT_DAYS));
-  const loggedDays = new Set(past.map(({ eatenAt }) => dayOf(eatenAt))).size;
   const todays = logbook.list('meal', singleDay(today));
   // A planned meal is already on Home, with its own button.
   const planned = logbook.list('mealPlan').filter(({ weekdays }) => weekdays.includes(weekdayOf(today)));
 
   for (const mealType of [...MAIN_MEALS].reverse()) {
     if ([...todays, ...planned].some((meal) => meal.mealType === mealType)) continue;
-    const firstOfEachDay = new Map(
-      past
-        .filter((meal) => meal.mealType === mealType)
-        .reverse()
-        .map(({ eatenAt }) => [dayOf(eatenAt), minuteOfDay(clockOf(eatenAt))]),
-    );
-    const minutes = [...firstOfEachDay.values()].sort((first, second) => first - second);
-    if (minutes.length < Math.max(MIN_HABIT_DAYS, (2 * loggedDays) / 3)) continue;
-    const median = minutes[minutes.length >> 1] ?? 0;
-    const usualAt = momentOn(today, clockTime(median - (median % 5)), zone);
+    const ofType = past.filter((meal) => meal.mealType === mealType);
+    if (countDays(ofType) < Math.max(MIN_HABIT_DAYS, (2 * countDays(past)) / 3)) continue;
+    const usualAt = momentOn(today, usualMealTime(ofType, mealType), zone);
     const usualMs = instantOf(usualAt);
     const isLate = nowMs - usualMs >= USUAL_MEAL.lateAfterMs && nowMs - usualMs <= USUAL_MEAL.askedForMs;
     const hasEaten = todays.some(({ eatenAt }) => instantOf(eatenAt) >= usualMs - USUAL_MEAL.earlyByMs);
@@ -177,20 +161,5 @@ const trySwap: StepRule = ({ logbook, profile, today, nowMs, catalogue }) => {
   return undefined;
 };
 
-const planMeals: StepRule = ({ logbook }) =>
-  logbook.days('meal').length >= PLAN_AFTER_DAYS && logbook.list('mealPlan').length === 0
-    ? { rule: 'planMeals', subject: ONCE }
-    : undefined;
-
 /** What will not keep comes first. */
-export const STEP_RULES = [
-  meterCheck,
-  rise,
-  firstReading,
-  firstMeal,
-  usualMeal,
-  weighIn,
-  meterPair,
-  trySwap,
-  planMeals,
-];
+export const STEP_RULES = [meterCheck, rise, firstReading, firstMeal, usualMeal, weighIn, meterPair, trySwap];

@@ -3,6 +3,7 @@ import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Copy } from '../Copy';
+import { OwnEvidence } from '../insights/OwnEvidence';
 import { Tap } from '../Tap';
 import { GiBadge } from './GiBadge';
 
@@ -45,7 +46,7 @@ export function FoodCard({
             {food.custom ? t('foods.ownNote', { note }) : note}
           </Copy>
         </View>
-        {/* A line about the member's own glucose after this food belongs here. */}
+        <OwnEvidence foodId={food.id} />
       </>
     ),
   };

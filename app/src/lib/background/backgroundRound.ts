@@ -1,5 +1,6 @@
 import { SECOND_MS } from '@metabolic/core/time/duration';
 import { currentWorkspace } from '../account/workspace';
+import { raiseAlerts } from '../alerts/raiseAlerts';
 import { collectFromDevices } from './collectFromDevices';
 
 /** iOS allows 30 seconds in all, and the upload needs some of them. */
@@ -9,6 +10,8 @@ const COLLECTING_LIMIT_MS = 20 * SECOND_MS;
 export async function runBackgroundRound(): Promise<boolean> {
   const workspace = await currentWorkspace();
   if (!workspace) return false;
+  // Started first, so that a slow source holds up no alert from a quick one.
+  void raiseAlerts(workspace);
   await new Promise<void>((resolve) => {
     const limit = setTimeout(resolve, COLLECTING_LIMIT_MS);
     void collectFromDevices(workspace).then(() => {
@@ -16,6 +19,7 @@ export async function runBackgroundRound(): Promise<boolean> {
       resolve();
     });
   });
+  await raiseAlerts(workspace);
   await workspace.syncer.once();
   return true;
 }

@@ -1,1 +1,191 @@
-export const insights = {} as const;
+export const alerts = {
+  titles: { veryLow: 'Very low glucose', low: 'Low glucose', veryHigh: 'Very high glucose' },
+  reading: '{{value}} at {{time}}',
+  beyondRange: { low: 'Below the sensor’s range', high: 'Above the sensor’s range' },
+  needsCalibration: 'The sensor needs calibration, so check with a meter if you can.',
+  care: {
+    veryLow:
+      'This needs attention now. Follow your care plan: commonly 15 g of fast-acting carbohydrate, such as juice or glucose tablets, and a recheck in 15 minutes.',
+    low: 'Follow your care plan: commonly 15 g of fast-acting carbohydrate, such as juice or glucose tablets, and a recheck in 15 minutes.',
+    veryHigh: 'Follow your care plan, and check again later. If it stays this high, contact your care team.',
+  },
+  emergency: {
+    low: 'Call emergency services if you are confused, very drowsy or unable to swallow, or if it does not come up.',
+    high: 'Call emergency services if you are vomiting, confused, very drowsy or short of breath.',
+  },
+  notAnAlarm: 'This is not a medical alarm.',
+  recheck: 'Add a new reading',
+  correct: 'Correct this reading',
+  notificationsOff: 'Notifications are off, so lows and highs show only while the app is open.',
+  turnOn: 'Turn on notifications',
+} as const;
+
+export const evidence = {
+  summary_one: '{{count}} meal',
+  summary_other: '{{count}} meals, {{lowest}} to {{highest}}',
+  byMeter: '{{summary}} (meter)',
+  inSearch: 'Your meals with it: {{mean}} {{unit}} · {{summary}}',
+} as const;
+
+export const steps = {
+  label: 'Next step',
+  dismiss: 'Dismiss this step',
+  dismissed: 'Step put away',
+  firstReading: {
+    sensor: {
+      title: 'Bring in your sensor’s readings',
+      text: 'Connect it, read your phone’s health data or import a file. Each meal then gets its own curve and score.',
+      action: 'Connect sensor',
+    },
+    meter: {
+      title: 'Take your first reading',
+      text: 'One just before a meal and one two hours after show what that meal did.',
+      action: 'Add reading',
+    },
+    notYet: {
+      title: 'No meter yet? Start with a food',
+      text: 'Look up something you eat often, and see what has a lower GI. Readings can come whenever you have them.',
+      action: 'Look up a food',
+    },
+  },
+  firstMeal: {
+    title: 'What did you last eat?',
+    weight: 'A rough portion is enough. The ring above then shows what is left for today.',
+    glucose: 'A rough portion and the time are enough to set it beside your glucose.',
+    action: 'Log that meal',
+  },
+  usualMeal: {
+    title: 'Had {{meal}} today?',
+    text: 'You usually have it around {{time}}. If you did, it takes a moment to add.',
+    action: 'Log {{meal}}',
+  },
+  unexplainedRise: {
+    title: 'Glucose rose at {{time}}. Did you eat?',
+    text: 'It went up {{rise}} {{unit}}. If that was food or a drink, add it to see what it did.',
+    action: 'Add a meal at {{time}}',
+  },
+  meterCheck: {
+    later: 'Check at {{time}}',
+    due: 'Time for your two-hour check',
+    paired: 'You were at {{before}} before your {{meal}}. A reading two hours after shows what it did.',
+    unpaired:
+      'A reading two hours after your {{meal}} shows where it left you. Check before eating too, next time, to see the change.',
+    remind: 'Remind me',
+    reminderSet: 'Reminder set. Cancel it',
+    noReminders: 'Notifications are off, so there will be no reminder.',
+    notification: 'A reading now shows what your {{meal}} did.',
+    action: 'Add reading',
+  },
+  meterPair: {
+    title: 'Test one meal this week',
+    text: 'Check just before you eat, and log the meal. You can then set a reminder for two hours after.',
+    action: 'Add a before-meal reading',
+  },
+  weighIn: {
+    title: 'A weigh-in, when it suits you',
+    text: 'Your last was on {{day}}. One a week is enough to see the trend and keep your calorie target right.',
+    action: 'Add weight',
+  },
+  trySwap: {
+    title: 'A swap worth trying',
+    measured: '{{food}}: your meals with it averaged {{mean}} {{unit}} ({{summary}}).',
+    frequent: '{{food}} was a main part of {{count}} meals in the last two weeks.',
+    action: 'See alternatives',
+  },
+} as const;
+
+export const insights = {
+  title: 'Insights',
+  views: { label: 'View', feed: 'Latest', foods: 'Your foods' },
+  types: { glucose: 'Glucose', weight: 'Weight', habit: 'Habit' },
+  all: 'All insights',
+  earlier: 'Show earlier',
+  nothingNew: 'Insights grow from your logs',
+  nothingNewHelp: {
+    glucose: 'Meals that stand out show here, with a recap each Monday.',
+    weight: 'Your progress shows here after a week, with a recap each Monday.',
+  },
+  addMeal: 'Add a meal',
+  sampleUnused: 'Sample data is left out here. It says nothing about you.',
+  swap: 'Try next time',
+  swapLine: '{{from}} (GI {{fromGi}}) → {{to}} (GI {{toGi}})',
+
+  alert: {
+    title: '{{kind}} at {{time}}',
+    meter: 'Your meter read {{value}}.',
+    sensor: 'Your sensor read {{value}}.',
+    low: 'If lows keep coming, your care team will want to know.',
+    high: 'If this keeps happening, your care team will want to know.',
+  },
+  sharpMeal: {
+    title: 'Up {{rise}} {{unit}} after {{meal}}',
+    titleBeyond: 'Up over {{rise}} {{unit}} after {{meal}}',
+    snack: 'a snack',
+    sensor: 'Glucose peaked at {{reached}} after {{time}}.',
+    beyond: 'Glucose went above the sensor’s range.',
+    meter: 'Your meter read {{reached}} after {{time}}.',
+    noSwap: 'A smaller portion of the starchy or sweet part, or a short walk after, often softens a rise.',
+    littleCarb: 'The meal had little carbohydrate, so something else may have played a part.',
+  },
+  gentleMeal: {
+    title: 'A gentler {{meal}} than usual',
+    text: 'The change was {{change}} {{unit}}, against your usual {{mean}} ({{summary}}). It may be worth having again.',
+  },
+  swapResult: {
+    titles: {
+      gentler: 'Your swap looks gentler',
+      alike: 'Your swap came out much the same',
+      sharper: 'Your swap was not gentler',
+    },
+    text: 'Meals with the lower-GI food averaged {{after}} {{unit}}, against {{before}}.',
+    caveat: 'Portions and the rest of the plate count too.',
+  },
+  glucoseWeek: {
+    sensorTitle: '{{percent}}% in range, {{period}}',
+    meterTitle: 'Your readings, {{period}}',
+    average: 'Your average was {{mean}} {{unit}}, over {{days}} days of readings.',
+    below: '{{percent}}% of the time was under {{low}}.',
+    before: 'The week before was {{percent}}% in range.',
+    meter: '{{tag}}: {{mean}} {{unit}} on average ({{count}} readings, {{range}}).',
+    sharpest: '{{meal}} had the largest rise: {{mean}} on average ({{summary}}).',
+  },
+  habitWeek: {
+    title: 'Your week, {{period}}',
+    days: 'You logged meals on {{count}} of 7 days.',
+    everyDay: 'You logged meals every day.',
+    energy:
+      'On the {{count}} days with all three meals, they came to {{kcal}} kcal on average. Your target, before exercise, was {{target}}.',
+    exercise_one: 'You exercised on {{count}} day.',
+    exercise_other: 'You exercised on {{count}} days.',
+  },
+  period: '{{from}} to {{to}}',
+  weight: {
+    down: 'Down {{change}} since {{day}}',
+    up: 'Up {{change}} since {{day}}',
+    steady: 'Steady since {{day}}',
+    reached: 'You reached your target',
+    holding: 'Holding your target',
+    toGo: 'You weighed {{weight}}, {{toGo}} from your target of {{target}}.',
+    there: 'You weighed {{weight}}, and your target is {{target}}.',
+    further: 'Weight moves from day to day, so the trend over weeks says more.',
+    newGoal: 'If you want to stay here, Profile lets you change your goal.',
+    cautions: {
+      underweight:
+        'That is under the healthy range for your height, and worth raising with a health professional.',
+      fast: 'That is a fast pace, and worth mentioning to a health professional.',
+    },
+  },
+} as const;
+
+export const yourFoods = {
+  intro:
+    'The average rise after your meals with each food, in {{unit}}, over the last {{days}} days. Portions and the rest of the plate count too.',
+  levels: { gentle: 'Gentle on you', moderate: 'In between', sharp: 'Sharp for you' },
+  gentlestMeals: 'Gentlest meals',
+  sharpestMeals: 'Sharpest meals',
+  nearlyKnown: 'One more meal to go',
+  nearlyKnownHelp: 'One response can be chance, so a food gets its figure after three meals.',
+  emptyTitle: 'Learn which foods suit you',
+  emptyMessage:
+    'A food shows here once it has been a main part of three meals with glucose around them: a sensor’s curve, or a meter reading before and two hours after.',
+} as const;

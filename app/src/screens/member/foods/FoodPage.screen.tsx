@@ -8,6 +8,7 @@ import { Copy } from '@/components/Copy';
 import { EmptyState } from '@/components/EmptyState';
 import { PortionCard } from '@/components/food/PortionCard';
 import { SwapList } from '@/components/food/SwapList';
+import { OwnEvidence } from '@/components/insights/OwnEvidence';
 import { PillButton } from '@/components/PillButton';
 import { useKnownFoods } from '@/hooks/foods/useKnownFoods';
 import { PageLayout } from '@/layouts/Page.layout';
@@ -43,6 +44,7 @@ function KnownFoodPage({ food, initialGrams, navigation }: KnownFoodProps): Reac
       }
     >
       <PortionCard food={food} initialGrams={initialGrams} onChange={setGrams} />
+      <OwnEvidence foodId={food.id} className="px-1" />
       <SwapList
         food={food}
         grams={grams ?? initialGrams}

@@ -11,6 +11,8 @@ import { useLogbook } from '@/hooks/useLogbook';
 import { useToday } from '@/hooks/useTime';
 import { TabLayout } from '@/layouts/Tab.layout';
 import type { TabParams } from '@/navigation/params';
+import { CurrentAlertCard } from '../insights/components/AlertGuidance';
+import { AlertsOffBanner } from '../insights/components/AlertsOffBanner';
 import { StaleSensorBanner } from './components/StaleSensorBanner';
 import { AddReadingButtons, ConnectSensorPrompt, FirstReadingPrompt } from './components/WaysIn';
 
@@ -47,7 +49,9 @@ export function GlucoseScreen(): ReactNode {
 
   return (
     <TabLayout title={t('tabs.Glucose')}>
+      <CurrentAlertCard />
       <StaleSensorBanner />
+      <AlertsOffBanner />
       <Segments
         label={t('glucose.views.label')}
         options={VIEWS.map((value) => ({ value, label: t(`glucose.views.${value}`) }))}

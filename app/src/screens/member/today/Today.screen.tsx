@@ -5,6 +5,9 @@ import { EnergyCard } from '@/components/meals/EnergyCard';
 import { useToday } from '@/hooks/useTime';
 import { TabLayout } from '@/layouts/Tab.layout';
 import { HomeGlucose } from '../glucose/components/HomeGlucose';
+import { CurrentAlertCard } from '../insights/components/AlertGuidance';
+import { InsightsCard } from '../insights/components/InsightsCard';
+import { NextStepCard } from '../insights/components/NextStepCard';
 import { AddButtons } from './components/AddButtons';
 import { ScheduleCard } from './components/ScheduleCard';
 
@@ -13,13 +16,16 @@ export function TodayScreen(): ReactNode {
   const today = useToday();
   return (
     <TabLayout title={t('tabs.Today')}>
+      <CurrentAlertCard />
       <EnergyCard
         day={today}
         onPress={() => navigation.navigate('Tabs', { screen: 'Meals', params: { day: today } })}
       />
       <HomeGlucose />
       <AddButtons />
+      <NextStepCard />
       <ScheduleCard />
+      <InsightsCard />
     </TabLayout>
   );
 }

@@ -1,4 +1,5 @@
 import { TARGET_MGDL } from '@metabolic/core/glucose/bands';
+import { READING_KINDS, currentAlert, isLow } from '@metabolic/core/insights/alertReadings';
 import { READING_TAGS } from '@metabolic/core/schemas/glucose';
 import { t } from 'i18next';
 import { useState, type ReactNode } from 'react';
@@ -15,12 +16,13 @@ import { useSingleRun } from '@/hooks/useSingleRun';
 import { SheetLayout } from '@/layouts/Sheet.layout';
 import { momentNow } from '@/lib/clock';
 import { formatGlucoseRange, formatReadingWithUnit } from '@/lib/format/glucose';
+import { openDestination } from '@/lib/navigationRef';
 import type { ScreenProps } from '@/navigation/params';
 import { useReadingForm } from '../hooks/useReadingForm';
 
 export function TypedReadingSheet({ route: { params } }: ScreenProps<'TypedReading'>): ReactNode {
   const { glucoseUnit } = useProfile();
-  const logbook = useLogbook('typedReading');
+  const logbook = useLogbook(...READING_KINDS);
   const [edited] = useState(() => (params?.id ? logbook.get('typedReading', params.id) : undefined));
   const { control, handleSubmit, formState } = useReadingForm(
     glucoseUnit,
@@ -34,7 +36,11 @@ export function TypedReadingSheet({ route: { params } }: ScreenProps<'TypedReadi
     handleSubmit(async ({ mgdl, at, tag }) => {
       const body = { at, mgdl, tag: tag ?? undefined };
       const done = t('glucose.reading.saved', { value: formatReadingWithUnit(body, glucoseUnit) });
-      if (await save([{ kind: 'typedReading', id: edited?.id, body }], done)) leave();
+      const [id] = (await save([{ kind: 'typedReading', id: edited?.id, body }], done)) ?? [];
+      if (!id) return;
+      leave();
+      const alert = currentAlert(logbook, Date.now());
+      if (alert?.typedId === id && isLow(alert)) openDestination({ name: 'LowGuidance' });
     }),
   );
 

@@ -1,0 +1,24 @@
+import { GLUCOSE_KINDS } from '@metabolic/core/glucose/summary';
+import { yourFoods, type YourFoods } from '@metabolic/core/insights/evidence';
+import { dayAt } from '@metabolic/core/time/moment';
+import { useRecordsSource, type RecordsSource } from '@/contexts/Records.context';
+import { useLogbook } from '../useLogbook';
+import { useMinute } from '../useTime';
+
+const latest = new WeakMap<RecordsSource, { key: string; foods: YourFoods }>();
+
+function sharedYourFoods(source: RecordsSource, nowMs: number): YourFoods {
+  const { records, zone } = source;
+  const key = [nowMs, ...GLUCOSE_KINDS.map((kind) => records.version(kind))].join();
+  const known = latest.get(source);
+  if (known?.key === key) return known.foods;
+  const foods = yourFoods(records.logbook, dayAt(nowMs, zone), nowMs);
+  latest.set(source, { key, foods });
+  return foods;
+}
+
+/** Worked out once for all callers, since every row of a search asks. */
+export function useYourFoods(): YourFoods {
+  useLogbook(...GLUCOSE_KINDS);
+  return sharedYourFoods(useRecordsSource(), useMinute());
+}
