@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'bun:test';
+import { dueAlerts } from '../src/insights/alerts';
 import { yourFoods } from '../src/insights/evidence';
 import { earlierFeedDay, insightsIn, latestInsight } from '../src/insights/feed';
 import { daysIn, singleDay } from '../src/time/day';
@@ -7,6 +8,7 @@ import {
   BULGUR,
   LEAVES,
   RICE,
+  UTC,
   eat,
   jan,
   mealOf,
@@ -109,6 +111,30 @@ describe('meal insights', () => {
     expect(feed(store, 'sharpMeal').map(({ outcome }) => outcome.riseMgdl)).toEqual([60, 90]);
   });
 
+  test('a sweet drink, a mixed dish and a meal with little carbohydrate get a tip, not a far-fetched swap', async () => {
+    const store = await member();
+    const plates = [
+      { ...RICE, id: 'Soda', category: 'cold-drinks' },
+      { ...RICE, id: 'Stir-fry', category: 'dishes' },
+      { ...RICE, id: 'Omelette', carbsG: 6 },
+    ];
+    const catalogue = plates.map((food) => ({ ...food, id: `other ${food.id}`, gi: 30 }));
+    for (const [at, food] of plates.entries()) await lunches(store, 4 + 2 * at, [food], [70]);
+    const sharp = insightsIn(store.logbook, JANUARY, { ...END, catalogue }).filter(({ outcome }) => outcome);
+    expect(sharp.map(({ tip, swap }) => swap ?? tip)).toEqual(['littleCarb', 'portion', 'drink']);
+  });
+
+  test('a day’s highs share one card, which gives way on Home to the meal behind them', async () => {
+    const store = await member();
+    await eat(store, jan('4 12:00'), [RICE], 72);
+    for (const at of [jan('4 16:00'), jan('4 20:00')]) {
+      await store.save([typedAt(at, 270)]);
+      await store.save(dueAlerts(store.logbook, Date.parse(at), UTC).changes);
+    }
+    expect(feed(store, 'alert')).toMatchObject([{ kind: 'veryHigh', day: '2027-01-04', alerts: [{}, {}] }]);
+    expect(latestInsight(store.logbook, settingAt(jan('4 22:00'))).rule).toBe('sharpMeal');
+  });
+
   test('a swap that was sharp for this member is not suggested', async () => {
     const store = await member();
     await lunches(store, 4, [BARLEY], [60, 60, 60]);
@@ -170,7 +196,7 @@ describe('the weekly recap', () => {
         day: '2027-01-11',
         type: 'habit',
         mealDays: 4,
-        energy: { days: 3, meanKcal: 900, targetKcal: 1716.5 },
+        energy: { days: 3, meanKcal: 900, meanCarbsG: 180, isVeryLow: true, targetKcal: 1716.5 },
       },
     ]);
   });

@@ -84,6 +84,7 @@ function evidenceByMeal(outcomes: readonly MealOutcome[]): MealEvidence[] {
   for (const outcome of bestMeasured(outcomes)) {
     const { meal } = outcome;
     if (riseLevel(outcome.riseMgdl) !== 'sharp' && totalsOf(meal.items).kcal < SMALLEST_MEAL_KCAL) continue;
+    if (!meal.items.some(isFoodPortion)) continue;
     // Nothing says that two quick entries were the same food.
     const ids = meal.items.map((part) => (isFoodPortion(part) ? part.food.id : meal.id));
     const key = [...new Set(ids)].sort().join('|');

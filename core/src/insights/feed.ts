@@ -1,10 +1,12 @@
 import type { Food } from '../schemas/food';
+import type { AlertKind } from '../schemas/insight';
 import { ONLY_ID } from '../sync/kinds';
 import type { Logbook } from '../sync/logbook';
 import { daysEnding, daysIn, shiftDay, type Day, type DayRange } from '../time/day';
 import { MINUTE_MS } from '../time/duration';
 import { dayAt, dayBounds, dayOf, instantOf } from '../time/moment';
 import type { Zone } from '../time/zone';
+import { isLow } from './alertReadings';
 import { ALERT_LOG_KINDS, raisedAlerts, type RaisedAlert } from './alerts';
 import { EVIDENCE_DAYS } from './evidence';
 import { mealFinding, type MealFinding } from './mealInsights';
@@ -28,8 +30,14 @@ const STRETCH_DAYS = 14;
 
 export type InsightType = 'glucose' | 'weight' | 'habit';
 
-export type Finding =
-  { rule: 'alert'; alert: RaisedAlert } | MealFinding | GlucoseWeek | HabitWeek | WeightFinding;
+/** A day's alerts of one kind, oldest first. One card each would bury all else for someone who is often high. */
+export interface AlertFinding {
+  rule: 'alert';
+  kind: AlertKind;
+  alerts: RaisedAlert[];
+}
+
+export type Finding = AlertFinding | MealFinding | GlucoseWeek | HabitWeek | WeightFinding;
 
 /** Identified and dated by its subject, so it is the same on every device, whenever it is worked out. */
 export type Insight = Finding & { id: string; type: InsightType; day: Day; atMs: number };
@@ -43,14 +51,15 @@ export interface Setting {
 
 function alertInsights(logbook: FeedLogbook, { from, to }: DayRange, { zone }: Setting): Insight[] {
   const span = { fromMs: dayBounds(from, zone).startMs, toMs: dayBounds(to, zone).endMs };
-  return raisedAlerts(logbook, span).map((alert) => ({
-    rule: 'alert',
-    alert,
-    id: alert.id,
-    type: 'glucose',
-    day: dayOf(alert.at),
-    atMs: alert.atMs,
-  }));
+  const byId = new Map<string, Insight & AlertFinding>();
+  for (const alert of raisedAlerts(logbook, span)) {
+    const { kind, atMs } = alert;
+    const day = dayOf(alert.at);
+    const id = `${kind}/${day}`;
+    const alerts = [...(byId.get(id)?.alerts ?? []), alert];
+    byId.set(id, { rule: 'alert', kind, alerts, id, type: 'glucose', day, atMs });
+  }
+  return [...byId.values()];
 }
 
 function mealInsights(
@@ -112,13 +121,16 @@ export const insightsIn = (logbook: FeedLogbook, range: DayRange, setting: Setti
     .filter(({ day }) => day >= range.from && day <= range.to)
     .sort((first, second) => second.day.localeCompare(first.day) || second.atMs - first.atMs);
 
-/** The newest of the last week. The last two days mostly hold one, and spare the rest a reading. */
+/** The newest of the last week. A high gives way to something that the member can act on; a low does not. */
 export function latestInsight(logbook: FeedLogbook, setting: Setting): Insight | undefined {
   const today = dayAt(setting.nowMs, setting.zone);
-  return (
-    insightsIn(logbook, daysEnding(today, 2), setting)[0] ??
-    insightsIn(logbook, daysEnding(shiftDay(today, -2), NEWS_DAYS - 2), setting)[0]
-  );
+  // The last two days mostly hold one, and spare the rest a reading.
+  for (const range of [daysEnding(today, 2), daysEnding(shiftDay(today, -2), NEWS_DAYS - 2)]) {
+    const insights = insightsIn(logbook, range, setting);
+    const latest = insights.find((each) => each.rule !== 'alert' || isLow(each)) ?? insights[0];
+    if (latest) return latest;
+  }
+  return undefined;
 }
 
 /** The last day before `day` that can hold an insight, which is where the feed goes on. */

@@ -3,8 +3,8 @@ import { glycemicLoad, totalsOf } from '../nutrition/totals';
 import type { Food, FoodSnapshot } from '../schemas/food';
 import { DAY_MS } from '../time/duration';
 import { EVIDENCE_DAYS, MIN_MEALS, evidenceByFood, evidenceFrom, riseLevel, type Evidence } from './evidence';
-import type { MealOutcome } from './outcomes';
-import { standsInFor, swapIdea, type SwapIdea } from './swaps';
+import { isLowCarb, type MealOutcome } from './outcomes';
+import { DRINK_CATEGORIES, standsInFor, swapIdea, type SwapIdea } from './swaps';
 
 /** Glucose without diabetes mostly stays under this after a meal, so a lower peak is no news. */
 const NOTABLE_PEAK_MGDL = 140;
@@ -18,7 +18,7 @@ const CLEAR_DIFFERENCE_MGDL = 15;
 export type SwapVerdict = 'gentler' | 'alike' | 'sharper';
 
 export type MealFinding = { outcome: MealOutcome } & (
-  | { rule: 'sharpMeal'; swap?: SwapIdea }
+  | { rule: 'sharpMeal'; swap?: SwapIdea; tip?: 'drink' | 'portion' | 'littleCarb' }
   | { rule: 'gentleMeal'; usual: Evidence }
   | {
       rule: 'swapResult';
@@ -55,11 +55,14 @@ const sharpMeal: MealRule = (outcome, earlier, catalogue) => {
   );
   const rivals = [...alike, ...within(1, outcome, earlier)].filter(isSharp);
   if (rivals.some(({ riseMgdl }) => riseMgdl + CLEAR_DIFFERENCE_MGDL > outcome.riseMgdl)) return undefined;
+  if (isLowCarb(outcome.meal)) return { rule: 'sharpMeal', outcome, tip: 'littleCarb' };
+  if (lead && DRINK_CATEGORIES.includes(lead.food.category))
+    return { rule: 'sharpMeal', outcome, tip: 'drink' };
   const known = evidenceByFood(earlier);
   const [swap] = outcome.mainFoods
     .flatMap((portion) => swapIdea(portion, catalogue, known) ?? [])
     .sort((first, second) => loadOf(second) - loadOf(first));
-  return { rule: 'sharpMeal', outcome, swap };
+  return { rule: 'sharpMeal', outcome, ...(swap ? { swap } : { tip: 'portion' }) };
 };
 
 const gentleMeal: MealRule = (outcome, earlier) => {

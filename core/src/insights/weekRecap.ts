@@ -16,6 +16,8 @@ import { mealOutcomes } from './outcomes';
 
 /** Fewer days, or readings, are not a week's picture. */
 const MIN_DAYS = 3;
+/** Either the logs are partial or the member is eating too little; neither is an achievement. */
+const VERY_LOW_KCAL = 1000;
 export const MAIN_MEALS = MEAL_TYPES.filter((type) => type !== 'snack');
 
 /** Weeks run from Monday on every device, whatever its calendar says, so that all show the same recaps. */
@@ -29,7 +31,7 @@ export interface HabitWeek {
   mealDays: number;
   exerciseDays: number;
   /** Over the days with breakfast, lunch and dinner: a half-logged day would flatter the average. */
-  energy?: { days: number; meanKcal: number; targetKcal: number };
+  energy?: { days: number; meanKcal: number; meanCarbsG: number; targetKcal: number; isVeryLow: boolean };
 }
 
 export function habitWeek(
@@ -43,7 +45,8 @@ export function habitWeek(
     MAIN_MEALS.every((type) => meals.some(({ mealType }) => mealType === type)),
   );
   const targets = whole.flatMap(({ day }) => calorieTargetOn(logbook, day)?.kcal ?? []);
-  const eaten = whole.map(({ meals }) => totalsOf(meals.flatMap(({ items }) => items)).kcal);
+  const eaten = whole.map(({ meals }) => totalsOf(meals.flatMap(({ items }) => items)));
+  const meanKcal = meanOf(eaten.map(({ kcal }) => kcal));
   return {
     rule: 'habitWeek',
     week,
@@ -51,7 +54,13 @@ export function habitWeek(
     exerciseDays: days.filter(({ day }) => logbook.list('exercise', singleDay(day)).length > 0).length,
     energy:
       targets.length >= MIN_DAYS
-        ? { days: whole.length, meanKcal: meanOf(eaten), targetKcal: meanOf(targets) }
+        ? {
+            days: whole.length,
+            meanKcal,
+            meanCarbsG: meanOf(eaten.map(({ carbs }) => carbs)),
+            targetKcal: meanOf(targets),
+            isVeryLow: meanKcal < VERY_LOW_KCAL,
+          }
         : undefined,
   };
 }

@@ -106,14 +106,17 @@ export const insights = {
     weight: 'Your progress shows here after a week, with a recap each Monday.',
   },
   addMeal: 'Add a meal',
+  withMedicines:
+    'If you take insulin or another medicine that lowers glucose, ask your care team before changing what you eat.',
   sampleUnused: 'Sample data is left out here. It says nothing about you.',
   swap: 'Try next time',
   swapLine: '{{from}} (GI {{fromGi}}) → {{to}} (GI {{toGi}})',
 
   alert: {
-    title: '{{kind}} at {{time}}',
-    meter: 'Your meter read {{value}}.',
-    sensor: 'Your sensor read {{value}}.',
+    title_one: '{{kind}}',
+    title_other: '{{kind}}, {{count}} alerts',
+    readings_one: 'Your reading was {{readings}}.',
+    readings_other: 'Your readings were {{readings}}.',
     low: 'If lows keep coming, your care team will want to know.',
     high: 'If this keeps happening, your care team will want to know.',
   },
@@ -121,11 +124,14 @@ export const insights = {
     title: 'Up {{rise}} {{unit}} after {{meal}}',
     titleBeyond: 'Up over {{rise}} {{unit}} after {{meal}}',
     snack: 'a snack',
-    sensor: 'Glucose peaked at {{reached}} after {{time}}.',
+    sensor: 'Glucose reached {{reached}} after {{time}}.',
     beyond: 'Glucose went above the sensor’s range.',
     meter: 'Your meter read {{reached}} after {{time}}.',
-    noSwap: 'A smaller portion of the starchy or sweet part, or a short walk after, often softens a rise.',
-    littleCarb: 'The meal had little carbohydrate, so something else may have played a part.',
+    tips: {
+      drink: 'Sugar in a drink is taken up fast. Water or an unsweetened drink would leave it out.',
+      portion: 'A smaller portion, or a short walk afterwards, often softens a rise.',
+      littleCarb: 'The meal had little carbohydrate, so something else may have played a part.',
+    },
   },
   gentleMeal: {
     title: 'A gentler {{meal}} than usual',
@@ -151,10 +157,13 @@ export const insights = {
   },
   habitWeek: {
     title: 'Your week, {{period}}',
-    days: 'You logged meals on {{count}} of 7 days.',
+    days: 'You logged meals on {{count}} days.',
     everyDay: 'You logged meals every day.',
     energy:
-      'On the {{count}} days with all three meals, they came to {{kcal}} kcal on average. Your target, before exercise, was {{target}}.',
+      'On the {{count}} days with all three meals, your logs averaged {{kcal}} kcal, against a target of {{target}} before exercise.',
+    carbs:
+      'On the {{count}} days with all three meals, your logs averaged {{carbs}} g of carbs and {{kcal}} kcal.',
+    veryLow: 'If that was everything, it is very little, and worth raising with a health professional.',
     exercise_one: 'You exercised on {{count}} day.',
     exercise_other: 'You exercised on {{count}} days.',
   },
@@ -179,7 +188,7 @@ export const insights = {
 
 export const yourFoods = {
   intro:
-    'The average rise after your meals with each food, in {{unit}}, over the last {{days}} days. Portions and the rest of the plate count too.',
+    'The average rise after your meals with each food, in {{unit}}, over the last {{days}} days. Portions, activity and medicines count too, and one meal can be chance.',
   levels: { gentle: 'Gentle on you', moderate: 'In between', sharp: 'Sharp for you' },
   gentlestMeals: 'Gentlest meals',
   sharpestMeals: 'Sharpest meals',

@@ -12,6 +12,7 @@ import { AlertsOffBanner } from './components/AlertsOffBanner';
 import { InsightFeed } from './components/InsightFeed';
 import { YourFoodsList } from './components/YourFoodsList';
 import { useFollowsGlucose } from './hooks/useFollowsGlucose';
+import { sentences } from './wording/parts';
 
 const VIEWS = ['feed', 'foods'] as const;
 
@@ -35,7 +36,7 @@ export function InsightsScreen({ navigation, route }: ScreenProps<'Insights'>): 
       {view === 'feed' && <AlertsOffBanner />}
       {view === 'feed' ? <InsightFeed /> : <YourFoodsList />}
       <Copy variant="caption" className="px-1 text-center">
-        {t('common.informationalOnly')}
+        {sentences(t('common.informationalOnly'), followsGlucose && t('insights.withMedicines'))}
       </Copy>
     </PageLayout>
   );

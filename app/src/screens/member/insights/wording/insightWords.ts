@@ -1,13 +1,11 @@
 import { TARGET_MGDL } from '@metabolic/core/glucose/bands';
 import { isLow } from '@metabolic/core/insights/alertReadings';
-import type { RaisedAlert } from '@metabolic/core/insights/alerts';
 import type { Evidence } from '@metabolic/core/insights/evidence';
-import type { Insight } from '@metabolic/core/insights/feed';
+import type { AlertFinding, Insight } from '@metabolic/core/insights/feed';
 import type { MealFinding } from '@metabolic/core/insights/mealInsights';
-import { isLowCarb } from '@metabolic/core/insights/outcomes';
 import type { GlucoseWeek, HabitWeek } from '@metabolic/core/insights/weekRecap';
 import type { WeightFinding } from '@metabolic/core/insights/weightInsights';
-import type { Profile } from '@metabolic/core/schemas/profile';
+import type { Goal, Profile } from '@metabolic/core/schemas/profile';
 import type { DayRange } from '@metabolic/core/time/day';
 import { clockOf, dayOf } from '@metabolic/core/time/moment';
 import type { UnitSystem } from '@metabolic/core/units/body';
@@ -31,20 +29,18 @@ export interface InsightWords {
   opens: Destination;
 }
 
-function alertWords(alert: RaisedAlert, unit: GlucoseUnit): InsightWords {
+function alertWords({ kind, alerts, day }: Insight & AlertFinding, unit: GlucoseUnit): InsightWords {
+  const readings = alerts.map((alert) =>
+    t('alerts.reading', { value: formatReadingWithUnit(alert, unit), time: formatClock(clockOf(alert.at)) }),
+  );
   return {
-    title: t('insights.alert.title', {
-      kind: t(`alerts.titles.${alert.kind}`),
-      time: formatClock(clockOf(alert.at)),
-    }),
+    title: t('insights.alert.title', { kind: t(`alerts.titles.${kind}`), count: alerts.length }),
     text: sentences(
-      t(`insights.alert.${alert.typedId ? 'meter' : 'sensor'}`, {
-        value: formatReadingWithUnit(alert, unit),
-      }),
-      t(`insights.alert.${isLow(alert) ? 'low' : 'high'}`),
+      t('insights.alert.readings', { readings: readings.join(', '), count: alerts.length }),
+      t(`insights.alert.${isLow({ kind }) ? 'low' : 'high'}`),
       t('alerts.notAnAlarm'),
     ),
-    opens: { name: 'Tabs', params: { screen: 'Glucose', params: { day: dayOf(alert.at) } } },
+    opens: { name: 'Tabs', params: { screen: 'Glucose', params: { day } } },
   };
 }
 
@@ -67,7 +63,7 @@ function mealWords(finding: MealFinding, unit: GlucoseUnit): InsightWords {
             reached: formatGlucose(reachedMgdl, unit),
             time: formatMinutes(Math.round(reachedMinutes)),
           }),
-          !finding.swap && t(`insights.sharpMeal.${isLowCarb(meal) ? 'littleCarb' : 'noSwap'}`),
+          finding.tip && t(`insights.sharpMeal.tips.${finding.tip}`),
         ),
         swap: finding.swap && swapLine(finding.swap),
         opens,
@@ -142,17 +138,19 @@ function glucoseWeekWords(recap: GlucoseWeek, unit: GlucoseUnit): InsightWords {
   };
 }
 
-function habitWeekWords({ week, mealDays, exerciseDays, energy }: HabitWeek): InsightWords {
+function habitWeekWords({ week, mealDays, exerciseDays, energy }: HabitWeek, goal: Goal): InsightWords {
   return {
     title: t('insights.habitWeek.title', { period: periodOf(week) }),
     text: sentences(
       mealDays === 7 ? t('insights.habitWeek.everyDay') : t('insights.habitWeek.days', { count: mealDays }),
       energy &&
-        t('insights.habitWeek.energy', {
+        t(`insights.habitWeek.${goal === 'glucose' ? 'carbs' : 'energy'}`, {
+          carbs: formatNumber(energy.meanCarbsG),
           count: energy.days,
           kcal: formatNumber(energy.meanKcal),
           target: formatNumber(energy.targetKcal),
         }),
+      energy?.isVeryLow && t('insights.habitWeek.veryLow'),
       exerciseDays > 0 && t('insights.habitWeek.exercise', { count: exerciseDays }),
     ),
     opens: { name: 'Tabs', params: { screen: 'Meals', params: { day: week.to } } },
@@ -183,14 +181,14 @@ function weightWords(finding: WeightFinding, units: UnitSystem): InsightWords {
   };
 }
 
-export function insightWords(insight: Insight, { glucoseUnit, units }: Profile): InsightWords {
+export function insightWords(insight: Insight, { glucoseUnit, units, goal }: Profile): InsightWords {
   switch (insight.rule) {
     case 'alert':
-      return alertWords(insight.alert, glucoseUnit);
+      return alertWords(insight, glucoseUnit);
     case 'glucoseWeek':
       return glucoseWeekWords(insight, glucoseUnit);
     case 'habitWeek':
-      return habitWeekWords(insight);
+      return habitWeekWords(insight, goal);
     case 'weight':
       return weightWords(insight, units);
     default:
