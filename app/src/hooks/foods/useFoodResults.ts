@@ -39,20 +39,22 @@ export function useFoodResults(typed: string, lowGiOnly: boolean, known: KnownFo
   const offline = useOffline();
   const query = typed.trim();
 
+  // Indexing waits for the screen to slide in, and is done before the first letter of most searches.
+  const [hasOpened, setHasOpened] = useState(false);
   useEffect(() => {
-    const timer = setTimeout(bundledIndex, OPENING_MS);
+    const timer = setTimeout(() => setHasOpened(true), OPENING_MS);
     return () => clearTimeout(timer);
   }, []);
 
   // Replies fill the cache, but it is indexed anew only when the connection changes: else they would reorder the list.
-  const isSearching = query !== '';
+  const needsIndexes = hasOpened || query !== '';
   const indexes = useMemo(() => {
-    if (!isSearching) return [];
+    if (!needsIndexes) return [];
     const eaten = known.recent.filter(({ id, custom }) => !custom && !bundledFood(id));
     const further = indexFoods(cacheWith(cachedFoods(store), eaten), 'further');
     return [indexFoods(known.own, 'own'), bundledIndex(), further];
     // eslint-disable-next-line react-hooks/exhaustive-deps -- `offline` is the cue to read the cache again.
-  }, [isSearching, known, store, offline]);
+  }, [needsIndexes, known, store, offline]);
 
   const local = useMemo(
     () =>
