@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { kcalBurned } from '../exercise/burned';
 import { exerciseEntrySchema } from '../schemas/exercise';
 import { BOUNDS } from '../schemas/limits';
 import type { BodyOf } from '../sync/kinds';
@@ -25,7 +26,7 @@ const MAX_MET = exerciseEntrySchema.shape.met.maxValue ?? Infinity;
 
 function entryFor(workout: HealthWorkout, weightKg: number, zone: Zone): BodyOf<'exercise'> | undefined {
   const minutes = Math.min(Math.round(workout.minutes), BOUNDS.exerciseMinutes.max);
-  const kcalPerMet = (weightKg * minutes) / 60;
+  const kcalPerMet = kcalBurned(1, weightKg, minutes);
   // The store's own figure is measured, so it is used unless no person could have burned it.
   const measuredMet = (workout.kcal ?? 0) / kcalPerMet;
   const isMeasured = measuredMet > 0 && measuredMet <= MAX_MET;
