@@ -17,6 +17,8 @@ export const COST = {
 
   // How well one of the food's names fits.
   missingMildWord: 22,
+  /** For a raw food, when the query says that it was cooked. */
+  rawForCooked: 20,
   missingAside: 8,
   prefix: 14,
   /** For the start of a word that only one food has; less for commoner words. */

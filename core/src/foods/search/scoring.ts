@@ -84,6 +84,7 @@ export function scoreFoods(index: FoodIndex, lookedUp: LookedUpWord[], near: boo
   const neededFound = new Uint8Array(foods.length);
   const words = lookedUp.map((word) => layOut(word, index, neededFound));
   const neededCount = words.filter((word) => word.needed).length;
+  const saysCooked = words.some((word) => word.missingCost === COST.missingMildWord);
   const enough = near ? 1 : neededCount;
 
   const matches: Match[] = [];
@@ -105,6 +106,8 @@ export function scoreFoods(index: FoodIndex, lookedUp: LookedUpWord[], near: boo
       cost += wordCost;
       if (wordCost >= CHEAPEST_TYPO) fault += wordCost;
     }
+
+    if (saysCooked && food.name.endsWith(', raw')) cost += COST.rawForCooked;
 
     let misfit = Infinity;
     let byName = false;

@@ -22,6 +22,7 @@ export const SAME_WORDS: string[][] = `
 export const PHRASES: [RegExp, string][] = [
   [/\b(?:(?:no|without|zero)(?: added)? sugar|sugar ?free)\b/g, 'unsweetened'],
   [/\b(?:fat ?free|non fat|no fat)\b/g, 'skim'],
+  [/\bsemi skim(?:med)?\b/g, 'semiskimmed'],
   [/\b(?:low|reduced) fat\b/g, 'lowfat'],
 ];
 
@@ -40,7 +41,7 @@ export const ASIDES = new Set(
   tablespoon teaspoon spoon spoonful slice piece pc bowl plate glass mug can tin bottle pint bag pack packet pot
   scoop handful serving portion side square bunch small medium large big mini regular normal original classic
   plain fresh homemade organic natural my leftover cooked sliced chopped diced shredded grated peeled ripe
-  seedless boneless skinless lightly thinly thin thick percent pct fillet`),
+  seedless boneless skinless lightly thinly thin thick percent pct fillet leaf chunk cube floret`),
 );
 
 /** Ways of cooking and serving that change a food little, so that its plain entry will do. */
@@ -55,7 +56,8 @@ export const UNSAID = new Set(list('raw cooked boiled steamed plain fresh regula
 
 /** The word that every food of a category answers to, as in "feta cheese" or "cashew nuts". */
 export const KIND_WORDS = new Map<string, string>([
-  ['pasta', 'pasta'],
+  ['pasta', 'pasta noodle'],
+  ['eggs', 'egg'],
   ['breads', 'bread'],
   ['flatbreads', 'bread'],
   ['cereals', 'cereal'],
