@@ -1,5 +1,5 @@
 import { cn } from 'heroui-native/utils';
-import { useState, type ReactNode, type Ref } from 'react';
+import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { usePalette } from '@/contexts/Palette.context';
@@ -18,6 +18,7 @@ export interface TextBoxProps extends FieldFrameProps, Omit<TextInputProps, 'cla
 }
 
 export function TextBox({
+  ref,
   label,
   hideLabel,
   hint,
@@ -34,11 +35,14 @@ export function TextBox({
 }: TextBoxProps): ReactNode {
   const [focused, setFocused] = useState(false);
   const palette = usePalette();
+  const field = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => field.current as TextInput, []);
   return (
     <FieldFrame {...{ label, hideLabel, hint, error, className }}>
       <View className={cn(useFieldBox(), focused && 'border-line', invalid && 'border-alert')}>
         {start}
         <TextInput
+          ref={field}
           aria-label={label}
           aria-invalid={invalid}
           accessibilityHint={error ?? unit}
@@ -49,6 +53,8 @@ export function TextBox({
           )}
           onFocus={(event) => {
             setFocused(true);
+            // iOS skips `selectTextOnFocus` when `autoFocus` gave the focus. A browser's field has no such method.
+            if (input.selectTextOnFocus) field.current?.setSelection?.(0, input.value?.length ?? 0);
             onFocus?.(event);
           }}
           onBlur={(event) => {
