@@ -34,7 +34,7 @@ test('changing only the tag of a reading shown in mmol/L keeps its value', async
     records: [{ kind: 'typedReading', id: 'reading', body: { at: '2020-01-02T07:00:00+00:00', mgdl: 127 } }],
   });
   await goTo('TypedReading', { id: 'reading' });
-  fireEvent.press(await screen.findByRole('radio', { name: 'After a meal' }));
+  fireEvent.press(await screen.findByRole('radio', { name: 'After meal' }));
   fireEvent.press(screen.getByRole('button', { name: 'Save' }));
   await waitFor(() =>
     expect(store.logbook.list('typedReading')).toMatchObject([{ mgdl: 127, tag: 'afterMeal' }]),

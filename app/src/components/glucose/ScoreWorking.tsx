@@ -25,7 +25,7 @@ function Step({ title, detail, points }: { title: string; detail?: string; point
   );
 }
 
-const less = (points: number): string => (points > 0 ? `−${formatNumber(points, 1)}` : formatNumber(0));
+const less = (points: number): string => (points > 0 ? `−${formatNumber(points)}` : formatNumber(0));
 
 /** The score as a sum that the member can follow. */
 export function ScoreWorking({
@@ -38,10 +38,11 @@ export function ScoreWorking({
   const unit = useProfile().glucoseUnit;
   const { baselineMgdl, peakMgdl, peakMinutes, riseMgdl, minutesToBaseline, penalty, score, auc2h } =
     response;
-  // One decimal more than elsewhere, so that the figures add up as shown.
+  // One decimal more than elsewhere, so that the rise is the difference of the figures shown.
   const exact = (mgdl: number): string => formatNumber(glucoseIn(mgdl, unit), glucoseDecimals(unit) + 1);
   const withUnit = (mgdl: number): string => t('glucose.withUnit', { value: exact(mgdl), unit });
-  const risePoints = POINTS_PER_MGDL * riseMgdl;
+  // Taken from the score where it can be, so that the rounded sum holds.
+  const risePoints = score > 0 ? 100 - penalty - score : Math.round(POINTS_PER_MGDL * riseMgdl);
 
   const returned =
     minutesToBaseline === null

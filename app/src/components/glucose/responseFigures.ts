@@ -31,13 +31,18 @@ export function averageFigures(
   { riseMgdl, peakMgdl, minutesToBaseline, daysNotBack }: AverageResponse,
   unit: GlucoseUnit,
 ): Figure[] {
+  // Days with no rise take 0 minutes, which must not pass for the time taken on the days that rose.
+  const neverBack = daysNotBack > 0 && !minutesToBaseline;
+  const note = t(neverBack ? 'glucose.compare.onDays' : 'glucose.compare.daysNotBack', {
+    count: daysNotBack,
+  });
   return [
     { label: t('glucose.response.rise'), value: formatRise(riseMgdl, unit) },
     { label: t('glucose.response.peak'), value: formatGlucose(peakMgdl, unit) },
     {
       label: t('glucose.response.backIn'),
-      value: minutesToBaseline === null ? t('glucose.compare.notBack') : formatMinutes(minutesToBaseline),
-      note: daysNotBack > 0 ? t('glucose.compare.daysNotBack', { count: daysNotBack }) : undefined,
+      value: neverBack ? t('glucose.compare.notBack') : formatMinutes(minutesToBaseline ?? 0),
+      note: daysNotBack > 0 ? note : undefined,
     },
   ];
 }

@@ -9,8 +9,8 @@ export const glucose = {
   bands: { veryLow: 'Very low', low: 'Low', inRange: 'In range', high: 'High', veryHigh: 'Very high' },
   tags: {
     fasting: 'Fasting',
-    beforeMeal: 'Before a meal',
-    afterMeal: 'After a meal',
+    beforeMeal: 'Before meal',
+    afterMeal: 'After meal',
     untagged: 'Other times',
   },
   trends: {
@@ -29,7 +29,7 @@ export const glucose = {
 
   latest: {
     title: 'Glucose',
-    none: 'No glucose readings yet',
+    none: 'No glucose yet',
     noneHelp: 'Type one from your meter, or connect a sensor.',
     beyondRange: 'Past the sensor’s range',
   },
@@ -104,6 +104,8 @@ export const glucose = {
     daysNotBack_one: 'not back on {{count}} day',
     daysNotBack_other: 'not back on {{count}} days',
     notBack: 'Not back',
+    onDays_one: 'on {{count}} day',
+    onDays_other: 'on {{count}} days',
     scored: 'Scored',
     meterAverage: '{{change}} on average (meter)',
     key: 'The higher the score, from 0 to 100, the gentler the meal. Rise and peak are in {{unit}}.',
@@ -122,7 +124,7 @@ export const glucose = {
     outOf: 'of 100',
     scoreKey: 'A higher score is gentler',
     curve: 'Around this meal',
-    curveKey: 'The dashed level is {{baseline}}, from before the meal.',
+    curveKey: 'Dashed level: {{baseline}} before the meal',
     spoken: 'Glucose went from {{baseline}} before the meal to a peak of {{peak}}, {{when}} it.',
     spokenPartial: 'The readings around this meal run from {{lowest}} to {{highest}}.',
     waiting: 'The score comes once a sensor has given 8 readings after the meal.',
@@ -144,7 +146,7 @@ export const glucose = {
     start: 'Every meal starts at',
     rise: 'A rise of {{rise}}',
     riseHelp:
-      'From {{baseline}} before the meal to {{peak}}, {{minutes}} minutes after it. Each {{unit}} takes off {{points}} points.',
+      'From {{baseline}} before the meal to a peak of {{peak}} at minute {{minutes}}. Each {{unit}} takes off {{points}} points.',
     noRiseHelp:
       'Glucose stayed at or under its {{baseline}} from before the meal. If it was still falling from an earlier rise, the score says little about this meal.',
     backInTime: 'Back within 2 hours',
@@ -164,7 +166,7 @@ export const glucose = {
     value: 'Glucose',
     tag: 'When was it taken? (optional)',
     otherUnit:
-      'That looks like {{other}}, and your readings are in {{unit}}. Enter {{converted}}, or change the unit in Profile.',
+      'That looks like {{other}}, and would be {{converted}} {{unit}}. Check the number, or change your unit in Profile.',
     notANumber: 'Use digits only, such as {{example}}.',
     saved: '{{value}} saved',
     deleted: 'Reading deleted',
