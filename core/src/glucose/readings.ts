@@ -46,6 +46,7 @@ function withoutRepeats(readings: SensorReading[]): SensorReading[] {
  * `coveredMs` apart. Both lists are in time order.
  */
 function apartFrom(readings: SensorReading[], held: SensorReading[], coveredMs = 0): SensorReading[] {
+  if (held.length === 0) return readings;
   let next = 0;
   return readings.filter(({ atMs }) => {
     while ((held[next]?.atMs ?? Infinity) < atMs) next++;
@@ -62,7 +63,9 @@ function heldAround(logbook: SensorLogbook, span: TimeSpan): Map<string, SensorR
   const held = new Map<string, SensorReading[]>();
   for (const sensorDay of logbook.list('sensorDay', { from: utcDay(fromMs), to: utcDay(toMs) })) {
     const readings = held.get(sensorDay.originId) ?? [];
-    readings.push(...unpackDay(sensorDay).filter(({ atMs }) => atMs >= fromMs && atMs <= toMs));
+    for (const reading of unpackDay(sensorDay)) {
+      if (reading.atMs >= fromMs && reading.atMs <= toMs) readings.push(reading);
+    }
     held.set(sensorDay.originId, readings);
   }
   return held;
@@ -121,7 +124,7 @@ export function readingsBetween(logbook: SensorLogbook, span: TimeSpan): SensorT
       .reduce<SensorReading[]>((kept, { id }) => {
         // Two devices can each have stored the same reading under a slightly different time.
         const filling = withoutRepeats(apartFrom(held.get(id) ?? [], kept, GAP_MS));
-        return kept.concat(filling).sort(byTime);
+        return kept.length === 0 ? filling : kept.concat(filling).sort(byTime);
       }, [])
       .filter(({ atMs }) => atMs >= span.fromMs && atMs <= span.toMs);
 

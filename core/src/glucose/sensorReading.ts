@@ -45,7 +45,16 @@ export function packDay(originId: string, day: Day, readings: SensorReading[]): 
   };
 }
 
-export function unpackDay({ day, seconds, mgdl, marks }: SensorDay): SensorReading[] {
+// A stored day is read by every meal and summary around it, and is replaced whole when it changes.
+const unpacked = new WeakMap<SensorDay, readonly SensorReading[]>();
+
+export function unpackDay(sensorDay: SensorDay): readonly SensorReading[] {
+  const readings = unpacked.get(sensorDay) ?? readColumns(sensorDay);
+  unpacked.set(sensorDay, readings);
+  return readings;
+}
+
+function readColumns({ day, seconds, mgdl, marks }: SensorDay): SensorReading[] {
   const startMs = Date.parse(day);
   return seconds.map((second, index) => {
     const reading: SensorReading = { atMs: startMs + second * SECOND_MS, mgdl: mgdl[index] ?? 0 };
@@ -62,10 +71,11 @@ export const byTime = (first: { atMs: number }, second: { atMs: number }): numbe
 /** The unbroken stretches of readings that are in time order. */
 export function splitAtGaps<Reading extends { atMs: number }>(readings: Reading[]): Reading[][] {
   const runs: Reading[][] = [];
+  let run: Reading[] = [];
   let lastMs = -Infinity;
   for (const reading of readings) {
-    if (reading.atMs - lastMs > GAP_MS) runs.push([]);
-    runs.at(-1)?.push(reading);
+    if (reading.atMs - lastMs > GAP_MS) runs.push((run = []));
+    run.push(reading);
     lastMs = reading.atMs;
   }
   return runs;

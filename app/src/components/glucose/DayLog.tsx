@@ -62,8 +62,7 @@ export function DayLog({ data: { meals, typed }, onOpenMeal, onOpenReading }: Da
   const unit = useProfile().glucoseUnit;
   if (meals.length + typed.length === 0) return null;
 
-  const mealLine = (meal: Entry<'meal'>): LogLineProps & { id: string } => ({
-    id: meal.id,
+  const mealLine = (meal: Entry<'meal'>): LogLineProps => ({
     at: meal.eatenAt,
     icon: MEAL_ICONS[meal.mealType],
     color: meal.mealType,
@@ -72,8 +71,7 @@ export function DayLog({ data: { meals, typed }, onOpenMeal, onOpenReading }: Da
     end: <MealScore meal={meal} />,
     onPress: onOpenMeal && (() => onOpenMeal(meal.id)),
   });
-  const readingLine = (reading: TypedReading): LogLineProps & { id: string } => ({
-    id: reading.id,
+  const readingLine = (reading: TypedReading): LogLineProps => ({
     at: reading.at,
     icon: Droplet,
     color: 'line',
@@ -88,8 +86,8 @@ export function DayLog({ data: { meals, typed }, onOpenMeal, onOpenReading }: Da
       <Copy variant="heading">{t('glucose.day.log')}</Copy>
       {[...typed.map(readingLine), ...meals.map(mealLine)]
         .sort((first, second) => instantOf(first.at) - instantOf(second.at))
-        .map(({ id, ...line }) => (
-          <LogLine key={id} {...line} />
+        .map((line, index) => (
+          <LogLine key={index} {...line} />
         ))}
     </Panel>
   );

@@ -6,7 +6,7 @@ import type { Day } from '@metabolic/core/time/day';
 import type { GlucoseUnit } from '@metabolic/core/units/glucose';
 import { cn } from 'heroui-native/utils';
 import { t } from 'i18next';
-import { useMemo, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useLogbook, useProfile } from '@/hooks/useLogbook';
 import { useNow, useZone } from '@/hooks/useTime';
@@ -86,7 +86,7 @@ function MeterRow({ average, unit }: { average: MeterAverage; unit: GlucoseUnit 
 }
 
 /** The 14 days that end with `day`: the sensor's figures, and the meter's averages apart from them. */
-export function FortnightSummary({ day }: { day: Day }): ReactNode {
+export const FortnightSummary = memo(function FortnightSummary({ day }: { day: Day }): ReactNode {
   const logbook = useLogbook('glucoseOrigin', 'sensorDay', 'typedReading');
   const unit = useProfile().glucoseUnit;
   const zone = useZone();
@@ -134,4 +134,4 @@ export function FortnightSummary({ day }: { day: Day }): ReactNode {
       )}
     </>
   );
-}
+});

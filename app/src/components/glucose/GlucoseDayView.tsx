@@ -5,7 +5,7 @@ import type { Day } from '@metabolic/core/time/day';
 import { dayAt } from '@metabolic/core/time/moment';
 import { t } from 'i18next';
 import Activity from 'lucide-react-native/icons/activity';
-import { useMemo, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, type ReactNode } from 'react';
 import { useLogbook, useProfile } from '@/hooks/useLogbook';
 import { useNow, useToday, useZone } from '@/hooks/useTime';
 import { formatReading } from '@/lib/format/glucose';
@@ -63,6 +63,8 @@ export function GlucoseDayView({
   const zone = useZone();
   const data = useMemo(() => glucoseDay(logbook, day, zone), [logbook, day, zone]);
   const { statistics, readings } = data;
+  // The summary lies below the fold, so the chart does not wait for it.
+  const summaryDay = useDeferredValue<Day | null>(day, null);
 
   return (
     <>
@@ -93,7 +95,7 @@ export function GlucoseDayView({
       )}
       {children}
       <DayLog data={data} onOpenMeal={onOpenMeal} onOpenReading={onOpenReading} />
-      <FortnightSummary day={day} />
+      {summaryDay && <FortnightSummary day={summaryDay} />}
     </>
   );
 }

@@ -45,7 +45,7 @@ export function MealMarkers({ meals, domain, width, onOpen }: MealMarkersProps):
         <Svg width={width} height={TARGET}>
           {shown.map(({ meal, at }, index) => (
             <Line
-              key={meal.id}
+              key={index}
               x1={centres[index]}
               y1={(TARGET + ICON) / 2 + 3}
               x2={at}
@@ -63,7 +63,7 @@ export function MealMarkers({ meals, domain, width, onOpen }: MealMarkersProps):
         });
         return (
           <View
-            key={id}
+            key={index}
             className="absolute size-11 items-center justify-center"
             style={{ left: (centres[index] ?? 0) - TARGET / 2 }}
           >
