@@ -63,7 +63,8 @@ export function GlucoseDayView({
   const zone = useZone();
   const data = useMemo(() => glucoseDay(logbook, day, zone), [logbook, day, zone]);
   const { statistics, readings } = data;
-  // The summary lies below the fold, so the chart does not wait for it.
+  // The list and the summary lie below the fold, so the chart does not wait for them.
+  const listed = useDeferredValue(data);
   const summaryDay = useDeferredValue<Day | null>(day, null);
 
   return (
@@ -94,7 +95,7 @@ export function GlucoseDayView({
         </Panel>
       )}
       {children}
-      <DayLog data={data} onOpenMeal={onOpenMeal} onOpenReading={onOpenReading} />
+      <DayLog data={listed} onOpenMeal={onOpenMeal} onOpenReading={onOpenReading} />
       {summaryDay && <FortnightSummary day={summaryDay} />}
     </>
   );

@@ -1,7 +1,7 @@
 import type { ComparedMeal } from '@metabolic/core/glucose/comparison';
 import { useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
 import { t } from 'i18next';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { DayStepper } from '@/components/DayStepper';
 import { Segments } from '@/components/fields/Choices';
 import { GlucoseDayView } from '@/components/glucose/GlucoseDayView';
@@ -18,7 +18,8 @@ import { AddReadingButtons, ConnectSensorPrompt, FirstReadingPrompt } from './co
 
 const VIEWS = ['day', 'compare'] as const;
 
-export function GlucoseScreen(): ReactNode {
+/** Holds the chosen day, so that changing it redraws neither the header nor the banners. */
+function ChosenView(): ReactNode {
   const navigation = useNavigation();
   const { params } = useRoute<RouteProp<TabParams, 'Glucose'>>();
   const logbook = useLogbook('glucoseOrigin', 'sensorDay', 'typedReading');
@@ -34,24 +35,16 @@ export function GlucoseScreen(): ReactNode {
   }
 
   const hasReadings = logbook.days('sensorDay').length + logbook.days('typedReading').length > 0;
-  const openMeal = (mealId: string): void => navigation.navigate('MealPage', { mealId });
+  const openMeal = useCallback((mealId: string) => navigation.navigate('MealPage', { mealId }), [navigation]);
+  const openReading = useCallback((id: string) => navigation.navigate('TypedReading', { id }), [navigation]);
   const addMeal = (mealType: ComparedMeal): void =>
     navigation.navigate('MealEditor', {
       mealType,
       day: day < today ? day : undefined,
     });
-  const waysIn = (
-    <>
-      <AddReadingButtons day={day} />
-      <ConnectSensorPrompt />
-    </>
-  );
 
   return (
-    <TabLayout title={t('tabs.Glucose')}>
-      <CurrentAlertCard />
-      <StaleSensorBanner />
-      <AlertsOffBanner />
+    <>
       <Segments
         label={t('glucose.views.label')}
         options={VIEWS.map((value) => ({ value, label: t(`glucose.views.${value}`) }))}
@@ -65,17 +58,24 @@ export function GlucoseScreen(): ReactNode {
           <ConnectSensorPrompt />
         </>
       ) : hasReadings ? (
-        <GlucoseDayView
-          day={day}
-          onChangeDay={setDay}
-          onOpenMeal={openMeal}
-          onOpenReading={(id) => navigation.navigate('TypedReading', { id })}
-        >
-          {waysIn}
+        <GlucoseDayView day={day} onChangeDay={setDay} onOpenMeal={openMeal} onOpenReading={openReading}>
+          <AddReadingButtons day={day} />
+          <ConnectSensorPrompt />
         </GlucoseDayView>
       ) : (
         <FirstReadingPrompt />
       )}
+    </>
+  );
+}
+
+export function GlucoseScreen(): ReactNode {
+  return (
+    <TabLayout title={t('tabs.Glucose')}>
+      <CurrentAlertCard />
+      <StaleSensorBanner />
+      <AlertsOffBanner />
+      <ChosenView />
     </TabLayout>
   );
 }
