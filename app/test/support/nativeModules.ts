@@ -45,3 +45,10 @@ jest.mock('expo-background-fetch', () => ({
 jest.mock('react-native-ble-plx', () => require('./simulatedSensor').bleLibrary);
 jest.mock('react-native-health-connect', () => require('./simulatedHealthConnect').healthConnectLibrary);
 jest.mock('expo-notifications', () => require('./notificationCentre'));
+
+// Android's picker looks for its native dialogs on import.
+jest.mock('@react-native-community/datetimepicker', () =>
+  require('react-native').Platform.OS === 'android'
+    ? { DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() } }
+    : jest.requireActual('@react-native-community/datetimepicker'),
+);
