@@ -32,4 +32,14 @@ export const CREDITS: readonly Credit[] = [
       'Flood et al. J Am Diet Assoc 2006;106:393, with figures from the international table of Foster-Powell et al., 2002.',
     licence: 'US government work.',
   },
+  {
+    name: '2024 Adult Compendium of Physical Activities',
+    citation: 'Herrmann et al. J Sport Health Sci 2024;13:6.',
+    licence: 'Free to use with credit. Its MET values are unchanged here.',
+  },
+  {
+    name: 'RxTerms',
+    citation: 'US National Library of Medicine, 2026. The Library does not endorse this app.',
+    licence: 'Free to use with credit.',
+  },
 ];

@@ -1,9 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { FOOD_CATEGORIES } from '@metabolic/core/foods/categories';
-import { describeInvalid } from '@metabolic/core/schemas/values';
-import Papa from 'papaparse';
 import { z } from 'zod';
+import { parseTable } from './csvTable';
 
 const TABLES = join(import.meta.dir, '../../tables/foods');
 
@@ -64,16 +63,7 @@ const rowSchema = z
 
 export type FoodRow = z.infer<typeof rowSchema>;
 
-export function parseFoodTable(file: string, text: string): FoodRow[] {
-  const { data, errors } = Papa.parse(text, { header: true, delimiter: ',', skipEmptyLines: true });
-  const fault = (row: number, message: string): Error => new Error(`${file}, line ${row + 2}: ${message}`);
-  if (errors[0]) throw fault(errors[0].row ?? 0, errors[0].message);
-  return data.map((cells, row) => {
-    const parsed = rowSchema.safeParse(cells);
-    if (!parsed.success) throw fault(row, describeInvalid(parsed.error));
-    return parsed.data;
-  });
-}
+export const parseFoodTable = (file: string, text: string): FoodRow[] => parseTable(file, text, rowSchema);
 
 /** Every row of `tables/foods`, in the order of the files' names and of their lines. */
 export const readFoodTables = (): FoodRow[] =>

@@ -2,6 +2,7 @@
 import { join } from 'node:path';
 import { remainingUsdaFoods, toEverydayFood } from './foods';
 import { readFoodTables } from './foodTables';
+import { readActivities, readDrugRows, toDrug } from './healthTables';
 import { readSr28 } from './sr28';
 
 const write = (file: string, value: unknown): Promise<number> =>
@@ -10,6 +11,8 @@ const write = (file: string, value: unknown): Promise<number> =>
 const sr28 = readSr28();
 const rows = readFoodTables();
 
+await write('activities.json', readActivities());
+await write('drugs.json', readDrugRows().map(toDrug));
 await write('usda-foods.json', remainingUsdaFoods(rows, sr28));
 // Written last: scripts/build.ts takes this file's age for the whole catalogue's.
 await write(

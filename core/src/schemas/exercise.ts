@@ -23,3 +23,11 @@ export const exercisePlanSchema = z.object({
   repeat: z.enum(['daily', 'weekly']),
   weekdays: weekdaysSchema,
 });
+
+/** A row of the activity table. `code` is its entry in the 2024 Adult Compendium of Physical Activities. */
+export const activitySchema = z.object({
+  name: nameSchema,
+  met: session.met,
+  code: z.string().regex(/^\d{5}$/),
+});
+export type Activity = z.infer<typeof activitySchema>;

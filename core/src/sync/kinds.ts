@@ -7,7 +7,9 @@ import { customFoodSchema } from '../schemas/food';
 import { glucoseOriginSchema, sensorDaySchema, typedReadingSchema } from '../schemas/glucose';
 import { alertInsightId, alertInsightSchema, dismissedStepSchema } from '../schemas/insight';
 import { mealPlanSchema, mealSchema } from '../schemas/meal';
+import { doseSchema, medicationSchema } from '../schemas/medication';
 import { homeZoneSchema, profileSchema, sharingSchema, targetBasisSchema } from '../schemas/profile';
+import { reminderSchema } from '../schemas/reminder';
 import {
   bloodPressureSchema,
   pulseSchema,
@@ -16,7 +18,7 @@ import {
   weightSchema,
 } from '../schemas/wellbeing';
 import type { Day } from '../time/day';
-import type { Moment } from '../time/moment';
+import { dayOf, type Moment } from '../time/moment';
 
 export interface KindRules<Body> {
   schema: z.ZodType<Body>;
@@ -76,6 +78,13 @@ const KINDS = {
   weight: kind(weightSchema, timed),
   bloodPressure: kind(bloodPressureSchema, timed),
   pulse: kind(pulseSchema, timed),
+
+  medication: kind(medicationSchema),
+  dose: kind(doseSchema, {
+    when: ({ scheduledAt }) => scheduledAt,
+    idOf: ({ medicationId, scheduledAt, time }) => `${medicationId}/${dayOf(scheduledAt)}/${time}`,
+  }),
+  reminder: kind(reminderSchema, { idOf: (body) => (body.kind === 'sleep' ? body.kind : body.refId) }),
 
   insight: kind(alertInsightSchema, { when: ({ readingAt }) => readingAt, idOf: alertInsightId }),
   dismissedStep: kind(dismissedStepSchema, timed),

@@ -1,6 +1,7 @@
 import { accountRoutes } from './account.route';
 import { appointmentRoutes } from './appointments.route';
 import { catalogueRoutes } from './catalogue.route';
+import { drugRoutes } from './drugs.route';
 import { healthRoutes } from './health.route';
 import { inboxRoutes } from './inbox.route';
 import { messageRoutes } from './messages.route';
@@ -18,6 +19,7 @@ export const ROUTE_GROUPS = [
   messageRoutes,
   slotRoutes,
   appointmentRoutes,
+  drugRoutes,
   // For whoever runs the server.
   healthRoutes,
 ];

@@ -1,4 +1,5 @@
 import { rulesOf } from '@metabolic/core/sync/kinds';
+import { testMedication } from '../../../core/test/support/medications';
 import { testFood, testMeal } from '../../../core/test/support/records';
 
 export const sensorDayOf = (originId, day, seconds) => ({
@@ -43,6 +44,19 @@ const EXAMPLE_BODIES = {
   pulse: { at, bpm: 64 },
   insight: { rule: 'low', readingAt: at, createdAt: at, notified: true },
   dismissedStep: { rule: 'example', subject: day, at },
+  medication: testMedication({ weekdays: [1, 3] }),
+  dose: {
+    medicationId: 'medication',
+    name: 'Test medicine',
+    dose: 500,
+    unit: 'mg',
+    time: '08:00',
+    scheduledAt: at,
+    status: 'taken',
+    actedAt: at,
+    markedAt: at,
+  },
+  reminder: { kind: 'sleep', time: '22:00', enabled: true },
 };
 
 export function recordOf(kind, body, overrides = {}) {
