@@ -1,7 +1,8 @@
 import type { FoodSnapshot } from '@metabolic/core/schemas/food';
 import type { MealType } from '@metabolic/core/schemas/meal';
+import type { VitalKind, WellbeingKind } from '@metabolic/core/schemas/wellbeing';
 import type { Day } from '@metabolic/core/time/day';
-import type { Moment } from '@metabolic/core/time/moment';
+import type { ClockTime, Moment } from '@metabolic/core/time/moment';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
@@ -51,9 +52,18 @@ export type RouteParams = {
   Insights: { view?: 'feed' | 'foods' } | undefined;
   LowGuidance: undefined;
 
-  ExerciseEntry: { id?: string } | undefined;
   MoreLogs: undefined;
-  Vitals: undefined;
+  Exercise: undefined;
+  ExerciseEntry: { id?: string; planId?: string } | undefined;
+  ExercisePlan: { id?: string } | undefined;
+  Sleep: undefined;
+  Stress: undefined;
+  Vitals: { kind?: VitalKind } | undefined;
+  WellbeingEntry: { kind: WellbeingKind; id?: string };
+  Medications: undefined;
+  MedicationEditor: { id?: string } | undefined;
+  Dose: { medicationId: string; day: Day; time: ClockTime };
+  Reminders: undefined;
 
   MemberThread: { memberId: string };
 };

@@ -1,6 +1,6 @@
 import type { Entry } from '../sync/kinds';
 import type { Logbook } from '../sync/logbook';
-import { shiftDay, type Day, type DayRange } from '../time/day';
+import { shiftDay, singleDay, type Day, type DayRange } from '../time/day';
 import { MINUTE_MS } from '../time/duration';
 import { dayOf, instantOf } from '../time/moment';
 
@@ -58,5 +58,8 @@ export function countedExercise(logbook: Logbook<'exercise'>, { from, to }: DayR
     .map((entry) => countedImports.get(entry.id) ?? countBeside(entry, counting));
 }
 
+export const burnedKcalIn = (logbook: Logbook<'exercise'>, range: DayRange): number =>
+  countedExercise(logbook, range).reduce((sum, { countedKcal }) => sum + countedKcal, 0);
+
 export const burnedKcalOn = (logbook: Logbook<'exercise'>, day: Day): number =>
-  countedExercise(logbook, { from: day, to: day }).reduce((sum, { countedKcal }) => sum + countedKcal, 0);
+  burnedKcalIn(logbook, singleDay(day));

@@ -1,3 +1,4 @@
+import type { DoseCall } from '../schemas/reminder';
 import type { Change, Logbook } from '../sync/logbook';
 import { shiftDay, singleDay, type Day } from '../time/day';
 import { DAY_MS, HOUR_MS } from '../time/duration';
@@ -85,12 +86,6 @@ export function markDose(scheduled: ScheduledDose, status: DoseMark, now: Moment
   const markedAt = marking?.markedAt ?? now;
   const body = { medicationId, name, dose, unit, time, scheduledAt, status, actedAt, markedAt };
   return isEditable ? [{ kind: 'dose', body }] : [];
-}
-
-/** What a dose reminder is about. It repeats, so it names no day. */
-export interface DoseCall {
-  time: ClockTime;
-  medicationIds: string[];
 }
 
 /** The doses that a reminder shown at `shownAtMs` asked for, and that are still unmarked. */

@@ -21,13 +21,13 @@ export const isBedtime = (time: ClockTime): boolean => time >= '18:00' || time <
 export const exerciseWeekdays = ({ repeat, weekdays }: BodyOf<'exercisePlan'>): number[] =>
   repeat === 'daily' ? EVERY_WEEKDAY : weekdays;
 
-export function plannedExerciseOn(
+/** The sessions planned for a day that have not been logged. */
+export function openExercisePlansOn(
   logbook: Logbook<'exercisePlan' | 'exercise'>,
   day: Day,
-): { plan: Entry<'exercisePlan'>; logged?: Entry<'exercise'> }[] {
-  const entries = logbook.list('exercise', singleDay(day));
+): Entry<'exercisePlan'>[] {
+  const logged = logbook.list('exercise', singleDay(day)).map(({ planId }) => planId);
   return logbook
     .list('exercisePlan')
-    .filter((plan) => exerciseWeekdays(plan).includes(weekdayOf(day)))
-    .map((plan) => ({ plan, logged: entries.find(({ planId }) => planId === plan.id) }));
+    .filter((plan) => exerciseWeekdays(plan).includes(weekdayOf(day)) && !logged.includes(plan.id));
 }

@@ -1,16 +1,18 @@
+import { openPlansOn } from '../meals/plans';
 import { dosesOn, type ScheduledDose } from '../medications/doses';
 import type { Entry } from '../sync/kinds';
 import type { Logbook } from '../sync/logbook';
-import { singleDay, type Day } from '../time/day';
+import type { Day } from '../time/day';
 import { dayAt, instantOf, type ClockTime } from '../time/moment';
 import type { Zone } from '../time/zone';
-import { exerciseWeekdays, isBedtime, isReminderOn, sleepReminderTime } from './plans';
+import { exerciseWeekdays, isBedtime, isReminderOn, openExercisePlansOn, sleepReminderTime } from './plans';
 
 export const REMINDER_KINDS = [
   'medication',
   'dose',
   'mealPlan',
   'meal',
+  'customFood',
   'exercisePlan',
   'exercise',
   'sleep',
@@ -37,6 +39,15 @@ export interface Series {
   leftOn: (day: Day) => ReminderTopic | undefined;
 }
 
+function oncePerDay<Value>(read: (day: Day) => Value): (day: Day) => Value {
+  const known = new Map<Day, Value>();
+  return (day) => {
+    const value = known.get(day) ?? read(day);
+    known.set(day, value);
+    return value;
+  };
+}
+
 /** Medications with the same time and days share one reminder. */
 export function doseSeries(logbook: ReminderBook, nowMs: number, zone: Zone): Series[] {
   const groups = new Map<string, Pick<Series, 'time' | 'weekdays'> & { doses: AskedDose[] }>();
@@ -50,13 +61,7 @@ export function doseSeries(logbook: ReminderBook, nowMs: number, zone: Zone): Se
     }
   }
 
-  const pendingByDay = new Map<Day, ScheduledDose[]>();
-  function pendingOn(day: Day): ScheduledDose[] {
-    const pending =
-      pendingByDay.get(day) ?? dosesOn(logbook, day, nowMs, zone).filter(({ marking }) => !marking);
-    pendingByDay.set(day, pending);
-    return pending;
-  }
+  const pendingOn = oncePerDay((day) => dosesOn(logbook, day, nowMs, zone).filter(({ marking }) => !marking));
   return [...groups].map(([key, { time, weekdays, doses }]) => {
     const topic = { kind: 'medication', time, doses } as const;
     function leftOn(day: Day): ReminderTopic | undefined {
@@ -85,20 +90,22 @@ export function habitSeries(logbook: ReminderBook): Series[] {
     topic,
     leftOn: (day) => (isDone(day) ? undefined : topic),
   });
-  const loggedFrom = (kind: 'meal' | 'exercise', id: string) => (day: Day) =>
-    logbook.list(kind, singleDay(day)).some(({ planId }) => planId === id);
+  const openOn = oncePerDay((day) =>
+    [...openPlansOn(logbook, day), ...openExercisePlansOn(logbook, day)].map(({ id }) => id),
+  );
+  const isLogged = (planId: string) => (day: Day) => !openOn(day).includes(planId);
 
   const meals = logbook.list('mealPlan').map((plan) => ({
     key: plan.id,
     time: plan.time,
     weekdays: plan.weekdays,
-    ...unless({ kind: 'meal', plan }, loggedFrom('meal', plan.id)),
+    ...unless({ kind: 'meal', plan }, isLogged(plan.id)),
   }));
   const sessions = logbook.list('exercisePlan').map((plan) => ({
     key: plan.id,
     time: plan.time,
     weekdays: exerciseWeekdays(plan),
-    ...unless({ kind: 'exercise', plan }, loggedFrom('exercise', plan.id)),
+    ...unless({ kind: 'exercise', plan }, isLogged(plan.id)),
   }));
   const plans = [...meals, ...sessions].filter(({ key }) => isReminderOn(logbook, key));
 

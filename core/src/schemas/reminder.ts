@@ -10,3 +10,7 @@ export const reminderSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.enum(['medication', 'meal', 'exercise']), refId: idSchema, enabled: z.boolean() }),
 ]);
 export type Reminder = z.infer<typeof reminderSchema>;
+
+/** What a dose reminder carries. It repeats, so it names no day. */
+export const doseCallSchema = z.object({ time: clockTimeSchema, medicationIds: z.array(idSchema) });
+export type DoseCall = z.infer<typeof doseCallSchema>;

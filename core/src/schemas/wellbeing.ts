@@ -2,6 +2,12 @@ import { z } from 'zod';
 import { BOUNDS } from './limits';
 import { daySchema, momentSchema, noteSchema, numberWithin } from './values';
 
+export const VITAL_KINDS = ['weight', 'bloodPressure', 'pulse'] as const;
+export type VitalKind = (typeof VITAL_KINDS)[number];
+
+export const WELLBEING_KINDS = [...VITAL_KINDS, 'sleep', 'stress'] as const;
+export type WellbeingKind = (typeof WELLBEING_KINDS)[number];
+
 export const sleepSchema = z.object({ date: daySchema, quality: z.enum(['good', 'normal', 'not_good']) });
 
 export const stressSchema = z.object({

@@ -39,9 +39,10 @@ interface MomentFieldProps {
   value: Moment;
   onChange: (moment: Moment) => void;
   error?: string;
+  timeLabel?: string;
 }
 
-export function MomentField({ value, onChange, error }: MomentFieldProps): ReactNode {
+export function MomentField({ value, onChange, error, timeLabel }: MomentFieldProps): ReactNode {
   function change(day: Day, time: ClockTime): void {
     // An entry made in another time zone is corrected on that zone's clock.
     const madeElsewhere = zoneOf(value)(0) !== deviceZone(instantOf(value));
@@ -59,7 +60,7 @@ export function MomentField({ value, onChange, error }: MomentFieldProps): React
         />
         <PickerField
           mode="time"
-          label={t('fields.time')}
+          label={timeLabel ?? t('fields.time')}
           className="max-w-full grow"
           value={clockOf(value)}
           onChange={(time) => change(dayOf(value), time)}

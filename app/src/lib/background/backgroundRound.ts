@@ -1,6 +1,7 @@
 import { SECOND_MS } from '@metabolic/core/time/duration';
 import { currentWorkspace } from '../account/workspace';
 import { raiseAlerts } from '../alerts/raiseAlerts';
+import { refreshReminders } from '../notifier/reminders';
 import { collectFromDevices } from './collectFromDevices';
 
 /** iOS allows 30 seconds in all, and the upload needs some of them. */
@@ -20,6 +21,7 @@ export async function runBackgroundRound(): Promise<boolean> {
     });
   });
   await raiseAlerts(workspace);
-  await workspace.syncer.once();
+  // After the sync, which may bring another device's edits, and also when it fails, for a new time zone.
+  await workspace.syncer.once().finally(() => refreshReminders(workspace));
   return true;
 }

@@ -24,6 +24,7 @@ async function post(
   { id, channel, title, body, opens, subject }: LocalNotification,
   trigger: Notifications.NotificationTriggerInput,
 ): Promise<void> {
+  if ((await Notifications.getPermissionsAsync()).status !== 'granted') return;
   await registerChannels();
   await Notifications.scheduleNotificationAsync({
     identifier: id,

@@ -30,7 +30,7 @@ export interface NotificationAnswer extends Pick<LocalNotification, 'opens' | 's
   shownAtMs: number;
 }
 
-/** On-device notifications. Without permission they are accepted and show nothing. */
+/** On-device notifications. Without permission, `schedule` and `deliver` show nothing and do not fail. */
 export interface Notifier {
   permission: () => Promise<NotificationAccess>;
   requestPermission: () => Promise<NotificationAccess>;
