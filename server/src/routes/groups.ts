@@ -15,11 +15,11 @@ export const ROUTE_GROUPS = [
   accountRoutes,
   syncRoutes,
   catalogueRoutes,
+  drugRoutes,
   inboxRoutes,
   messageRoutes,
   slotRoutes,
   appointmentRoutes,
-  drugRoutes,
   // For whoever runs the server.
   healthRoutes,
 ];
