@@ -34,6 +34,7 @@ export type RouteParams = {
         mealId?: string;
         mealType?: MealType;
         eatenAt?: Moment;
+        draftId?: string;
         day?: Day;
         food?: FoodSnapshot;
         grams?: number;

@@ -40,3 +40,13 @@ export function availableCarbsOf(parts: readonly MealPart[]): number {
 /** Null for a food with no GI. */
 export const glycemicLoad = (food: FoodSnapshot, grams: number): number | null =>
   food.gi === null ? null : (food.gi * availableCarbsOf([{ food, grams }])) / 100;
+
+/** The grams to show for a meal. Quick entries alone leave all but carbohydrate unknown, which is not zero. */
+export function knownGramsOf(
+  parts: readonly MealPart[],
+): Record<Exclude<keyof NutrientTotals, 'kcal'>, number | null> {
+  const { carbs, protein, fat, fiber } = totalsOf(parts);
+  return parts.some(isFoodPortion)
+    ? { carbs, protein, fat, fiber }
+    : { carbs, protein: null, fat: null, fiber: null };
+}

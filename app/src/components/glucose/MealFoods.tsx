@@ -1,10 +1,10 @@
 import { swapCandidate } from '@metabolic/core/glucose/swapCandidate';
-import { isFoodPortion, totalsOf } from '@metabolic/core/nutrition/totals';
+import { isFoodPortion, knownGramsOf } from '@metabolic/core/nutrition/totals';
 import type { MealPart } from '@metabolic/core/schemas/meal';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useProfile } from '@/hooks/useLogbook';
+import { usePortionUnit } from '@/hooks/foods/usePortionUnit';
 import { NutrientBars } from '../charts/NutrientBars';
 import { Copy } from '../Copy';
 import type { PortionAction } from '../food/FoodResult';
@@ -21,8 +21,7 @@ interface MealFoodsProps {
 
 /** What was eaten, with its totals, and what could stand in next time for the food with the highest load. */
 export function MealFoods({ parts, onOpenFood }: MealFoodsProps): ReactNode {
-  const { units } = useProfile();
-  const totals = totalsOf(parts);
+  const unit = usePortionUnit();
   const candidate = swapCandidate(parts);
   return (
     <>
@@ -37,19 +36,13 @@ export function MealFoods({ parts, onOpenFood }: MealFoodsProps): ReactNode {
             <View className="flex-row flex-wrap items-center gap-2">
               {isFoodPortion(part) && <GiBadge food={part.food} />}
               <Copy variant="caption">
-                {isFoodPortion(part) ? `${amountText(part, units)} · ${kcalText([part])}` : kcalText([part])}
+                {isFoodPortion(part) ? `${amountText(part, unit)} · ${kcalText([part])}` : kcalText([part])}
               </Copy>
             </View>
           </View>
         ))}
         <View className="h-px bg-default" />
-        <NutrientBars
-          grams={
-            parts.some(isFoodPortion)
-              ? totals
-              : { carbs: totals.carbs, protein: null, fat: null, fiber: null }
-          }
-        />
+        <NutrientBars grams={knownGramsOf(parts)} />
         <View className="flex-row flex-wrap items-center gap-2">
           <LoadTag parts={parts} />
         </View>

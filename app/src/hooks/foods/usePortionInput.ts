@@ -1,14 +1,11 @@
 import { BOUNDS } from '@metabolic/core/schemas/limits';
 import { GRAMS_PER_OUNCE } from '@metabolic/core/units/body';
 import { useState } from 'react';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { numberInput, type NumberRule } from '@/lib/forms/numberInput';
-import { deviceValue } from '@/lib/store/deviceValue';
-import { useDeviceValue } from '../useDeviceValue';
 import { useProfile } from '../useLogbook';
 import { useSave } from '../useSave';
-
-type PortionUnit = 'g' | 'oz';
+import { chosenUnit, usePortionUnit, type PortionUnit } from './usePortionUnit';
 
 const RULES: Record<PortionUnit, NumberRule> = {
   g: { bounds: BOUNDS.portionGrams, unit: 'g', decimals: 1 },
@@ -20,8 +17,6 @@ const RULES: Record<PortionUnit, NumberRule> = {
     toStored: (ounces) => ounces * GRAMS_PER_OUNCE,
   },
 };
-
-const chosenUnit = deviceValue('portionUnit', z.enum(['g', 'oz']));
 
 export interface PortionInput {
   text: string;
@@ -41,14 +36,14 @@ export function usePortionInput(
 ): PortionInput {
   const save = useSave();
   const isImperial = useProfile().units === 'imperial';
-  const savedUnit = useDeviceValue(chosenUnit);
+  const savedUnit = usePortionUnit();
   // `exact` is the weight behind untouched text, which may be rounded.
   const showing = (exact: number, unit: PortionUnit): { exact: number; unit: PortionUnit; text: string } => ({
     exact,
     unit,
     text: numberInput(RULES[unit], exact).text,
   });
-  const [field, setField] = useState(() => showing(initialGrams, (isImperial && savedUnit) || 'g'));
+  const [field, setField] = useState(() => showing(initialGrams, savedUnit));
   const read = (text: string): z.ZodSafeParseResult<number> =>
     numberInput(RULES[field.unit], field.exact).schema.safeParse(text);
   const { data: grams, error } = read(field.text);

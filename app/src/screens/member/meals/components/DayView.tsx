@@ -25,13 +25,13 @@ export function DayView({ day, onChangeDay }: { day: Day; onChangeDay: (day: Day
       <ButtonRow>
         <PillButton
           label={t('meals.add')}
-          className="grow basis-32"
+          className="grow basis-[8rem]"
           onPress={() => navigation.navigate('MealEditor', isToday ? undefined : { day })}
         />
         <PillButton
           variant="secondary"
           label={t('mealPlans.title')}
-          className="grow basis-32"
+          className="grow basis-[8rem]"
           onPress={() => navigation.navigate('WeekPlan')}
         />
       </ButtonRow>

@@ -1,6 +1,7 @@
 import type { Meal } from '@metabolic/core/schemas/meal';
 import type { Entry } from '@metabolic/core/sync/kinds';
 import { dayOf } from '@metabolic/core/time/moment';
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import { useState, type ReactNode } from 'react';
 import { useSave } from '@/hooks/useSave';
@@ -9,12 +10,24 @@ import { MealTimeButton } from './MealTimeButton';
 
 /** Corrects a logged meal. */
 export function EatenMealComposer({ logged: { id, ...logged } }: { logged: Entry<'meal'> }): ReactNode {
+  const navigation = useNavigation();
   const save = useSave();
   const [meal, setMeal] = useState<Meal>(logged);
   const change = (changed: Partial<Meal>): void => setMeal((held) => ({ ...held, ...changed }));
   const { mealType, eatenAt, items } = meal;
   // Moved to another day, it is no longer that plan's meal.
   const planId = dayOf(eatenAt) === dayOf(logged.eatenAt) ? logged.planId : undefined;
+
+  async function remove(): Promise<boolean> {
+    const done = t('meals.deleted', { meal: t(`mealTypes.${logged.mealType}`) });
+    if (!(await save([{ kind: 'meal', id, body: null }], done))) return false;
+    // The meal's own page, if the editor was opened from it, has nothing left to show.
+    navigation.dispatch((state) => {
+      const routes = state.routes.filter(({ name }) => name !== 'MealPage');
+      return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
+    });
+    return true;
+  }
 
   return (
     <Composer
@@ -36,14 +49,7 @@ export function EatenMealComposer({ logged: { id, ...logged } }: { logged: Entry
           t('meals.updated', { meal: t(`mealTypes.${mealType}`) }),
         )
       }
-      removal={{
-        label: t('composer.deleteMeal'),
-        run: () =>
-          save(
-            [{ kind: 'meal', id, body: null }],
-            t('meals.deleted', { meal: t(`mealTypes.${logged.mealType}`) }),
-          ),
-      }}
+      removal={{ label: t('composer.deleteMeal'), run: remove }}
     />
   );
 }

@@ -33,10 +33,10 @@ export function NewMealComposer({ params }: { params: NonNullable<RouteParams['M
       }}
       parts={items}
       onChange={meal.setItems}
-      firstStep={params.food ? 'review' : 'search'}
+      firstStep={params.food || params.draftId ? 'review' : 'search'}
       suggestions={(actions) => (
         <>
-          <UnfinishedMeals meal={meal} onResumed={actions.review} />
+          <UnfinishedMeals meal={meal} onReview={actions.review} />
           <RepeatMeals
             history={meal.history}
             mealType={mealType}
@@ -48,6 +48,11 @@ export function NewMealComposer({ params }: { params: NonNullable<RouteParams['M
       )}
       saveLabel={t('composer.save', { meal: t(`mealNames.${mealType}`) })}
       onSave={meal.log}
+      removal={
+        items.length > 0
+          ? { label: t('composer.draft.discard'), run: () => meal.discard(meal.id) }
+          : undefined
+      }
     />
   );
 }

@@ -31,11 +31,11 @@ export function RepeatMeals({ history, mealType, day, actions, logsAtOnce }: Rep
   const repeats = useMemo(() => repeatableMeals(history, mealType, day), [history, mealType, day]);
   if (repeats.length === 0) return null;
 
-  function titleOf({ latest, times, sameAsYesterday }: RepeatableMeal): string {
+  function whyOffered({ latest, times, sameAsYesterday }: RepeatableMeal): string {
     if (sameAsYesterday && day === today) return t('composer.repeat.yesterday');
     if (times > 1) return t('composer.repeat.often', { count: times });
     return t('composer.repeat.once', {
-      meal: t(`mealTypes.${latest.mealType}`),
+      meal: t(`mealNames.${latest.mealType}`),
       day: formatDay(dayOf(latest.eatenAt), today),
     });
   }
@@ -57,10 +57,10 @@ export function RepeatMeals({ history, mealType, day, actions, logsAtOnce }: Rep
               onPress={adjust}
               className="flex-1 justify-center"
             >
-              <Copy variant="strong">{titleOf(repeat)}</Copy>
-              <Copy variant="caption" numberOfLines={2}>
-                {`${kcalText(parts)} · ${foods}`}
+              <Copy variant="strong" numberOfLines={2} className="leading-[1.25rem]">
+                {foods}
               </Copy>
+              <Copy variant="caption">{`${whyOffered(repeat)} · ${kcalText(parts)}`}</Copy>
             </Tap>
             <PillButton
               variant="link"

@@ -7,7 +7,7 @@ import { FoodFinder } from '@/components/food/FoodFinder';
 import { PillButton } from '@/components/PillButton';
 import { FullScreenLayout } from '@/layouts/Page.layout';
 import { QuickEntrySheet } from '../sheets/QuickEntry.sheet';
-import { ComposerFooter } from './ComposerFooter';
+import { SearchFooter, StepFooter } from './ComposerFooter';
 import { ComposerHeader, type ComposerHeaderProps } from './ComposerHeader';
 import { PlateList } from './PlateList';
 import { PortionStep } from './PortionStep';
@@ -81,9 +81,9 @@ export function Composer(props: ComposerProps): ReactNode {
           header={<ComposerHeader {...header} onBack={toFirstStep} />}
           footer={
             step === 'search' ? (
-              <ComposerFooter parts={parts} main={main} other={quickEntry} onReview={review} />
+              <SearchFooter parts={parts} main={main} other={quickEntry} onReview={review} />
             ) : (
-              <ComposerFooter parts={parts} main={main} other={addMore} />
+              <StepFooter parts={parts} main={main} other={addMore} />
             )
           }
         >
@@ -100,6 +100,7 @@ export function Composer(props: ComposerProps): ReactNode {
             <>
               <PlateList plate={plate} showTotals={!details} />
               {details}
+              <PillButton variant="link" label={t('composer.quick.addOne')} onPress={quickEntry.onPress} />
               {removal && (
                 <PillButton variant="dangerLink" label={removal.label} onPress={() => finish(removal.run)} />
               )}
@@ -113,7 +114,7 @@ export function Composer(props: ComposerProps): ReactNode {
           portion={portion}
           canSwap={!props.alreadyEaten}
           footer={
-            <ComposerFooter
+            <StepFooter
               parts={parts}
               main={main}
               other={{

@@ -6,10 +6,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Copy } from '@/components/Copy';
 import { Icon } from '@/components/Icon';
-import { amountText, kcalText, partName } from '@/components/meals/wording';
-import { ButtonRow, PillButton } from '@/components/PillButton';
+import { amountText, kcalText, partNames } from '@/components/meals/wording';
+import { PillButton } from '@/components/PillButton';
 import { Tap } from '@/components/Tap';
-import { useProfile } from '@/hooks/useLogbook';
+import { usePortionUnit } from '@/hooks/foods/usePortionUnit';
 import { formatGrams } from '@/lib/format/number';
 
 interface FooterButton {
@@ -18,60 +18,77 @@ interface FooterButton {
   disabled?: boolean;
 }
 
-interface ComposerFooterProps {
+interface FooterProps {
   parts: MealPart[];
   main: FooterButton;
   other: FooterButton;
-  /** Makes the totals a button that opens the plate. */
-  onReview?: () => void;
 }
 
-function RunningTotals({ parts, onReview }: Pick<ComposerFooterProps, 'parts' | 'onReview'>): ReactNode {
-  const { units } = useProfile();
-  if (parts.length === 0) return null;
-  const totals = {
-    testID: 'running-totals',
-    className: 'flex-row items-center gap-3 rounded-2xl bg-accent-tint px-3 py-1.5',
-    children: (
-      <>
-        <View className="flex-1">
-          <Copy variant="strong" aria-live="polite">
-            {t('composer.totals', { kcal: kcalText(parts), carbs: formatGrams(totalsOf(parts).carbs) })}
-          </Copy>
-          {onReview && (
-            <Copy variant="caption" tone="plain" numberOfLines={1}>
-              {[...parts]
-                .reverse()
-                .map((part) => `${partName(part)} ${amountText(part, units)}`)
-                .join(' · ')}
-            </Copy>
+const totalsText = (parts: MealPart[]): string =>
+  t('composer.totals', { kcal: kcalText(parts), carbs: formatGrams(totalsOf(parts).carbs) });
+
+function PlateTray({ parts, onPress }: { parts: MealPart[]; onPress: () => void }): ReactNode {
+  const unit = usePortionUnit();
+  const newestFirst = [...parts].reverse().map((part) => `${partNames([part])} ${amountText(part, unit)}`);
+  return (
+    <Tap
+      testID="plate-tray"
+      accessibilityHint={t('composer.reviewHint')}
+      onPress={onPress}
+      className="min-h-12 shrink grow-[99] basis-[8.5rem] flex-row items-center gap-1 rounded-3xl bg-accent-tint py-1 pr-2 pl-4"
+    >
+      <View className="flex-1">
+        <Copy variant="label" aria-live="polite" className="font-semibold">
+          {totalsText(parts)}
+        </Copy>
+        <Copy variant="caption" tone="plain" numberOfLines={1}>
+          {[...(parts.length > 1 ? [t('composer.items', { count: parts.length })] : []), ...newestFirst].join(
+            ' · ',
           )}
-        </View>
-        <View className="flex-row items-center gap-1">
-          <Copy variant="label" tone={onReview ? 'accent' : 'plain'}>
-            {t('composer.items', { count: parts.length })}
-          </Copy>
-          {onReview && <Icon icon={ChevronUp} size={18} color="accent-text" />}
-        </View>
-      </>
-    ),
-  };
-  return onReview ? (
-    <Tap accessibilityHint={t('composer.reviewHint')} onPress={onReview} {...totals} />
-  ) : (
-    <View accessible {...totals} />
+        </Copy>
+      </View>
+      <Icon icon={ChevronUp} size={18} color="accent-text" />
+    </Tap>
   );
 }
 
-/** The meal's running totals and Save, in view at every step. */
-export function ComposerFooter({ parts, main, other, onReview }: ComposerFooterProps): ReactNode {
+function ButtonPair({ first, main }: { first: ReactNode; main: FooterButton }): ReactNode {
+  return (
+    <View className="flex-row flex-wrap items-center gap-2">
+      {first}
+      <PillButton className="max-w-full grow px-4" {...main} />
+    </View>
+  );
+}
+
+/** One row, since the keyboard leaves little room for results: once there is food, the totals take `other`'s place. */
+export function SearchFooter({
+  parts,
+  main,
+  other,
+  onReview,
+}: FooterProps & { onReview: () => void }): ReactNode {
+  if (parts.length === 0) return <StepFooter parts={parts} main={main} other={other} />;
+  return <ButtonPair first={<PlateTray parts={parts} onPress={onReview} />} main={main} />;
+}
+
+export function StepFooter({ parts, main, other }: FooterProps): ReactNode {
   return (
     <View className="gap-2">
-      <RunningTotals parts={parts} onReview={onReview} />
-      <ButtonRow>
-        <PillButton variant="secondary" className="grow px-3" {...other} />
-        <PillButton className="grow-2 px-3" {...main} />
-      </ButtonRow>
+      {parts.length > 0 && (
+        <View accessible testID="running-totals" className="flex-row flex-wrap justify-between gap-x-3 px-2">
+          <Copy variant="label" tone="muted">
+            {t('composer.inMeal', { count: parts.length })}
+          </Copy>
+          <Copy variant="label" className="font-semibold">
+            {totalsText(parts)}
+          </Copy>
+        </View>
+      )}
+      <ButtonPair
+        first={<PillButton variant="secondary" className="max-w-full grow px-4" {...other} />}
+        main={main}
+      />
     </View>
   );
 }

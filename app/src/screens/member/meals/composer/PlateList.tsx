@@ -1,4 +1,4 @@
-import { isFoodPortion, totalsOf } from '@metabolic/core/nutrition/totals';
+import { isFoodPortion, knownGramsOf } from '@metabolic/core/nutrition/totals';
 import type { MealPart, QuickEntry } from '@metabolic/core/schemas/meal';
 import { t } from 'i18next';
 import Utensils from 'lucide-react-native/icons/utensils';
@@ -15,7 +15,7 @@ import { amountText, kcalText, nutrientsText, partName } from '@/components/meal
 import { Panel } from '@/components/Panel';
 import { Tap } from '@/components/Tap';
 import { useKnownFoods } from '@/hooks/foods/useKnownFoods';
-import { useProfile } from '@/hooks/useLogbook';
+import { usePortionUnit } from '@/hooks/foods/usePortionUnit';
 import { QuickEntrySheet } from '../sheets/QuickEntry.sheet';
 import type { Plate } from './usePlate';
 
@@ -28,7 +28,7 @@ function PlateRow({
   onOpen: () => void;
   onRemove: () => void;
 }): ReactNode {
-  const { units } = useProfile();
+  const unit = usePortionUnit();
   const isFood = isFoodPortion(part);
   return (
     <View testID="plate-row" className="-mr-2 flex-row items-center">
@@ -41,7 +41,7 @@ function PlateRow({
           </View>
         </View>
         <View className="rounded-xl bg-default px-3 py-2">
-          <Copy variant="label">{amountText(part, units)}</Copy>
+          <Copy variant="label">{amountText(part, unit)}</Copy>
         </View>
       </Tap>
       <IconButton
@@ -83,7 +83,7 @@ export function PlateList({ plate, showTotals }: { plate: Plate; showTotals: boo
       </Panel>
       {showTotals && (
         <Panel>
-          <NutrientBars grams={totalsOf(parts)} />
+          <NutrientBars grams={knownGramsOf(parts)} />
           <View className="flex-row flex-wrap items-center gap-2">
             <LoadTag parts={parts} />
           </View>

@@ -1,36 +1,22 @@
 import { snapshotOf } from '@metabolic/core/foods/snapshot';
-import {
-  draftToResume,
-  mealDraftSchema,
-  type MealDraft,
-  type MealRequest,
-} from '@metabolic/core/meals/drafts';
+import { draftToResume, type MealDraft, type MealRequest } from '@metabolic/core/meals/drafts';
 import { latestMeals } from '@metabolic/core/meals/habits';
 import { withPartAdded } from '@metabolic/core/meals/plate';
 import { withCurrentFoods } from '@metabolic/core/meals/repeats';
 import { mealTiming, type MealTiming } from '@metabolic/core/meals/timing';
 import type { Meal, MealPart } from '@metabolic/core/schemas/meal';
-import type { Change, Logbook } from '@metabolic/core/sync/logbook';
+import type { Change } from '@metabolic/core/sync/logbook';
 import { dayOf, momentAt, type Moment } from '@metabolic/core/time/moment';
 import { randomUUID } from 'expo-crypto';
 import { t } from 'i18next';
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { z } from 'zod';
 import { useWorkspace } from '@/contexts/Workspace.context';
 import { useKnownFoods } from '@/hooks/foods/useKnownFoods';
+import { draftChange, mealDrafts } from '@/hooks/useMealDrafts';
 import { useSave } from '@/hooks/useSave';
 import { useNow, useToday } from '@/hooks/useTime';
 import { deviceZone, momentNow } from '@/lib/clock';
-import { deviceValue } from '@/lib/store/deviceValue';
 import type { RouteParams } from '@/navigation/params';
-
-/** The latest first. */
-const drafts = deviceValue('mealDrafts', z.array(mealDraftSchema));
-
-function draftChange(logbook: Logbook<'deviceValue'>, id: string, draft?: MealDraft): Change {
-  const kept = [...(draft ? [draft] : []), ...(drafts.read(logbook) ?? []).filter((each) => each.id !== id)];
-  return drafts.change(kept.length > 0 ? kept : undefined);
-}
 
 interface Entered {
   id: string;
@@ -42,22 +28,25 @@ interface Entered {
 }
 
 export interface DraftMeal extends MealTiming {
+  id: string;
   items: MealPart[];
   /** What habits and repeats are read from. */
   history: Meal[];
   resumed: boolean;
-  /** Unfinished meals other than this one. */
-  others: MealDraft[];
   choose: (choice: MealRequest) => void;
   setItems: (items: MealPart[]) => void;
-  startAgain: () => void;
   resume: (draft: MealDraft) => void;
-  discard: (draft: MealDraft) => Promise<void>;
+  discard: (draftId: string) => Promise<boolean>;
   log: (items: MealPart[]) => Promise<boolean>;
 }
 
 /** A new meal as it is entered. Every change is kept on the device, so leaving needs no question. */
-export function useDraftMeal({ food, grams, ...request }: NonNullable<RouteParams['MealEditor']>): DraftMeal {
+export function useDraftMeal({
+  food,
+  grams,
+  draftId,
+  ...request
+}: NonNullable<RouteParams['MealEditor']>): DraftMeal {
   const { logbook } = useWorkspace().store;
   const save = useSave();
   const today = useToday();
@@ -77,9 +66,11 @@ export function useDraftMeal({ food, grams, ...request }: NonNullable<RouteParam
     startedAt: items.length > 0 ? (meal.startedAt ?? momentNow()) : undefined,
   });
 
-  const [unfinished, setUnfinished] = useState(() => drafts.read(logbook) ?? []);
   const [entered, setEntered] = useState(() => {
-    const draft = draftToResume(unfinished, request, today, nowMs);
+    const drafts = mealDrafts(logbook);
+    const draft = draftId
+      ? drafts.find((each) => each.id === draftId)
+      : draftToResume(drafts, request, today, nowMs);
     const meal = draft ? fromDraft(draft) : fresh();
     if (!food) return meal;
     const portion = { food: snapshotOf(food), grams: grams ?? known.gramsFor(known.complete(food)) };
@@ -99,23 +90,19 @@ export function useDraftMeal({ food, grams, ...request }: NonNullable<RouteParam
     void save((current) => [draftChange(current, id, draft)]);
   }, [save, id, mealType, eatenAt, items]);
 
-  const forget = (draftId: string): void => setUnfinished((all) => all.filter((each) => each.id !== draftId));
-
   return {
     ...timing,
+    id,
     items,
     history,
     resumed: Boolean(entered.resumed),
-    others: unfinished.filter((each) => each.id !== id),
     choose: (choice) => setEntered((meal) => ({ ...meal, chosen: { ...meal.chosen, ...choice } })),
     setItems: (next) => setEntered((meal) => withItems(meal, next)),
-    startAgain: () => setEntered({ ...fresh(), id }),
-    resume(draft) {
-      setUnfinished(drafts.read(logbook) ?? []);
-      setEntered(fromDraft(draft));
-    },
-    async discard(draft) {
-      if (await save((current) => [draftChange(current, draft.id)])) forget(draft.id);
+    resume: (draft) => setEntered(fromDraft(draft)),
+    async discard(discarded) {
+      const done = await save((current) => [draftChange(current, discarded)], t('composer.draft.discarded'));
+      if (done && discarded === id) setEntered(fresh());
+      return Boolean(done);
     },
     async log(logged) {
       isLogged.current = true;

@@ -11,6 +11,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useRef, useState, type ReactNode } from 'react';
 import { Copy } from '@/components/Copy';
 import { MonthCalendar } from '@/components/MonthCalendar';
+import { PillButton } from '@/components/PillButton';
 import { Row } from '@/components/Row';
 import { useLogbook } from '@/hooks/useLogbook';
 import { useSave } from '@/hooks/useSave';
@@ -72,9 +73,10 @@ export function MealOptionsSheet({ navigation, route }: ScreenProps<'MealOptions
         title={t('meals.planAgain')}
         onPress={() => navigation.replace('PlanEditor', { mealId })}
       />
-      <Row
+      <PillButton
+        variant="dangerLink"
         icon={Trash}
-        title={t('common.delete')}
+        label={t('common.delete')}
         onPress={() => finish({ kind: 'meal', id: mealId, body: null }, t('meals.deleted', { meal: name }))}
       />
     </SheetLayout>

@@ -41,7 +41,7 @@ export function ScheduleRow({ line, isNext }: { line: ScheduleLine; isNext: bool
         ) : (
           <IconDisc icon={icon} />
         )}
-        <View className="flex-1 items-start">
+        <View className="flex-1">
           <Copy variant="overline" tone={isNext ? 'accent' : 'muted'}>
             {done ? t('today.doneAt', { clock }) : isNext ? t('today.nextAt', { clock }) : clock}
           </Copy>

@@ -4,6 +4,7 @@ import { singleDay, type Day } from '@metabolic/core/time/day';
 import { clockOf } from '@metabolic/core/time/moment';
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
+import { useRef } from 'react';
 import { MEAL_ICONS } from '@/components/mealIcons';
 import { kcalText, partNames } from '@/components/meals/wording';
 import { useLogbook } from '@/hooks/useLogbook';
@@ -12,13 +13,16 @@ import { deviceZone } from '@/lib/clock';
 import { formatClock } from '@/lib/format/time';
 import type { ScheduleLine } from '../components/ScheduleRow';
 
+/** Logging moves the lines, so the second tap of a double tap can land on another plan's button. */
+const DOUBLE_TAP_MS = 400;
+
 const describe = ({
   mealType,
   items,
 }: Entry<'meal' | 'mealPlan'>): Pick<ScheduleLine, 'icon' | 'title' | 'detail'> => ({
   icon: MEAL_ICONS[mealType],
-  title: t(`mealTypes.${mealType}`),
-  detail: `${kcalText(items)} · ${partNames(items)}`,
+  title: `${t(`mealTypes.${mealType}`)} · ${kcalText(items)}`,
+  detail: partNames(items),
 });
 
 /** The meals eaten, and the planned ones still to come. */
@@ -26,11 +30,14 @@ export function useMealLines(today: Day): ScheduleLine[] {
   const navigation = useNavigation();
   const logbook = useLogbook('meal', 'mealPlan', 'customFood');
   const save = useSave();
+  const lastTapMs = useRef(0);
 
-  function logPlan(plan: Entry<'mealPlan'>, nowMs: number): Promise<unknown> {
+  async function logPlan(plan: Entry<'mealPlan'>, nowMs: number): Promise<void> {
+    if (Math.abs(nowMs - lastTapMs.current) < DOUBLE_TAP_MS) return;
+    lastTapMs.current = nowMs;
     const change = planEaten(logbook, plan, nowMs, deviceZone);
     const clock = formatClock(clockOf(change.body.eatenAt));
-    return save([change], t('meals.loggedAt', { meal: t(`mealTypes.${plan.mealType}`), clock }));
+    await save([change], t('meals.loggedAt', { meal: t(`mealTypes.${plan.mealType}`), clock }));
   }
 
   return [

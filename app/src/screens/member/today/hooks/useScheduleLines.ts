@@ -1,11 +1,12 @@
 import { useToday } from '@/hooks/useTime';
 import { useHealthLines } from '../../health/hooks/useHealthLines';
 import type { ScheduleLine } from '../components/ScheduleRow';
+import { useDraftLines } from './useDraftLines';
 import { useMealLines } from './useMealLines';
 
 /** Today's lines from every source, in time order. */
 export function useScheduleLines(): ScheduleLine[] {
   const today = useToday();
-  const sources = [useMealLines(today), useHealthLines(today)];
+  const sources = [useMealLines(today), useDraftLines(today), useHealthLines(today)];
   return sources.flat().sort((first, second) => first.time.localeCompare(second.time));
 }
