@@ -1,5 +1,5 @@
 import { clarityCsv, libreCsv } from '../core/test/support/exportFiles';
-import { button, expect, expectAccessible, shown, test } from './support/fixtures';
+import { button, expect, expectAccessible, openTab, shown, test } from './support/fixtures';
 import { injectHealthStore } from './support/healthStandIn';
 import { injectSensor } from './support/sensorStandIn';
 
@@ -54,6 +54,9 @@ test('acceptance 6: a workout in the health store appears once after opening the
     await page.reload();
     await expect.poll(looks).toBeGreaterThan(before);
   }
+  await openTab(page, 'Health');
+  await button(page, /^Exercise/).click();
+  await expect(button(page, /^Running/)).toHaveText([/300 kcal.*30 min.*from health data/]);
   await expect
     .poll(async () => (await server.sync(account)).list('exercise'))
     .toMatchObject([{ externalId: 'run-1', source: 'health', kcal: 300 }]);
