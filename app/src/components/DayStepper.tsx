@@ -10,11 +10,13 @@ import { Stepper } from './Stepper';
 interface DayStepperProps {
   day: Day;
   onChange: (day: Day) => void;
+  /** The earliest day on offer. */
+  firstDay?: Day;
   isMarked?: (day: Day) => boolean;
 }
 
 /** Any day up to today, by arrows or a calendar. */
-export function DayStepper({ day, onChange, isMarked }: DayStepperProps): ReactNode {
+export function DayStepper({ day, onChange, firstDay = '', isMarked }: DayStepperProps): ReactNode {
   const today = useToday();
   const [choosing, setChoosing] = useState(false);
   const label =
@@ -24,7 +26,11 @@ export function DayStepper({ day, onChange, isMarked }: DayStepperProps): ReactN
     <>
       <Stepper
         label={label}
-        previous={{ label: t('time.previousDay'), onPress: () => onChange(shiftDay(day, -1)) }}
+        previous={{
+          label: t('time.previousDay'),
+          onPress: () => onChange(shiftDay(day, -1)),
+          disabled: day <= firstDay,
+        }}
         next={{ label: t('time.nextDay'), onPress: () => onChange(shiftDay(day, 1)), disabled: day >= today }}
         choose={{ label: t('time.chooseDayFrom', { day: label }), onPress: () => setChoosing(true) }}
       />
@@ -32,7 +38,7 @@ export function DayStepper({ day, onChange, isMarked }: DayStepperProps): ReactN
         <PopupSheet title={t('time.chooseDay')} onClose={() => setChoosing(false)}>
           <MonthCalendar
             selected={day}
-            canSelect={(each) => each <= today}
+            canSelect={(each) => each >= firstDay && each <= today}
             isMarked={isMarked}
             onSelect={(chosen) => {
               setChoosing(false);

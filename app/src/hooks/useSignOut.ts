@@ -4,11 +4,12 @@ import { useWorkspace } from '@/contexts/Workspace.context';
 import { endSession } from '@/lib/account/session';
 import { revokeToken } from '@/services/account';
 
-/** Leaves nothing on the device, except logs that the server has not got: those wait for the same user. */
+/** Leaves nothing on the device, except logs and messages that the server has not got: those wait for the same user. */
 export function useSignOut(): () => Promise<void> {
   const { account, api, store } = useWorkspace();
+  const countUnsent = (): number => store.listUnsent().length + store.logbook.list('queuedMessage').length;
   return async () => {
-    const count = store.listUnsent().length;
+    const count = countUnsent();
     const confirmed =
       count === 0 ||
       (await askToConfirm({
@@ -17,7 +18,7 @@ export function useSignOut(): () => Promise<void> {
         confirmLabel: t('account.signOutAnyway'),
       }));
     if (!confirmed) return;
-    await endSession(account, 'signedOut', store.listUnsent().length === 0);
+    await endSession(account, 'signedOut', countUnsent() === 0);
     // Offline, the token is simply forgotten.
     revokeToken(api).catch(() => {});
   };

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useCoachingChores } from '@/hooks/insights/useCoachingChores';
 import { useDeviceCollection } from '@/hooks/useDeviceCollection';
+import { useHomeZone } from '@/hooks/useHomeZone';
 import { useNotificationTaps } from '@/hooks/useNotificationTaps';
 import { useReminderUpkeep } from '@/hooks/useReminderUpkeep';
 
@@ -10,5 +11,6 @@ export function MemberChores(): ReactNode {
   useDeviceCollection();
   useNotificationTaps();
   useReminderUpkeep();
+  useHomeZone();
   return null;
 }

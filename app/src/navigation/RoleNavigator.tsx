@@ -3,6 +3,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactNode } from 'react';
 import { CrashBoundary } from '@/components/CrashBoundary';
+import { MessengerProvider } from '@/contexts/Messenger.context';
 import { usePalette } from '@/contexts/Palette.context';
 import { navigationRef } from '@/lib/navigationRef';
 import { accountRoutes } from '@/screens/account/routes';
@@ -57,13 +58,15 @@ export function RoleNavigator({ role }: { role: Role }): ReactNode {
   );
   return (
     <CrashBoundary>
-      <NavigationContainer ref={navigationRef} theme={theme} documentTitle={{ enabled: false }}>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-          <Stack.Screen name="Tabs" component={role === 'coach' ? CoachTabs : MemberTabs} />
-          {screensOf(role, 'pages')}
-          <Stack.Group screenOptions={SHEET_OPTIONS}>{screensOf(role, 'sheets')}</Stack.Group>
-        </Stack.Navigator>
-      </NavigationContainer>
+      <MessengerProvider>
+        <NavigationContainer ref={navigationRef} theme={theme} documentTitle={{ enabled: false }}>
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="Tabs" component={role === 'coach' ? CoachTabs : MemberTabs} />
+            {screensOf(role, 'pages')}
+            <Stack.Group screenOptions={SHEET_OPTIONS}>{screensOf(role, 'sheets')}</Stack.Group>
+          </Stack.Navigator>
+        </NavigationContainer>
+      </MessengerProvider>
     </CrashBoundary>
   );
 }

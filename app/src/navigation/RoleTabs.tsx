@@ -1,5 +1,8 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { useWorkspace } from '@/contexts/Workspace.context';
+import { useThread } from '@/hooks/useThread';
+import { useInbox } from '@/screens/coach/inbox/hooks/useInbox';
 import { InboxScreen } from '@/screens/coach/inbox/Inbox.screen';
 import { SlotsScreen } from '@/screens/coach/slots/Slots.screen';
 import { CoachScreen } from '@/screens/member/coaching/Coach.screen';
@@ -18,21 +21,23 @@ const FRAME = {
 };
 
 export function MemberTabs(): ReactNode {
+  const { unread } = useThread(useWorkspace().account.userId);
   return (
     <Tabs.Navigator {...FRAME}>
       <Tabs.Screen name="Today" component={TodayScreen} />
       <Tabs.Screen name="Meals" getComponent={() => MealsScreen} />
       <Tabs.Screen name="Glucose" getComponent={() => GlucoseScreen} />
       <Tabs.Screen name="Health" getComponent={() => HealthScreen} />
-      <Tabs.Screen name="Coach" getComponent={() => CoachScreen} />
+      <Tabs.Screen name="Coach" getComponent={() => CoachScreen} options={{ tabBarBadge: unread }} />
     </Tabs.Navigator>
   );
 }
 
 export function CoachTabs(): ReactNode {
+  const unread = useInbox().data?.unread;
   return (
     <Tabs.Navigator {...FRAME}>
-      <Tabs.Screen name="Inbox" component={InboxScreen} />
+      <Tabs.Screen name="Inbox" component={InboxScreen} options={{ tabBarBadge: unread }} />
       <Tabs.Screen name="Slots" getComponent={() => SlotsScreen} />
     </Tabs.Navigator>
   );

@@ -12,7 +12,7 @@ export type TabParams = {
   Meals: { day?: Day } | undefined;
   Glucose: { day?: Day; view?: 'day' | 'compare' } | undefined;
   Health: undefined;
-  Coach: { view?: 'messages' | 'appointments' } | undefined;
+  Coach: undefined;
   Inbox: undefined;
   Slots: undefined;
 };
@@ -66,7 +66,13 @@ export type RouteParams = {
   Dose: { medicationId: string; day: Day; time: ClockTime };
   Reminders: undefined;
 
+  Messages: undefined;
+  Booking: undefined;
+
   MemberThread: { memberId: string };
+  MemberLogs: { memberId: string };
+  SharedMeal: { memberId: string; mealId: string };
+  NewSlot: undefined;
 };
 
 export type ScreenProps<Name extends keyof RouteParams> = NativeStackScreenProps<RouteParams, Name>;

@@ -71,6 +71,13 @@ export class Courier {
     }));
   }
 
+  /** For a message that reached this device outside a held thread, such as in the inbox. */
+  confirmDelivery(message: Message): void {
+    receiptsDue({ threadId: message.threadId, messages: [message] }, this.account.role).forEach(
+      this.line.send,
+    );
+  }
+
   disconnected(): void {
     this.isReady = false;
     this.awaitedTempId = undefined;
@@ -91,8 +98,8 @@ export class Courier {
         await this.take(event.threadId, [messageSchema.parse(event)]);
         return this.answered(event.tempId);
       case 'message.new':
-        if (this.follows(event.threadId)) await this.take(event.threadId, [messageSchema.parse(event)]);
-        return;
+        if (this.follows(event.threadId)) return this.take(event.threadId, [messageSchema.parse(event)]);
+        return this.confirmDelivery(event);
       case 'message.status':
         if (!this.follows(event.threadId)) return;
         await this.store.save((logbook) => {

@@ -10,7 +10,9 @@ import type { Logbook } from '../sync/logbook';
 import { ownerOf } from '../sync/merge';
 import { fixedZone, namedZone, type Zone } from '../time/zone';
 
-export const SHARED_DAYS = 30;
+/** A coach can step back through these days. Each has a 14-day summary behind it, so twice as many are shared. */
+export const REVIEWED_DAYS = 14;
+export const SHARED_DAYS = 2 * REVIEWED_DAYS;
 export const SHARED_WEIGHT_DAYS = 90;
 
 // Fields are named one by one, so that a field added to a record later is not shared by accident.

@@ -1,1 +1,158 @@
-export const coaching = {} as const;
+export const coaching = {
+  loadFailed: 'That could not be loaded. Check your connection.',
+} as const;
+
+export const messages = {
+  title: 'Messages',
+  invitation: 'Ask the coaching team a question',
+  notForEmergencies: 'Not watched around the clock, and not for emergencies.',
+  emptyTitle: 'Ask your coach',
+  emptyHelp: 'Questions about a meal, a reading or your goal are all welcome.',
+  write: 'Write a message',
+  reply: 'Write a reply',
+  send: 'Send',
+  earlier: 'Earlier messages',
+  unread: '{{count}} new',
+  fromYou: 'You',
+  from: { member: 'Member', coach: 'Coaching team' },
+  status: {
+    sending: 'Sending',
+    sent: 'Sent',
+    delivered: 'Delivered',
+    read: 'Read',
+    failed: 'Failed to send',
+  },
+  tooMany: 'Failed to send: too many messages. Try again in a few minutes.',
+  deleted: 'Message deleted',
+  willSend: 'Offline – will send',
+  offline: 'Offline. You can still write.',
+} as const;
+
+export const appointments = {
+  title: 'My appointments',
+  none: 'Nothing booked yet. A session with a coach takes 30 or 60 minutes.',
+  status: { requested: 'Requested', confirmed: 'Confirmed', done: 'Done', cancelled: 'Cancelled' },
+  cancelledBy: {
+    coach: 'Cancelled by your coach',
+    member: 'Cancelled by the member',
+    nobody: 'Not confirmed in time',
+  },
+  cancelAt: 'Cancel: {{when}}',
+  cancelTitle: 'Cancel this appointment?',
+  cancelMessage: '{{when}}. Someone else can then book this time.',
+  cancelConfirm: 'Cancel appointment',
+  keep: 'Keep it',
+  cancelled: 'Appointment cancelled',
+  tooLateToCancel:
+    'Cancelling closes {{hours}} hours before the start. Message your coach if you cannot make it.',
+  failed: 'No answer came from the server. Check your connection and try again.',
+} as const;
+
+export const booking = {
+  title: 'Book a session',
+  help: 'Tap a time to book it. Times are in your time zone.',
+  noneThatDay: 'No open times are left on this day.',
+  none: 'No open times right now',
+  noneHelp: 'Your coaches add new ones here.',
+  askForTime: 'Ask for a time',
+  offline: 'Offline. Booking and cancelling need a connection.',
+  book: 'Book',
+  bookAt: 'Book {{hours}}',
+  soonTitle: 'Book this session?',
+  soonMessage: '{{when}}. It starts within {{hours}} hours, so it cannot be cancelled.',
+  requested: 'Requested: {{when}}',
+  taken: 'Slot just taken',
+  gone: 'That time is no longer on offer.',
+  overlap: 'You already have an appointment at that time.',
+} as const;
+
+export const sharing = {
+  title: 'Share my logs',
+  on: 'Your coaches can see them',
+  off: 'Your coaches cannot see them',
+  sending: 'This change is waiting to send',
+  unsent: {
+    on: 'Sharing starts when you are back online.',
+    off: 'Your coaches can still see your logs until you are back online.',
+  },
+  scope:
+    'Shares your goal, {{days}} days of meals and glucose, {{weightDays}} days of weights, and your time zone. Never your medications, notes or contact details.',
+} as const;
+
+export const inbox = {
+  show: 'Show',
+  attention: 'Needs attention',
+  attentionCount: 'Needs attention ({{count}})',
+  search: 'Search by name',
+  more: 'Show more',
+  unnamed: 'New member',
+  waiting: 'Waiting {{elapsed}}',
+  justWrote: 'Just wrote',
+  reply: 'Coach: {{text}}',
+  replySending: 'Reply waiting to send',
+  replyFailed: 'Reply failed to send',
+  noMessages: 'No messages yet',
+  writeFirst: 'You can write first.',
+  offline: 'Offline. The inbox updates when you are back online.',
+  threadOffline: 'This thread loads when you are back online.',
+  empty: { threads: 'No messages yet', attention: 'Nobody needs attention', search: 'Nobody by that name' },
+  emptyHelp: {
+    threads: 'Members show here once they write or share their logs.',
+    attention: 'Members who share their logs show here after a low, a very high reading or a few quiet days.',
+    search: 'Try part of the name. Only members who have written or share their logs are listed.',
+  },
+  concerns: {
+    lows_one: '{{count}} low this week',
+    lows_other: '{{count}} lows this week',
+    highs_one: 'Very high once this week',
+    highs_other: 'Very high {{count}} times this week',
+    quiet: 'Nothing logged for {{count}} days',
+  },
+} as const;
+
+export const memberLogs = {
+  open: 'Shared logs',
+  views: { overview: 'Overview', meals: 'Meals', glucose: 'Glucose', compare: 'Compare' },
+  notShared: 'This member does not share their logs',
+  notSharedHelp: 'They can turn on “Share my logs” in their Coach tab.',
+  gone: 'This member has left',
+  goneHelp: 'Their messages and logs are no longer available.',
+  offline: 'Offline. Shared logs update when you are back online.',
+  zone: 'Shown in the member’s units and time zone ({{zone}}).',
+  zoneUnknown: 'The member’s time zone is not known, so days and charts are in UTC.',
+  goal: 'Goal',
+  goals: { weight: 'Weight control', glucose: 'Glucose control', both: 'Weight and glucose' },
+  target: 'Target',
+  since: 'Since {{day}}',
+  weightSummary: 'Weight went from {{first}} to {{last}}.',
+  noWeights: 'No weight logged in the last {{days}} days.',
+  daysLogged: 'Days logged',
+  daysOf: '{{count}} of the last {{total}}',
+  daysHelp: 'Days with a meal, a typed reading or a weight, up to today.',
+  recentMeals: 'Recent meals',
+  noMeals: 'No meals logged in the last {{days}} days.',
+  mealGone: 'The member has deleted this meal',
+} as const;
+
+export const slots = {
+  add: 'Add a slot',
+  saveAndNext: 'Save and next',
+  length: 'Length',
+  added: 'Slot added: {{when}}',
+  inPast: 'Choose a time that has not passed.',
+  overlap: 'This overlaps another of your slots.',
+  tooFar: 'Choose a time in the next {{days}} days.',
+  none: 'No slots yet',
+  noneHelp: 'Add the times that you are free, and members can book them.',
+  offline: 'Offline. Changing slots and bookings needs a connection.',
+  open: 'Open',
+  remove: 'Remove {{hours}}',
+  removed: 'Slot removed',
+  justBooked: 'A member has just booked this slot.',
+  confirm: 'Confirm',
+  confirmFor: 'Confirm: {{name}}, {{when}}',
+  confirmed: 'Appointment confirmed',
+  cancelFor: 'Cancel: {{name}}, {{when}}',
+  cancelMessage: '{{name}} ({{when}}) will see that you cancelled, and the slot is removed.',
+  over: 'This appointment is over or was cancelled.',
+} as const;

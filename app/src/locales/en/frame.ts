@@ -92,8 +92,8 @@ export const account = {
   about: 'About',
   signOut: 'Sign out',
   signOutAnyway: 'Sign out anyway',
-  unsentTitle_one: '{{count}} change has not been sent yet',
-  unsentTitle_other: '{{count}} changes have not been sent yet',
+  unsentTitle_one: '{{count}} change or message has not been sent yet',
+  unsentTitle_other: '{{count}} changes or messages have not been sent yet',
   unsentMessage:
     'Unsent changes stay on this device, and are sent when you sign in here again with the same number.',
   restoringTitle: 'Fetching your logs',

@@ -1,5 +1,6 @@
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
+import { ShareLogsCard } from '@/components/coaching/ShareLogsCard';
 import { Copy } from '@/components/Copy';
 import { Panel } from '@/components/Panel';
 import { PillButton } from '@/components/PillButton';
@@ -44,6 +45,7 @@ export function ProfileScreen(): ReactNode {
         <GlucoseFields form={form} />
       </Panel>
       <Section name="data" />
+      <ShareLogsCard />
       <ExportCard />
       <Section name="account" />
       <AccountCard />
