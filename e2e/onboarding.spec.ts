@@ -182,9 +182,9 @@ test('the shortest path takes 8 taps and works offline, and a second device foll
   await page.keyboard.type('Member');
   await next(page);
   await field(page, 'Height').click();
-  await page.keyboard.type('170');
+  await page.keyboard.insertText('170');
   await field(page, 'Weight').click();
-  await page.keyboard.type('70');
+  await page.keyboard.insertText('70');
   await next(page);
   await choice(page, 'Glucose').click();
   await next(page);

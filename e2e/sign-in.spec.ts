@@ -30,7 +30,7 @@ test('acceptance 1: the correct code opens onboarding on a new install', async (
 
   await field(page, 'Mobile number').fill('202 555');
   await button(page, 'Send code').click();
-  await expect(shown(page, 'That is too short for a number in United States.')).toBeVisible();
+  await expect(shown(page, 'too short for a number in this country (United States)')).toBeVisible();
   await expectAccessible(page);
   const phone = server.newPhone();
   const code = await askForCode(page, server, phone, phone.replace(/^\+1(...)(...)/, '($1) $2-'));

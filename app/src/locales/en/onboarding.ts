@@ -18,7 +18,7 @@ export const welcome = {
 
 export const signIn = {
   phoneTitle: 'What’s your number?',
-  phoneText: 'We’ll text you a code to sign in or to start an account. No password needed.',
+  phoneText: 'We’ll text you a code to sign in or sign up. No password needed.',
   country: 'Country',
   chosenCountry: 'Country: {{name}}',
   findCountry: 'Search by name or code',
@@ -45,8 +45,8 @@ export const signIn = {
   },
   phoneProblems: {
     missing: 'Enter your mobile number.',
-    tooShort: 'That is too short for a number in {{country}}.',
-    tooLong: 'That is too long for a number in {{country}}.',
+    tooShort: 'That is too short for a number in this country ({{country}}).',
+    tooLong: 'That is too long for a number in this country ({{country}}).',
     notAPhone: 'That does not look like a mobile number. Check it and the country.',
   },
   failures: {
@@ -67,7 +67,7 @@ export const onboarding = {
   contact: { title: 'What’s your name?', text: 'It is what your coach will call you.' },
   body: { title: 'Height and weight', text: 'They set your daily calorie target.' },
   goal: { title: 'What matters most?', text: 'You can change this at any time.' },
-  access: { title: 'Nearly there', text: 'Two optional extras, and one thing to read.' },
+  access: { title: 'Nearly there', text: 'Allow these now, or skip them.' },
   allow: 'Allow',
   health: {
     title: 'Health data',

@@ -73,7 +73,9 @@ function StepPage({ place, answers, keep, back, next }: Onboarding): ReactNode {
         drawing={<Drawing />}
         title={t(`onboarding.${name}.title`)}
         text={t(`onboarding.${name}.text`)}
-        onLayout={({ nativeEvent }) => (introHeight.current = nativeEvent.layout.height)}
+        onLayout={({ nativeEvent }) =>
+          (introHeight.current = nativeEvent.layout.y + nativeEvent.layout.height)
+        }
       />
       <Fields form={form} onDone={goOn} />
     </FullScreenLayout>

@@ -14,7 +14,7 @@ const PANELS = [
   { name: 'glucose', Drawing: CurvesDrawing },
   { name: 'coach', Drawing: CoachDrawing },
 ] as const;
-const DRAWING_SHARE = 0.4;
+const DRAWING_SHARE = 0.38;
 
 export function WelcomeScreen({ onDone }: { onDone: () => void }): ReactNode {
   const screen = useWindowDimensions();
@@ -52,38 +52,37 @@ export function WelcomeScreen({ onDone }: { onDone: () => void }): ReactNode {
         </>
       }
     >
-      <ScrollView
-        ref={pager}
-        horizontal
-        pagingEnabled
-        tabIndex={0}
-        className="-mx-4 shrink-0 grow"
-        showsHorizontalScrollIndicator={false}
-        scrollEventThrottle={32}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-        onScroll={({ nativeEvent }) =>
-          setPlace(Math.min(PANELS.length - 1, Math.max(0, Math.round(nativeEvent.contentOffset.x / width))))
-        }
-      >
-        {PANELS.map(({ name, Drawing }, panel) => (
-          <View
-            key={name}
-            aria-hidden={panel !== place}
-            className="justify-center gap-2 px-4"
-            style={{ width }}
-          >
-            <View className="mb-4" style={{ height: screen.height * DRAWING_SHARE }}>
-              <Drawing />
+      <View className="grow justify-center">
+        <ScrollView
+          ref={pager}
+          horizontal
+          pagingEnabled
+          tabIndex={0}
+          className="-mx-4 shrink-0 grow-0"
+          showsHorizontalScrollIndicator={false}
+          scrollEventThrottle={32}
+          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+          onScroll={({ nativeEvent }) =>
+            setPlace(
+              Math.min(PANELS.length - 1, Math.max(0, Math.round(nativeEvent.contentOffset.x / width))),
+            )
+          }
+        >
+          {PANELS.map(({ name, Drawing }, panel) => (
+            <View key={name} aria-hidden={panel !== place} className="gap-2 px-4" style={{ width }}>
+              <View className="mb-4" style={{ height: screen.height * DRAWING_SHARE }}>
+                <Drawing />
+              </View>
+              <Copy variant="title" className="text-center text-[1.75rem]">
+                {t(`welcome.${name}.title`)}
+              </Copy>
+              <Copy tone="muted" className="px-2 text-center">
+                {t(`welcome.${name}.text`)}
+              </Copy>
             </View>
-            <Copy variant="title" className="text-center text-[1.75rem]">
-              {t(`welcome.${name}.title`)}
-            </Copy>
-            <Copy tone="muted" className="px-2 text-center">
-              {t(`welcome.${name}.text`)}
-            </Copy>
-          </View>
-        ))}
-      </ScrollView>
+          ))}
+        </ScrollView>
+      </View>
     </FullScreenLayout>
   );
 }

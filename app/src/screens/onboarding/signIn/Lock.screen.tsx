@@ -25,18 +25,21 @@ export function LockScreen({ attempt: { phone, untilMs }, onBack }: AttemptScree
     <SignedOutLayout
       onBack={onBack}
       footer={
-        <>
-          <PillButton variant="link" label={t('signIn.changeNumber')} onPress={onBack} />
-          <PillButton
-            label={t('signIn.resend')}
-            disabled={state === 'locked'}
-            busy={busy}
-            onPress={() => run(() => sendSignInCode(phone))}
-          />
-        </>
+        <PillButton
+          label={t('signIn.resend')}
+          disabled={state === 'locked'}
+          busy={busy}
+          onPress={() => run(() => sendSignInCode(phone))}
+        />
       }
     >
-      <View className="items-center py-4">
+      <View role="alert">
+        <Intro
+          title={t(`signIn.${state}Title`)}
+          text={t(`signIn.${state}Text`, { phone: formatPhone(phone) })}
+        />
+      </View>
+      <View className="grow items-center justify-center">
         <ProgressRing share={seconds / LOCK_SECONDS} size={220}>
           {state === 'locked' ? (
             <>
@@ -50,13 +53,8 @@ export function LockScreen({ attempt: { phone, untilMs }, onBack }: AttemptScree
           )}
         </ProgressRing>
       </View>
-      <View role="alert">
-        <Intro
-          title={t(`signIn.${state}Title`)}
-          text={t(`signIn.${state}Text`, { phone: formatPhone(phone) })}
-        />
-      </View>
       {problem ? <Banner tone="alert" text={problem} /> : null}
+      <PillButton variant="link" label={t('signIn.changeNumber')} onPress={onBack} />
     </SignedOutLayout>
   );
 }

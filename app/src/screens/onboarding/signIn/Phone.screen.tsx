@@ -11,7 +11,7 @@ import { TextMessageDrawing } from '../drawings/StepDrawings';
 import { useSignInRequest } from '../hooks/useSignInRequest';
 import { countryName, HOME_COUNTRY } from './countries';
 import { CountryScreen } from './Country.screen';
-import { PhoneFields } from './PhoneFields';
+import { PhoneField } from './PhoneField';
 import { SignedOutLayout } from './SignedOut.layout';
 
 interface PhoneScreenProps {
@@ -52,7 +52,7 @@ export function PhoneScreen({ lastPhone = '', onBack, onStarted }: PhoneScreenPr
         title={t('signIn.phoneTitle')}
         text={t('signIn.phoneText')}
       />
-      <PhoneFields
+      <PhoneField
         entry={entry}
         problem={problem}
         onChange={change}
