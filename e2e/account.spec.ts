@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { MESSAGES_A_PAGE } from '@metabolic/core/schemas/coaching';
 import Papa from 'papaparse';
 import { testFood, testMeal } from '../core/test/support/records';
 import { askForCode, choice, expectTitle, field, fillIn } from './support/firstRun';
@@ -23,6 +24,24 @@ async function download(page, name) {
   const [file] = await Promise.all([page.waitForEvent('download'), button(page, name).click()]);
   return readFile(await file.path(), 'utf8');
 }
+
+/** Over a socket of its own, as another device would. */
+const sendMessages = (page, { token }, texts) =>
+  page.evaluate(
+    ([bearer, all]) =>
+      new Promise((done) => {
+        const socket = new WebSocket(`ws://${location.host}/ws`);
+        const send = (event) => socket.send(JSON.stringify(event));
+        socket.onopen = () => send({ type: 'auth', token: bearer });
+        socket.onmessage = ({ data }) => {
+          if (!['ready', 'message.ack'].includes(JSON.parse(data).type)) return;
+          const text = all.shift();
+          if (text) send({ type: 'message.send', tempId: text, text });
+          else done(socket.close());
+        };
+      }),
+    [token, texts],
+  );
 
 const storedDatabases = (page) =>
   page.evaluate(async () => (await indexedDB.databases()).map(({ name }) => name));
@@ -96,11 +115,18 @@ test('exports hold every log, also one just made on another device, with text ke
 
   expect(await rows(/^Export glucose/)).toMatchObject([{ measured_at: AT, mg_dl: '126', mmol_l: '7' }]);
   expect(await rows(/^Export meals/)).toMatchObject([{ food: note, kcal: '300' }, { food: "'=1+1" }]);
+  const texts = Array.from({ length: MESSAGES_A_PAGE + 1 }, (_, index) => `Question ${index}`);
+  await sendMessages(page, account, texts);
+  const { messages, ...rest } = JSON.parse(await download(page, /^Export everything/));
+  expect(messages.map(({ text }) => text)).toEqual(texts);
+  expect(rest).toMatchObject({ fromDeviceOnly: false, appointments: [] });
+
   await page.context().setOffline(true);
   const everything = await download(page, /^Export everything/);
-  await expect(shown(page, 'this holds what is on this device')).toBeVisible();
+  await expect(shown(page, 'this holds what is on this device').first()).toBeVisible();
   expect(JSON.parse(everything)).toMatchObject({
-    account: { phone: account.phone },
+    phone: account.phone,
+    fromDeviceOnly: true,
     records: { stress: [{ note }], meal: [{ items }], typedReading: [{ mgdl: 126 }] },
   });
   expect(everything).not.toContain(account.token);
@@ -126,7 +152,7 @@ test('deleting needs a connection, erases both devices, and the second uploads n
   await page.context().setOffline(true);
   await button(page, 'Delete account').click();
   await button(page, 'Delete everything').click();
-  await expect(shown(page, 'needs a connection')).toBeVisible();
+  await expect(shown(page, 'needs a connection').first()).toBeVisible();
   await page.context().setOffline(false);
   expect(await storedDatabases(page)).toHaveLength(1);
   expect((await server.sync(account)).list('meal')).toHaveLength(1);

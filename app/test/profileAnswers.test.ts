@@ -22,7 +22,12 @@ test.each([
   ['feet', 'imperial', ['3', '7'], ['2', '8', '5.9', '']],
   ['birthYear', 'metric', ['', '1907', ' 2009 '], ['1906', '2010', '87', '2030', '1987.5']],
   ['targetWeight', 'metric', ['', '59.94', '350'], ['59.9', '350.1']],
-  ['email', 'metric', ['', ' o.neill+app@example.com '], ['member@', 'a b@example.com']],
+  [
+    'email',
+    'metric',
+    ['', ' o.neill+app@example.com ', '用户@例子.example'],
+    ['member@', 'member@example', 'member@example,com', 'a b@example.com'],
+  ],
   ['name', 'metric', ['美咲', 'محمد', 'O’Neill', "D'Arcy", 'x'.repeat(200)], ['  ', 'x'.repeat(201), 'a\0']],
 ])('%s in %s takes %j and refuses the rest', (name, units, good, bad) => {
   expect(good.flatMap((text) => refused({ [name]: text }, units))).toEqual([]);

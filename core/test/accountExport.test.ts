@@ -9,6 +9,7 @@ import { fixedZone } from '../src/time/zone';
 import { logbookWith, onboardedChanges, testFood, testMeal } from './support/records';
 
 const AT = '2027-01-06T00:30:00+01:00';
+const FACTS = { exportedAt: AT, phone: '+12025550100' };
 const AWKWARD = 'Back\\slash, "quoted"\nsecond line é 米';
 
 const rowsOf = (csv) => Papa.parse(csv, { header: true }).data;
@@ -26,7 +27,7 @@ test('text with a backslash, a comma, quotes and a line break parses back the sa
     { kind: 'stress', body: { at: AT, level: 'stressed', note: AWKWARD } },
   ]);
   expect(rowsOf(mealsCsv(logbook)).map(({ food }) => food)).toEqual([AWKWARD, 'Test food']);
-  expect(JSON.parse(everythingJson(logbook, {}, AT)).records.stress).toMatchObject([{ note: AWKWARD }]);
+  expect(JSON.parse(everythingJson(logbook, FACTS)).records.stress).toMatchObject([{ note: AWKWARD }]);
 });
 
 test.each([
@@ -79,9 +80,9 @@ test('the JSON holds every synced kind, with sensor days unpacked', async () => 
     ...onboardedChanges(),
     ...origin('file', 'file', [reading('23:00', 126)]),
   ]);
-  const { account, records } = JSON.parse(everythingJson(logbook, { phone: '+12025550100' }, AT));
+  const { records, ...rest } = JSON.parse(everythingJson(logbook, FACTS));
   expect(ALL_KINDS.filter((kind) => !rulesOf(kind).deviceOnly && !(kind in records))).toEqual(['sensorDay']);
   expect(records.sensorReading).toEqual([{ originId: 'file', at: '2027-01-05T23:00:00.000Z', mgdl: 126 }]);
   expect(records.profile).toMatchObject([{ name: 'Test Member' }]);
-  expect(account).toEqual({ phone: '+12025550100' });
+  expect(rest).toMatchObject({ ...FACTS, fromDeviceOnly: true, appointments: null });
 });

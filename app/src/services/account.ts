@@ -1,3 +1,4 @@
+import type { CoachingHistory } from '@metabolic/core/export/everythingJson';
 import {
   accountSchema,
   codeSentSchema,
@@ -5,6 +6,7 @@ import {
   type Account,
   type SignedIn,
 } from '@metabolic/core/schemas/account';
+import { appointmentSchema, messageSchema, type Message } from '@metabolic/core/schemas/coaching';
 import { ApiFailure, createApi, type Api } from './api';
 
 export const requestCode = async (phone: string): Promise<{ expiresInSec: number }> =>
@@ -23,4 +25,18 @@ export async function revokeToken(api: Api): Promise<void> {
 export async function eraseAccount(api: Api): Promise<void> {
   // A Wi-Fi sign-in page answers 200, and has erased nothing.
   if ((await api.delete('/me')).status !== 204) throw new ApiFailure();
+}
+
+export async function fetchCoachingHistory(api: Api, userId: string): Promise<CoachingHistory> {
+  const messages: Message[] = [];
+  // Pages come newest first, and a thread's first message is number 1.
+  while (messages[0]?.number !== 1) {
+    const { data } = await api.get(`/members/${userId}/messages`, {
+      params: { before: messages[0]?.number },
+    });
+    const page = messageSchema.array().parse(data);
+    if (page.length === 0) break;
+    messages.unshift(...page);
+  }
+  return { messages, appointments: appointmentSchema.array().parse((await api.get('/appointments')).data) };
 }

@@ -1,4 +1,5 @@
 import { unpackDay } from '../glucose/sensorReading';
+import type { Appointment, Message } from '../schemas/coaching';
 import { ALL_KINDS, rulesOf, type Kind } from '../sync/kinds';
 import type { Logbook } from '../sync/logbook';
 import type { Moment } from '../time/moment';
@@ -13,12 +14,33 @@ const sensorReadings = (logbook: Logbook<'sensorDay'>): object[] =>
     })),
   );
 
-/** Every kind of synced record, unrounded and in stored units, beside what `account` tells of the member. */
-export function everythingJson(logbook: Logbook<Kind>, account: object, exportedAt: Moment): string {
+/** What the server holds apart from the records. */
+export interface CoachingHistory {
+  messages: Message[];
+  appointments: Appointment[];
+}
+
+interface ExportFacts {
+  exportedAt: Moment;
+  phone: string;
+  /** Absent when the server could not be asked. */
+  coaching?: CoachingHistory;
+}
+
+/** Every kind of synced record, unrounded and in stored units. */
+export function everythingJson(logbook: Logbook<Kind>, { exportedAt, phone, coaching }: ExportFacts): string {
   const kinds = ALL_KINDS.filter((kind) => !rulesOf(kind).deviceOnly && kind !== 'sensorDay');
-  const records = {
-    ...Object.fromEntries(kinds.map((kind) => [kind, logbook.list(kind)])),
-    sensorReading: sensorReadings(logbook),
+  const file = {
+    exportedAt,
+    fromDeviceOnly: !coaching,
+    phone,
+    messages: coaching?.messages ?? logbook.list('thread').flatMap(({ messages }) => messages),
+    unsentMessages: logbook.list('queuedMessage').map(({ text }) => text),
+    appointments: coaching?.appointments ?? null,
+    records: {
+      ...Object.fromEntries(kinds.map((kind) => [kind, logbook.list(kind)])),
+      sensorReading: sensorReadings(logbook),
+    },
   };
-  return JSON.stringify({ exportedAt, account, records }, null, 2);
+  return JSON.stringify(file, null, 2);
 }

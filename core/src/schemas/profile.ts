@@ -3,6 +3,9 @@ import { GLUCOSE_UNITS } from '../units/glucose';
 import { BOUNDS, MAX_NAME_LENGTH } from './limits';
 import { daySchema, momentSchema, nameSchema, numberWithin, textUpTo } from './values';
 
+// In any script. Zod's own pattern for that passes "name@example", with its ending forgotten.
+const EMAIL = /^[^\s@",]{1,64}@[^\s@.,]+(\.[^\s@.,]+)+$/u;
+
 export const goalSchema = z.enum(['weight', 'glucose', 'both']);
 export type Goal = z.infer<typeof goalSchema>;
 
@@ -18,7 +21,7 @@ const targetInputs = {
 export const profileSchema = z.object({
   ...targetInputs,
   name: nameSchema,
-  email: z.email({ pattern: z.regexes.unicodeEmail }).and(textUpTo(MAX_NAME_LENGTH)).optional(),
+  email: z.email({ pattern: EMAIL }).and(textUpTo(MAX_NAME_LENGTH)).optional(),
   targetWeightKg: numberWithin(BOUNDS.weightKg).optional(),
   units: z.enum(['metric', 'imperial']),
   glucoseUnit: z.enum(GLUCOSE_UNITS),

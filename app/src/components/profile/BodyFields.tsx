@@ -80,7 +80,6 @@ export function BodyFields({ form }: AnswersFormProps): ReactNode {
         name="birthYear"
         label={t('profile.birthYear')}
         inputMode="numeric"
-        autoComplete="birthdate-year"
         {...lastKey()}
       />
       <SexChips form={form} />

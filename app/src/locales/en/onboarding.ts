@@ -162,7 +162,7 @@ export const profile = {
   },
   saved: 'Profile saved',
   exports: {
-    everything: { title: 'Export everything', detail: 'Your profile and every log, as JSON' },
+    everything: { title: 'Export everything', detail: 'Profile, logs and messages, as JSON' },
     meals: { title: 'Export meals', detail: 'For a spreadsheet, as CSV' },
     glucose: { title: 'Export glucose', detail: 'For a spreadsheet, as CSV' },
     failed: 'The file could not be made. Check that your phone has free space, then try again.',

@@ -1,4 +1,4 @@
-import { everythingJson } from '@metabolic/core/export/everythingJson';
+import { everythingJson, type CoachingHistory } from '@metabolic/core/export/everythingJson';
 import { glucoseCsv } from '@metabolic/core/export/glucoseCsv';
 import { mealsCsv } from '@metabolic/core/export/mealsCsv';
 import { dayOf } from '@metabolic/core/time/moment';
@@ -9,36 +9,37 @@ import { useOffline } from '@/hooks/useSyncStatus';
 import { deviceZone, momentNow } from '@/lib/clock';
 import { shareFile } from '@/lib/shareFile';
 import type { TextFile } from '@/lib/shareFile.types';
+import { fetchCoachingHistory } from '@/services/account';
 
 export type ExportName = 'everything' | 'meals' | 'glucose';
 
 export function useExport(): (name: ExportName) => Promise<void> {
-  const { store, syncer, account } = useWorkspace();
+  const { store, syncer, account, api } = useWorkspace();
   const offline = useOffline();
   const notify = useNotice();
 
-  function fileOf(name: ExportName): TextFile {
+  function fileOf(name: ExportName, coaching?: CoachingHistory): TextFile {
     const now = momentNow();
     const stem = `metabolic-wellness-${name}-${dayOf(now)}`;
     if (name === 'everything') {
-      const text = everythingJson(store.logbook, { phone: account.phone }, now);
+      const text = everythingJson(store.logbook, { exportedAt: now, phone: account.phone, coaching });
       return { name: `${stem}.json`, mimeType: 'application/json', text };
     }
     const text = name === 'meals' ? mealsCsv(store.logbook) : glucoseCsv(store.logbook, deviceZone);
     return { name: `${stem}.csv`, mimeType: 'text/csv', text };
   }
 
-  return async (name) => {
+  async function catchUp(name: ExportName): Promise<{ coaching?: CoachingHistory }> {
     // Another device may have logged something since the last sync.
-    const isCurrent =
-      !offline &&
-      (await syncer.once().then(
-        () => true,
-        () => false,
-      ));
+    await syncer.once();
+    return name === 'everything' ? { coaching: await fetchCoachingHistory(api, account.userId) } : {};
+  }
+
+  return async (name) => {
+    const fromServer = offline ? undefined : await catchUp(name).catch(() => undefined);
     try {
-      await shareFile(fileOf(name));
-      if (!isCurrent) notify(t('profile.exports.deviceOnly'));
+      await shareFile(fileOf(name, fromServer?.coaching));
+      if (!fromServer) notify(t('profile.exports.deviceOnly'));
     } catch {
       notify(t('profile.exports.failed'), { failure: true });
     }
