@@ -22,3 +22,12 @@ export function recheckProblems(form: AnswersForm): void {
   const showing = names.filter((name) => form.getFieldState(name).invalid);
   if (showing.length > 0) void form.trigger(showing);
 }
+
+/** Unlike a submit, this leaves the other fields quiet until they too have been left. */
+export async function checkAnswers(form: AnswersForm, asked: AnswerName[]): Promise<boolean> {
+  if (await form.trigger(asked, { shouldFocus: true })) return true;
+  for (const name of asked.filter((each) => form.getFieldState(each).invalid)) {
+    form.setValue(name, form.getValues(name), { shouldTouch: true });
+  }
+  return false;
+}

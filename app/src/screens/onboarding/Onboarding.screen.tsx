@@ -3,7 +3,7 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import type { ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { ButtonRow, PillButton } from '@/components/PillButton';
-import { useAnswersForm } from '@/hooks/useAnswersForm';
+import { checkAnswers, useAnswersForm } from '@/hooks/useAnswersForm';
 import { useBackButton } from '@/hooks/useBackButton';
 import { FullScreenLayout } from '@/layouts/Page.layout';
 import { Intro } from './components/Intro';
@@ -36,10 +36,11 @@ function StepPage({ place, answers, keep, back, next }: Onboarding): ReactNode {
   const goBack = place > 0 ? (): void => back(form.getValues()) : undefined;
   useBackButton(goBack);
 
-  // A text field with a problem takes the focus; the disclaimer's box has to be brought into view.
-  const showProblem = (): unknown =>
-    isLast && requestAnimationFrame(() => scroll.current?.scrollToEnd({ animated }));
-  const goOn = (): Promise<void> => form.handleSubmit(next, showProblem)();
+  async function goOn(): Promise<void> {
+    if (await checkAnswers(form, asks)) await next(form.getValues());
+    // A text field with a problem takes the focus; the disclaimer's box has to be brought into view.
+    else if (isLast) requestAnimationFrame(() => scroll.current?.scrollToEnd({ animated }));
+  }
 
   return (
     <FullScreenLayout
