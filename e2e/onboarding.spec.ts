@@ -68,6 +68,7 @@ test('in metric, each answer is checked, the target shows live, and the disclaim
   await page.keyboard.press('Enter');
 
   await fillIn(page, { Height: '251', Weight: '24,9', 'Birth year (optional)': '2010' });
+  await field(page, 'Birth year (optional)').blur();
   await choice(page, 'Male').click();
   await expect(page.getByRole('alert')).toHaveText([
     'Enter 100 to 250 cm.',
@@ -192,6 +193,7 @@ test('the shortest path takes 8 taps and works offline, and a second device foll
   await button(page, 'Finish').click();
   await expectTitle(page, 'Today');
   expect(await page.evaluate(() => window.taps)).toBe(8);
+  await expect(shown(page, 'Nothing logged today')).toBeVisible();
 
   await page.context().setOffline(false);
   expect((await savedOnServer(server, account)).weights).toEqual([70]);

@@ -5,7 +5,6 @@ import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import type { AnswersForm, AnswersFormProps } from '@/hooks/useAnswersForm';
 import { convertAnswers } from '@/lib/profile/readAnswers';
-import { Copy } from '../Copy';
 import { ChoiceChip, Segments } from '../fields/Choices';
 import { FieldFrame } from '../fields/FieldFrame';
 import { FormNumber } from '../fields/TextBox';
@@ -79,13 +78,11 @@ export function BodyFields({ form }: AnswersFormProps): ReactNode {
         control={control}
         name="birthYear"
         label={t('profile.birthYear')}
+        hint={t('profile.whyAgeAndSex')}
         inputMode="numeric"
         {...lastKey()}
       />
       <SexChips form={form} />
-      <Copy variant="caption" className="px-1">
-        {t('profile.whyAgeAndSex')}
-      </Copy>
     </>
   );
 }

@@ -58,7 +58,8 @@ export function WelcomeScreen({ onDone }: { onDone: () => void }): ReactNode {
           horizontal
           pagingEnabled
           tabIndex={0}
-          className="-mx-4 shrink-0 grow-0"
+          className="-mx-4"
+          style={{ flexGrow: 0, flexShrink: 0 }}
           showsHorizontalScrollIndicator={false}
           scrollEventThrottle={32}
           onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
