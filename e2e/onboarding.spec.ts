@@ -108,6 +108,7 @@ test('in metric, each answer is checked, the target shows live, and the disclaim
   await accept(page);
   await button(page, 'Finish').click();
   await expectTitle(page, 'Today');
+  await expect(shown(page, 'Take your first reading')).toBeVisible();
   expect(await savedOnServer(server, account)).toEqual({
     weights: [82.5],
     profile: {

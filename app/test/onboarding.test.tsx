@@ -23,7 +23,7 @@ BackHandler.addEventListener = (_, listener) => {
 };
 const pressSystemBack = () => act(async () => [...backListeners].reverse().some((listener) => listener()));
 
-test('a number and a code are sent as the server wants them, and a lock is shown', async () => {
+test('a typed number and code reach the server clean, and each refusal has its words', async () => {
   requestCode.mockResolvedValue({ expiresInSec: 600 });
   verifyCode.mockRejectedValue(new ApiFailure({ code: 'locked', message: '', retryAfterSec: 600 }));
   renderSignedOut();
@@ -33,6 +33,16 @@ test('a number and a code are sent as the server wants them, and a lock is shown
   await expectTitle('No country matches');
   await pressSystemBack();
   await type('Mobile number', '07700 900900');
+  const refusals = {
+    rate_limited: /Try again in 5 min\.$/,
+    sms_failed: /^The text could not be sent/,
+    internal: /on our side/,
+  };
+  for (const [code, words] of Object.entries(refusals)) {
+    requestCode.mockRejectedValueOnce(new ApiFailure({ code, message: '', retryAfterSec: 241 }));
+    await press('Send code');
+    expect(screen.getByText(words)).toBeOnTheScreen();
+  }
   await press('Send code');
   await type('Sign-in code', '123 456');
   expect(verifyCode.mock.calls).toEqual([['+447700900900', '123456']]);
