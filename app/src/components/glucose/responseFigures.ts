@@ -14,8 +14,12 @@ export function responseFigures(
   unit: GlucoseUnit,
 ): Figure[] {
   const notBack = t(followedToEnd ? 'glucose.response.notBack' : 'glucose.response.notBackYet');
+  const rise = formatRise(riseMgdl, unit);
   return [
-    { label: t('glucose.response.rise'), value: formatRise(riseMgdl, unit) },
+    {
+      label: t('glucose.response.rise'),
+      value: peakBeyondRange && riseMgdl > 0 ? t('glucose.response.orMore', { rise }) : rise,
+    },
     {
       label: t('glucose.response.peak'),
       value: formatReading({ mgdl: peakMgdl, beyondRange: peakBeyondRange ? 'high' : undefined }, unit),

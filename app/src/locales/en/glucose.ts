@@ -31,7 +31,7 @@ export const glucose = {
     title: 'Glucose',
     none: 'No glucose yet',
     noneHelp: 'Type one from your meter, or connect a sensor.',
-    beyondRange: 'Past the sensor’s range',
+    beyondRange: 'Off the scale',
   },
 
   waysIn: {
@@ -84,6 +84,7 @@ export const glucose = {
     peak: 'Peak',
     backIn: 'Back in',
     noRise: 'No rise',
+    orMore: '{{rise}} or more',
     notBack: 'Over 4 h',
     notBackYet: 'Not yet',
     notEnough: 'Not enough glucose data',

@@ -3,10 +3,12 @@ import { MINUTE_MS } from '@metabolic/core/time/duration';
 import { instantOf } from '@metabolic/core/time/moment';
 import { useIsFocused } from '@react-navigation/native';
 import { t } from 'i18next';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Utensils from 'lucide-react-native/icons/utensils';
 import { useEffect, useState, type ReactNode } from 'react';
 import { EmptyState } from '@/components/EmptyState';
 import { MealDetails } from '@/components/glucose/MealDetails';
+import { IconButton } from '@/components/Icon';
 import { PillButton } from '@/components/PillButton';
 import { useLogbook } from '@/hooks/useLogbook';
 import { PageLayout } from '@/layouts/Page.layout';
@@ -40,8 +42,9 @@ export function MealPageScreen({ navigation, route }: ScreenProps<'MealPage'>): 
     <PageLayout
       title={t(`mealTypes.${meal.mealType}`)}
       action={
-        <PillButton
-          variant="link"
+        <IconButton
+          icon={Pencil}
+          color="accent-text"
           label={t('common.edit')}
           onPress={() => navigation.navigate('MealEditor', { mealId })}
         />
