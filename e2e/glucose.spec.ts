@@ -146,7 +146,7 @@ test('a reading is typed in two taps from Home, then corrected, deleted and brou
   await button(page, 'Delete').click();
   await expect(button(page, 'Connect sensor')).toBeVisible();
   await expect(shown(page, 'Reading deleted').first()).toBeVisible();
-  await button(page, 'Undo').first().click();
+  await button(page, 'Undo').click();
   await expect(log).toContainText('10.0 mmol/L');
   await expect
     .poll(async () => (await server.sync(account)).list('typedReading'))

@@ -1,15 +1,15 @@
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { HeroUINativeProvider } from 'heroui-native/provider';
-import { useEffect, useMemo, type ReactNode } from 'react';
+import { Fragment, useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { FONTS } from '@/assets/fonts';
 import { ConfirmHost } from '@/components/confirm';
 import { CrashBoundary } from '@/components/CrashBoundary';
-import { NoticeProvider } from '@/components/Notice';
+import { NoticeHost } from '@/components/Notice';
 import { PaletteProvider } from '@/contexts/Palette.context';
 import { useObservable } from '@/hooks/useObservable';
 import { session } from '@/lib/account/session';
@@ -20,33 +20,16 @@ import { SignedInApp } from '@/navigation/SignedInApp';
 import { OtherTabScreen } from '@/screens/account/OtherTab.screen';
 import { SignInFlow } from '@/screens/onboarding/SignInFlow';
 
-/** Toasts sit above the tab slab and a screen's Save button. */
-const TOAST_CLEARANCE = 84;
+const HERO_UI = { toast: false, devInfo: { stylingPrinciples: false } };
 
 function SessionGate(): ReactNode {
   const account = useObservable(session);
   if (useObservable(storeTakenOver)) return <OtherTabScreen />;
-  return account ? <SignedInApp key={account.token} account={account} /> : <SignInFlow />;
-}
-
-function Themed({ children }: { children: ReactNode }): ReactNode {
-  const { bottom } = useSafeAreaInsets();
-  const config = useMemo(
-    () => ({
-      toast: { insets: { bottom: bottom + TOAST_CLEARANCE } },
-      devInfo: { stylingPrinciples: false },
-    }),
-    [bottom],
-  );
   return (
-    <PaletteProvider>
-      <HeroUINativeProvider config={config}>
-        <NoticeProvider>
-          <View className="flex-1 bg-background">{children}</View>
-          <ConfirmHost />
-        </NoticeProvider>
-      </HeroUINativeProvider>
-    </PaletteProvider>
+    <Fragment key={account?.token}>
+      {account ? <SignedInApp account={account} /> : <SignInFlow />}
+      <NoticeHost />
+    </Fragment>
   );
 }
 
@@ -59,9 +42,14 @@ export function App(): ReactNode {
     <GestureHandlerRootView style={{ flex: 1 }}>
       <SafeAreaProvider>
         <KeyboardProvider>
-          <Themed>
-            <CrashBoundary>{(fontsLoaded || fontError) && <SessionGate />}</CrashBoundary>
-          </Themed>
+          <PaletteProvider>
+            <HeroUINativeProvider config={HERO_UI}>
+              <View className="flex-1 bg-background">
+                <CrashBoundary>{(fontsLoaded || fontError) && <SessionGate />}</CrashBoundary>
+              </View>
+              <ConfirmHost />
+            </HeroUINativeProvider>
+          </PaletteProvider>
           <StatusBar style="auto" />
         </KeyboardProvider>
       </SafeAreaProvider>

@@ -25,7 +25,10 @@ export function TabLayout({ title, children, scroll = true }: TabLayoutProps): R
       <View className="rounded-b-3xl bg-surface" style={{ paddingTop: useSafeAreaInsets().top }}>
         <View className={cn(COLUMN, 'min-h-19 flex-row items-center gap-3 py-2 pr-4 pl-5')}>
           <View className="flex-1">
-            <Copy variant="title">{title}</Copy>
+            {/* Already large: doubled, one word would not fit beside the avatar. */}
+            <Copy variant="title" maxFontSizeMultiplier={1.5} className="web:text-[min(1.875rem,45px)]">
+              {title}
+            </Copy>
             <SyncSign />
           </View>
           <IconButton

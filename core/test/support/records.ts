@@ -50,3 +50,9 @@ export function onboardedChanges(overrides = {}, weightKg = 80) {
   };
   return [...profileChanges(profile, '2020-01-01'), { kind: 'weight', body: { at, weightKg } }];
 }
+
+/** All that a store shows of these kinds, and what it would send next. */
+export const contentsOf = (store, kinds) => ({
+  entries: Object.fromEntries(kinds.map((kind) => [kind, store.logbook.list(kind)])),
+  nextRequest: store.nextRequest(),
+});

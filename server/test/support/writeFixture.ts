@@ -1,10 +1,11 @@
-// Writes this release's database fixture: `npm run fixture -w server`. A released fixture is never rewritten.
-import { rmSync } from 'node:fs';
+// Writes this release's fixtures of the database and of a device's store: `npm run fixture -w server`. A released fixture is never rewritten.
+import { rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { ALL_KINDS, rulesOf } from '@metabolic/core/sync/kinds';
 import { getTableName } from 'drizzle-orm';
 import { version } from '../../../package.json';
 import { BACKED_UP_TABLES, writeBackup } from '../../src/services/backup';
+import { exampleStore } from './exampleStore';
 import { emptyDatabase } from './database';
 import { memberInEveryTable } from './everyTable';
 import { exampleOfEveryKind } from './records';
@@ -27,4 +28,7 @@ rmSync(file, { force: true });
 await writeBackup(server.db, file);
 await server.stop();
 await server.connection.close();
-console.log(`Wrote ${file}`);
+
+const storeFile = join(import.meta.dir, `../../../core/test/fixtures/store-${version}.json`);
+writeFileSync(storeFile, `${JSON.stringify(await exampleStore(), null, 2)}\n`);
+console.log(`Wrote ${file} and ${storeFile}`);
