@@ -160,10 +160,10 @@ describe('meal insights', () => {
     ]);
   });
 
-  test('a meal far gentler than usual is praised', async () => {
+  test('a meal far gentler than usual is praised, once', async () => {
     const store = await member();
     await lunches(store, 4, [RICE], [45, 50, 55]);
-    await lunches(store, 7, [BARLEY], [15, 18]);
+    await lunches(store, 7, [BARLEY], [15, 12]);
     expect(feed(store, 'gentleMeal')).toMatchObject([
       { day: '2027-01-07', usual: { meanMgdl: 50, count: 3 } },
     ]);

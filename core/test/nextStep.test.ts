@@ -130,6 +130,14 @@ describe('a member with a meter', () => {
     expect(stepAt(store, '4 19:05')).toBeUndefined();
   });
 
+  test('is not asked after every meal: a pair is enough for three days', async () => {
+    const later = [6, 7].map((day) => mealOf(jan(`${day} 12:45`), [LEAVES]));
+    const store = await withLogs(METER, [...lunch, typedAt(jan('4 14:45'), 164), later[0]]);
+    expect(stepAt(store, '6 13:00')).toBeUndefined();
+    await store.save([later[1]]);
+    expect(stepAt(store, '7 13:00')).toMatchObject({ rule: 'meterCheck', beforeMgdl: undefined });
+  });
+
   test('is shown how to test a meal after a week with no pair', async () => {
     const store = await withLogs(METER, [...lunch, typedAt(jan('4 14:45'), 164)]);
     expect(stepAt(store, '10 10:00')).toBeUndefined();

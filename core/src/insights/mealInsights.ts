@@ -70,7 +70,10 @@ const gentleMeal: MealRule = (outcome, earlier) => {
   if (meal.mealType === 'snack' || totalsOf(meal.items).kcal < FULL_MEAL_KCAL) return undefined;
   if (riseLevel(riseMgdl) !== 'gentle' || bandOf(reachedMgdl) !== 'inRange') return undefined;
   const alike = within(USUAL_DAYS, outcome, earlier).filter((other) => other.meal.mealType === meal.mealType);
-  if (alike.length < MIN_MEALS) return undefined;
+  const isKnownGentle = alike.some(
+    (other) => riseLevel(other.riseMgdl) === 'gentle' && outcome.mainFoods.some(({ food }) => has(other, food)),
+  );
+  if (alike.length < MIN_MEALS || isKnownGentle) return undefined;
   const usual = evidenceFrom(alike);
   const standsOut = riseMgdl < usual.lowestMgdl && usual.meanMgdl - riseMgdl >= GENTLER_BY_MGDL;
   return standsOut && riseLevel(usual.meanMgdl) !== 'gentle'

@@ -31,6 +31,8 @@ const HABIT_DAYS = 14;
 const MIN_HABIT_DAYS = 3;
 const USUAL_MEAL = { lateAfterMs: HOUR_MS, askedForMs: 4 * HOUR_MS, earlyByMs: 1.5 * HOUR_MS };
 const WEIGH_IN_DAYS = 7;
+const PAIR_REST_DAYS = 3;
+const SWAP_REST_DAYS = 7;
 /** The subject of a step that is offered once. */
 const ONCE = 'once';
 
@@ -63,7 +65,7 @@ function usesMeter({ logbook, profile, today, nowMs }: StepContext): boolean {
   return realSensorReadings(logbook, { fromMs: nowMs - DAY_MS, toMs: nowMs }).length === 0;
 }
 
-/** Strips cost money and fingers hurt: unless the member began a pair, one check after a meal is a day's share. */
+/** Strips cost money and fingers hurt: unless the member began a pair, a check is suggested sparingly. */
 const meterCheck: StepRule = (context) => {
   const { logbook, profile, today, nowMs, zone } = context;
   const check = openMeterCheck(logbook, nowMs);
@@ -74,8 +76,9 @@ const meterCheck: StepRule = (context) => {
       .list('typedReading', singleDay(today))
       .some(({ at }) => instantOf(at) > instantOf(firstMeal.eatenAt));
     const isDueAtNight = clockOf(momentAt(check.dueMs, zone)) < '06:00';
-    if (!watchesGlucose(profile) || check.meal.mealType === 'snack' || checkedToday || isDueAtNight)
-      return undefined;
+    const hasRecentPair = mealOutcomes(logbook, daysEnding(today, PAIR_REST_DAYS), nowMs).length > 0;
+    const isWorthAStrip = check.meal.mealType !== 'snack' && !checkedToday && !hasRecentPair && !isDueAtNight;
+    if (!watchesGlucose(profile) || !isWorthAStrip) return undefined;
   }
   return { rule: 'meterCheck', subject: check.meal.id, ...check };
 };
@@ -139,7 +142,8 @@ const meterPair: StepRule = (context) => {
 
 /** For the regular food that brings the most glycemic load, unless the member's own readings clear it. */
 const trySwap: StepRule = ({ logbook, profile, today, nowMs, catalogue }) => {
-  if (!watchesGlucose(profile)) return undefined;
+  const hadOne = logbook.list('dismissedStep', daysEnding(today, SWAP_REST_DAYS)).some(({ rule }) => rule === 'trySwap');
+  if (!watchesGlucose(profile) || hadOne) return undefined;
   const eaten = new Map<string, { portion: FoodPortion; meals: number; load: number }>();
   for (const portion of logbook.list('meal', daysEnding(today, HABIT_DAYS)).flatMap(mainFoodsOf)) {
     const { meals = 0, load = 0 } = eaten.get(portion.food.id) ?? {};

@@ -8,14 +8,10 @@ export function evidenceWords(
   { count, meanMgdl, lowestMgdl, highestMgdl, measure }: Evidence,
   unit: GlucoseUnit,
 ): { mean: string; summary: string; unit: GlucoseUnit } {
-  const summary = t('evidence.summary', {
+  const summary = t(`evidence.${measure}`, {
     count,
     lowest: formatChange(lowestMgdl, unit),
     highest: formatChange(highestMgdl, unit),
   });
-  return {
-    mean: formatChange(meanMgdl, unit),
-    summary: measure === 'meter' ? t('evidence.byMeter', { summary }) : summary,
-    unit,
-  };
+  return { mean: formatChange(meanMgdl, unit), summary, unit };
 }

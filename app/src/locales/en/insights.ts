@@ -21,9 +21,10 @@ export const alerts = {
 } as const;
 
 export const evidence = {
-  summary_one: '{{count}} meal',
-  summary_other: '{{count}} meals, {{lowest}} to {{highest}}',
-  byMeter: '{{summary}} (meter)',
+  sensor_one: '{{count}} meal',
+  sensor_other: '{{count}} meals, {{lowest}} to {{highest}}',
+  meter_one: '{{count}} meal by meter',
+  meter_other: '{{count}} meals by meter, {{lowest}} to {{highest}}',
   inSearch: 'Your meals with it: {{mean}} {{unit}} · {{summary}}',
 } as const;
 
@@ -89,7 +90,7 @@ export const steps = {
   trySwap: {
     title: 'A swap worth trying',
     measured: '{{food}}: your meals with it averaged {{mean}} {{unit}} ({{summary}}).',
-    frequent: '{{food}} was a main part of {{count}} meals in the last two weeks.',
+    frequent: '{{food}}: a main part of {{count}} meals in the last two weeks.',
     action: 'See alternatives',
   },
 } as const;
