@@ -4,6 +4,7 @@ import { session } from '@/lib/account/session';
 import { scheduleBackgroundRounds } from '@/lib/background/backgroundTask';
 import { sensorLink } from '@/lib/sensor/sensorLink';
 import { postSync } from '@/services/sync';
+import { centre } from './support/notificationCentre';
 import { signedInMember } from './support/signedInMember';
 import { sensor } from './support/simulatedSensor';
 
@@ -42,6 +43,27 @@ test('reads the sensor and uploads, with no screen mounted', async () => {
   expect(await task()).toBe(BackgroundFetchResult.NewData);
   expect(uploadedKinds()).toEqual(expect.arrayContaining(['glucoseOrigin', 'sensorDay']));
   expect(uploadedKinds()).not.toContain('deviceValue');
+});
+
+test('alerts on a low that the sensor sends after the task has ended, but not on an error code', async () => {
+  const NOT_A_NUMBER = 0x07ff;
+  centre.shown.clear();
+  sensor.startSession(12, [104, NOT_A_NUMBER, 103]);
+  await task();
+  expect(centre.shown.size).toBe(0);
+
+  await jest.advanceTimersByTimeAsync(5 * 60_000);
+  sensor.measure(62);
+  await jest.advanceTimersByTimeAsync(1000);
+  expect([...centre.shown.keys()]).toEqual(['glucose/low']);
+});
+
+test('alerts on a low that it fetches, and uploads the insight', async () => {
+  centre.shown.clear();
+  sensor.startSession(7, [75, 50]);
+  await task();
+  expect([...centre.shown.keys()]).toEqual(['glucose/veryLow']);
+  expect(uploadedKinds()).toContain('insight');
 });
 
 test('uploads in time although the sensor hangs', async () => {

@@ -64,3 +64,8 @@ export function standingReadings(logbook: ReadingLogbook, nowMs: number): AlertR
 /** What the app gives guidance on, whether or not it was notified. */
 export const currentAlert = (logbook: ReadingLogbook, nowMs: number): AlertReading | undefined =>
   standingReadings(logbook, nowMs)[0];
+
+export function isFreshLow(reading: RealReading, nowMs: number): boolean {
+  const alert = alerting(reading);
+  return alert !== undefined && isLow(alert) && nowMs - alert.atMs < FRESH_MS;
+}

@@ -71,7 +71,8 @@ const gentleMeal: MealRule = (outcome, earlier) => {
   if (riseLevel(riseMgdl) !== 'gentle' || bandOf(reachedMgdl) !== 'inRange') return undefined;
   const alike = within(USUAL_DAYS, outcome, earlier).filter((other) => other.meal.mealType === meal.mealType);
   const isKnownGentle = alike.some(
-    (other) => riseLevel(other.riseMgdl) === 'gentle' && outcome.mainFoods.some(({ food }) => has(other, food)),
+    (other) =>
+      riseLevel(other.riseMgdl) === 'gentle' && outcome.mainFoods.some(({ food }) => has(other, food)),
   );
   if (alike.length < MIN_MEALS || isKnownGentle) return undefined;
   const usual = evidenceFrom(alike);

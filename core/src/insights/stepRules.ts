@@ -1,4 +1,3 @@
-import { GLUCOSE_KINDS } from '../glucose/summary';
 import { usualMealTime } from '../meals/habits';
 import { loadLevel } from '../nutrition/levels';
 import { glycemicLoad } from '../nutrition/totals';
@@ -10,21 +9,14 @@ import { DAY_MS, HOUR_MS } from '../time/duration';
 import { clockOf, dayOf, instantOf, momentAt, momentOn, type Moment } from '../time/moment';
 import { realSensorReadings } from './alertReadings';
 import { MIN_MEALS, riseLevel, yourFoods, type Evidence } from './evidence';
-import type { Setting } from './feed';
+import { FEED_KINDS, latestInsight, type Setting } from './feed';
 import { openMeterCheck, type MeterCheck } from './meterCheck';
 import { mainFoodsOf, mealOutcomes } from './outcomes';
 import { swapIdea, type SwapIdea } from './swaps';
 import { unexplainedRise } from './unexplainedRise';
 import { MAIN_MEALS, mondayOf } from './weekRecap';
 
-export const STEP_KINDS = [
-  ...GLUCOSE_KINDS,
-  'profile',
-  'mealPlan',
-  'exercise',
-  'weight',
-  'dismissedStep',
-] as const;
+export const STEP_KINDS = [...FEED_KINDS, 'mealPlan', 'dismissedStep'] as const;
 export type StepLogbook = Logbook<(typeof STEP_KINDS)[number]>;
 
 const HABIT_DAYS = 14;
@@ -141,8 +133,11 @@ const meterPair: StepRule = (context) => {
 };
 
 /** For the regular food that brings the most glycemic load, unless the member's own readings clear it. */
-const trySwap: StepRule = ({ logbook, profile, today, nowMs, catalogue }) => {
-  const hadOne = logbook.list('dismissedStep', daysEnding(today, SWAP_REST_DAYS)).some(({ rule }) => rule === 'trySwap');
+const trySwap: StepRule = (context) => {
+  const { logbook, profile, today, nowMs, catalogue } = context;
+  const hadOne = logbook
+    .list('dismissedStep', daysEnding(today, SWAP_REST_DAYS))
+    .some(({ rule }) => rule === 'trySwap');
   if (!watchesGlucose(profile) || hadOne) return undefined;
   const eaten = new Map<string, { portion: FoodPortion; meals: number; load: number }>();
   for (const portion of logbook.list('meal', daysEnding(today, HABIT_DAYS)).flatMap(mainFoodsOf)) {
@@ -153,6 +148,10 @@ const trySwap: StepRule = ({ logbook, profile, today, nowMs, catalogue }) => {
   const foods = [...eaten.values()].sort((first, second) => second.load - first.load);
   const regulars = foods.filter(({ meals, load }) => meals >= MIN_MEALS && loadLevel(load / meals) !== 'low');
   if (regulars.length === 0) return undefined;
+
+  const news = latestInsight(logbook, context);
+  // Home's insight card is already offering a swap.
+  if (news?.rule === 'sharpMeal' && news.swap) return undefined;
 
   const known = yourFoods(logbook, today, nowMs).foods;
   for (const { portion, meals } of regulars) {

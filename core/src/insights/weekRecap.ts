@@ -17,7 +17,7 @@ import { mealOutcomes } from './outcomes';
 /** Fewer days, or readings, are not a week's picture. */
 const MIN_DAYS = 3;
 /** Either the logs are partial or the member is eating too little; neither is an achievement. */
-const VERY_LOW_KCAL = 1000;
+export const VERY_LOW_KCAL = 1000;
 export const MAIN_MEALS = MEAL_TYPES.filter((type) => type !== 'snack');
 
 /** Weeks run from Monday on every device, whatever its calendar says, so that all show the same recaps. */

@@ -15,7 +15,7 @@ export const alerts = {
   },
   notAnAlarm: 'This is not a medical alarm.',
   recheck: 'Add a new reading',
-  correct: 'Correct this reading',
+  correct: 'Edit reading',
   notificationsOff: 'Notifications are off, so lows and highs show only while the app is open.',
   turnOn: 'Turn on notifications',
 } as const;
@@ -111,7 +111,8 @@ export const insights = {
     'If you take insulin or another medicine that lowers glucose, ask your care team before changing what you eat.',
   sampleUnused: 'Sample data is left out here. It says nothing about you.',
   swap: 'Try next time',
-  swapLine: '{{from}} (GI {{fromGi}}) → {{to}} (GI {{toGi}})',
+  swapTo: '{{food}} · GI\u00a0{{gi}}',
+  swapFrom: 'in place of {{food}} · GI\u00a0{{gi}}',
 
   alert: {
     title_one: '{{kind}}',
@@ -144,29 +145,29 @@ export const insights = {
       alike: 'Your swap came out much the same',
       sharper: 'Your swap was not gentler',
     },
-    text: 'Meals with the lower-GI food averaged {{after}} {{unit}}, against {{before}}.',
-    caveat: 'Portions and the rest of the plate count too.',
+    text: 'The average rise after your meals with each, in {{unit}}. Portions and the rest of the plate count too.',
   },
   glucoseWeek: {
-    sensorTitle: '{{percent}}% in range, {{period}}',
-    meterTitle: 'Your readings, {{period}}',
-    average: 'Your average was {{mean}} {{unit}}, over {{days}} days of readings.',
-    below: '{{percent}}% of the time was under {{low}}.',
+    title: 'Your week in glucose',
+    inRange: 'In range',
+    average: 'Average',
+    below: 'Under {{low}}',
+    sensor: '{{period}}, from {{days}} days of readings in {{unit}}.',
     before: 'The week before was {{percent}}% in range.',
-    meter: '{{tag}}: {{mean}} {{unit}} on average ({{count}} readings, {{range}}).',
+    meter: '{{period}}: your meter’s averages, in {{unit}}.',
+    meterTag: '{{tag}}, {{count}} readings',
     sharpest: '{{meal}} had the largest rise: {{mean}} on average ({{summary}}).',
   },
   habitWeek: {
-    title: 'Your week, {{period}}',
-    days: 'You logged meals on {{count}} days.',
-    everyDay: 'You logged meals every day.',
-    energy:
-      'On the {{count}} days with all three meals, your logs averaged {{kcal}} kcal, against a target of {{target}} before exercise.',
-    carbs:
-      'On the {{count}} days with all three meals, your logs averaged {{carbs}} g of carbs and {{kcal}} kcal.',
-    veryLow: 'If that was everything, it is very little, and worth raising with a health professional.',
-    exercise_one: 'You exercised on {{count}} day.',
-    exercise_other: 'You exercised on {{count}} days.',
+    title: 'Your week in habits',
+    days: 'Days logged',
+    kcal: 'kcal a day',
+    carbs: 'Carbs a day',
+    exercise: 'Days active',
+    average: 'The average is of the {{count}} days with all three meals logged.',
+    target: 'Your target was {{target}} kcal, before exercise.',
+    veryLow:
+      'They averaged under {{kcal}} kcal. If that was everything, it is worth raising with a health professional.',
   },
   period: '{{from}} to {{to}}',
   weight: {
@@ -190,7 +191,7 @@ export const insights = {
 export const yourFoods = {
   intro:
     'The average rise after your meals with each food, in {{unit}}, over the last {{days}} days. Portions, activity and medicines count too, and one meal can be chance.',
-  levels: { gentle: 'Gentle on you', moderate: 'In between', sharp: 'Sharp for you' },
+  levels: { gentle: 'Gentle rise', moderate: 'Moderate rise', sharp: 'Sharp rise' },
   gentlestMeals: 'Gentlest meals',
   sharpestMeals: 'Sharpest meals',
   nearlyKnown: 'One more meal to go',

@@ -1,6 +1,7 @@
 import { TARGET_MGDL } from '@metabolic/core/glucose/bands';
-import { READING_KINDS, currentAlert, isLow } from '@metabolic/core/insights/alertReadings';
+import { isFreshLow } from '@metabolic/core/insights/alertReadings';
 import { READING_TAGS } from '@metabolic/core/schemas/glucose';
+import { instantOf } from '@metabolic/core/time/moment';
 import { t } from 'i18next';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
@@ -22,7 +23,7 @@ import { useReadingForm } from '../hooks/useReadingForm';
 
 export function TypedReadingSheet({ route: { params } }: ScreenProps<'TypedReading'>): ReactNode {
   const { glucoseUnit } = useProfile();
-  const logbook = useLogbook(...READING_KINDS);
+  const logbook = useLogbook('typedReading');
   const [edited] = useState(() => (params?.id ? logbook.get('typedReading', params.id) : undefined));
   const { control, handleSubmit, formState } = useReadingForm(
     glucoseUnit,
@@ -36,11 +37,11 @@ export function TypedReadingSheet({ route: { params } }: ScreenProps<'TypedReadi
     handleSubmit(async ({ mgdl, at, tag }) => {
       const body = { at, mgdl, tag: tag ?? undefined };
       const done = t('glucose.reading.saved', { value: formatReadingWithUnit(body, glucoseUnit) });
-      const [id] = (await save([{ kind: 'typedReading', id: edited?.id, body }], done)) ?? [];
-      if (!id) return;
+      // A low gets its guidance in place of the toast, which would cover it.
+      const isLow = isFreshLow({ mgdl, atMs: instantOf(at) }, instantOf(momentNow()));
+      if (!(await save([{ kind: 'typedReading', id: edited?.id, body }], isLow ? undefined : done))) return;
       leave();
-      const alert = currentAlert(logbook, Date.now());
-      if (alert?.typedId === id && isLow(alert)) openDestination({ name: 'LowGuidance' });
+      if (isLow) openDestination({ name: 'LowGuidance' });
     }),
   );
 

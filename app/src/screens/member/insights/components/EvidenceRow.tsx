@@ -17,7 +17,7 @@ const FILLS = { gentle: 'bg-good', moderate: 'bg-muted', sharp: 'bg-caution' } a
 export const scaleFor = (all: readonly Evidence[]): number =>
   Math.max(SHORTEST_SCALE_MGDL, ...all.map(({ highestMgdl }) => highestMgdl));
 
-/** The range as a band, and the average as a dot on it. */
+/** The range as a band, and the average as a solid mark in it. */
 function RangeBar({ evidence, scaleMgdl }: { evidence: Evidence; scaleMgdl: number }): ReactNode {
   const percent = (mgdl: number): number => (100 * Math.max(0, mgdl)) / scaleMgdl;
   const fill = FILLS[riseLevel(evidence.meanMgdl)];
@@ -32,7 +32,7 @@ function RangeBar({ evidence, scaleMgdl }: { evidence: Evidence; scaleMgdl: numb
           }}
         />
         <View
-          className={cn('absolute -top-0.5 -ml-1.5 size-3 rounded-full', fill)}
+          className={cn('absolute -ml-1.5 h-2 w-3 rounded-full', fill)}
           style={{ left: `${percent(evidence.meanMgdl)}%` }}
         />
       </View>

@@ -36,7 +36,7 @@ const LOOKS: Record<Insight['rule'], { icon: LucideIcon; tone: 'accent' | 'good'
 
 /** One insight, as a button that opens what it is about. */
 export function InsightSummary({ insight }: { insight: Insight }): ReactNode {
-  const { title, plate, text, swap, compared = [], opens } = insightWords(insight, useProfile());
+  const { title, plate, figures, text, swap, compared = [], opens } = insightWords(insight, useProfile());
   const today = useToday();
   const { icon, tone } = LOOKS[insight.rule];
   const scaleMgdl = scaleFor(compared.map(({ evidence }) => evidence));
@@ -52,6 +52,18 @@ export function InsightSummary({ insight }: { insight: Insight }): ReactNode {
         </View>
         <Icon icon={ChevronRight} color="muted" />
       </View>
+      {figures && (
+        <View className="flex-row flex-wrap gap-2">
+          {figures.map(({ value, label }) => (
+            <View key={label} className="grow basis-[4.5rem] items-center rounded-2xl bg-default px-1.5 py-2">
+              <Copy className="font-bold text-xl">{value}</Copy>
+              <Copy variant="caption" className="text-center">
+                {label}
+              </Copy>
+            </View>
+          ))}
+        </View>
+      )}
       <View className="gap-1">
         {plate ? (
           <Copy variant="label" numberOfLines={2}>

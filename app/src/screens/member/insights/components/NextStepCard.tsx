@@ -23,7 +23,7 @@ export function NextStepCard(): ReactNode {
   const step = useCoaching(useLogbook(...STEP_KINDS), nextStep)?.result;
   if (!step) return null;
 
-  const { title, text, swap, action, opens, isReadOnce } = stepWords(step, profile);
+  const { title, text, action, opens, isReadOnce } = stepWords(step, profile);
   const take = async (): Promise<void> => {
     openDestination(opens);
     if (isReadOnce) await save([dismissal(step, momentNow())]);
@@ -51,7 +51,7 @@ export function NextStepCard(): ReactNode {
           {text}
         </Copy>
       </View>
-      {swap && <SwapNote swap={swap} />}
+      {step.rule === 'trySwap' && <SwapNote swap={step.swap} />}
       {step.rule === 'meterCheck' && !step.isDue ? (
         <MeterReminderButton mealId={step.meal.id} />
       ) : (

@@ -1,4 +1,9 @@
-import { EVIDENCE_DAYS, riseLevel, type MealEvidence } from '@metabolic/core/insights/evidence';
+import {
+  EVIDENCE_DAYS,
+  riseLevel,
+  type MealEvidence,
+  type RiseLevel,
+} from '@metabolic/core/insights/evidence';
 import { dayOf } from '@metabolic/core/time/moment';
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
@@ -32,8 +37,8 @@ export function YourFoodsList(): ReactNode {
   const { foods, nearlyKnown, gentlestMeals, sharpestMeals } = useYourFoods();
   const scaleMgdl = scaleFor([...foods, ...gentlestMeals, ...sharpestMeals]);
 
-  const foodRows = (level: ReturnType<typeof riseLevel>): ReactNode[] =>
-    foods
+  const foodRows = (level: RiseLevel): ReactNode[] =>
+    (level === 'sharp' ? [...foods].reverse() : foods)
       .filter(({ meanMgdl }) => riseLevel(meanMgdl) === level)
       .map(({ portion: { food, grams }, ...evidence }) => (
         <EvidenceRow

@@ -6,14 +6,13 @@ import { clockAt } from '@/lib/alerts/wording';
 import { evidenceWords } from '@/lib/format/evidence';
 import { formatReadingWithUnit } from '@/lib/format/glucose';
 import { formatGlucose } from '@/lib/format/number';
-import { formatClock, formatDate } from '@/lib/format/time';
+import { formatClock } from '@/lib/format/time';
 import type { Destination } from '@/lib/notifier/notifier.types';
-import { swapLine } from './parts';
+import { shortDate } from './parts';
 
 export interface StepWords {
   title: string;
   text: string;
-  swap?: string;
   action: string;
   opens: Destination;
   /** Nothing gets logged by taking it, so taking it is what puts it away. */
@@ -76,7 +75,7 @@ export function stepWords(step: Step, { goal, glucoseUnit: unit }: Profile): Ste
       };
     case 'weighIn':
       return {
-        ...t('steps.weighIn', { day: formatDate(step.lastDay), returnObjects: true }),
+        ...t('steps.weighIn', { day: shortDate(step.lastDay), returnObjects: true }),
         opens: { name: 'Vitals' },
       };
     case 'trySwap': {
@@ -86,7 +85,6 @@ export function stepWords(step: Step, { goal, glucoseUnit: unit }: Profile): Ste
         text: step.evidence
           ? t('steps.trySwap.measured', { food: food.name, ...evidenceWords(step.evidence, unit) })
           : t('steps.trySwap.frequent', { food: food.name, count: step.meals }),
-        swap: swapLine(step.swap),
         action: t('steps.trySwap.action'),
         opens: { name: 'FoodPage', params: { foodId: food.id, grams } },
         isReadOnce: true,
