@@ -6,7 +6,10 @@ import { centre } from './support/notificationCentre';
 import { goTo, renderMember } from './support/renderApp';
 
 const minutesAgo = (minutes) => momentAt(Date.now() - minutes * 60_000, deviceZone);
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+async function press(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
 
 test('a typed low notifies and shows its guidance, and a correction takes both back', async () => {
   const store = await renderMember();

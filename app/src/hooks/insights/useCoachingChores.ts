@@ -16,11 +16,14 @@ function useMeterReminder(): void {
   const check = open?.meal.id === mealId ? open : undefined;
   const [mealType, dueMs] = [check?.meal.mealType, check?.dueMs];
   useEffect(() => {
-    const isWanted = mealType && dueMs;
+    let isCurrent = true;
     // Cancelled first, since a time that has moved into the past schedules nothing to replace the old one.
     cancelMeterReminder()
-      .then(() => (isWanted ? scheduleMeterReminder(mealType, dueMs) : undefined))
+      .then(() => (isCurrent && mealType && dueMs ? scheduleMeterReminder(mealType, dueMs) : undefined))
       .catch(() => {});
+    return () => {
+      isCurrent = false;
+    };
   }, [mealType, dueMs]);
 }
 

@@ -22,7 +22,7 @@ function notificationOf(alert: AlertReading, unit: GlucoseUnit): LocalNotificati
     title,
     body: [`${reading}.`, care, emergency, t('alerts.notAnAlarm')].join(' '),
     opens: { name: 'Tabs', params: { screen: 'Glucose', params: { view: 'day' } } },
-    subject: { alertKind: alert.kind, typedId: alert.typedId },
+    subject: alert.typedId && { alertKind: alert.kind, typedId: alert.typedId },
   };
 }
 

@@ -17,7 +17,6 @@ export const alerts = {
   recheck: 'Add a new reading',
   correct: 'Edit reading',
   notificationsOff: 'Notifications are off, so lows and highs show only while the app is open.',
-  turnOn: 'Turn on notifications',
 } as const;
 
 export const evidence = {

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { Copy } from '@/components/Copy';
+import { NotificationWarning } from '@/components/NotificationWarning';
 import { Panel } from '@/components/Panel';
 import { ButtonRow, PillButton } from '@/components/PillButton';
 import { Row } from '@/components/Row';
@@ -17,7 +18,6 @@ import { formatNumber } from '@/lib/format/number';
 import { formatSchedule } from '@/lib/format/schedule';
 import { formatMinutes } from '@/lib/format/time';
 import type { ScreenProps } from '@/navigation/params';
-import { NotificationWarning } from '../reminders/NotificationWarning';
 import { ExerciseHistory } from './ExerciseHistory';
 
 const TOTALS = [

@@ -2,10 +2,10 @@ import { sleepReminderTime } from '@metabolic/core/schedule/plans';
 import { VITAL_KINDS } from '@metabolic/core/schemas/wellbeing';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
+import { NotificationWarning } from '@/components/NotificationWarning';
 import { Segments } from '@/components/fields/Choices';
 import { useLogbook } from '@/hooks/useLogbook';
 import type { ScreenProps } from '@/navigation/params';
-import { NotificationWarning } from '../reminders/NotificationWarning';
 import { SleepReminder } from '../reminders/SleepReminder';
 import { LogPage } from './LogPage';
 

@@ -5,6 +5,7 @@ import Pill from 'lucide-react-native/icons/pill';
 import { useState, type ReactNode } from 'react';
 import { Copy } from '@/components/Copy';
 import { EmptyState } from '@/components/EmptyState';
+import { NotificationWarning } from '@/components/NotificationWarning';
 import { Segments } from '@/components/fields/Choices';
 import { Panel } from '@/components/Panel';
 import { PillButton } from '@/components/PillButton';
@@ -15,7 +16,6 @@ import { PageLayout } from '@/layouts/Page.layout';
 import { formatDose, formatSchedule } from '@/lib/format/schedule';
 import type { ScreenProps } from '@/navigation/params';
 import { ScheduleRow } from '../../today/components/ScheduleRow';
-import { NotificationWarning } from '../reminders/NotificationWarning';
 import { DoseHistory } from './DoseHistory';
 import { useDoseLine } from './useDoseLine';
 

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { Copy } from '@/components/Copy';
+import { NotificationWarning } from '@/components/NotificationWarning';
 import { SwitchRow } from '@/components/fields/SwitchRow';
 import { Panel } from '@/components/Panel';
 import { useLogbook } from '@/hooks/useLogbook';
@@ -13,7 +14,6 @@ import { useSave } from '@/hooks/useSave';
 import { useNow, useZone } from '@/hooks/useTime';
 import { PageLayout } from '@/layouts/Page.layout';
 import { formatSchedule } from '@/lib/format/schedule';
-import { NotificationWarning } from './NotificationWarning';
 import { SleepReminder } from './SleepReminder';
 
 interface SwitchesProps {

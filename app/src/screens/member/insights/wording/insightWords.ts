@@ -97,7 +97,7 @@ function weightWords(finding: WeightFinding, units: UnitSystem): InsightWords {
       !caution && course === 'further' && t('insights.weight.further'),
       course === 'reached' && t('insights.weight.newGoal'),
     ),
-    opens: { name: 'Vitals' },
+    opens: { name: 'Vitals', params: { kind: 'weight' } },
   };
 }
 

@@ -76,7 +76,7 @@ export function stepWords(step: Step, { goal, glucoseUnit: unit }: Profile): Ste
     case 'weighIn':
       return {
         ...t('steps.weighIn', { day: shortDate(step.lastDay), returnObjects: true }),
-        opens: { name: 'Vitals' },
+        opens: { name: 'WellbeingEntry', params: { kind: 'weight' } },
       };
     case 'trySwap': {
       const { food, grams } = step.swap.from;

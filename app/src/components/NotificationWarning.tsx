@@ -1,12 +1,12 @@
 import { t } from 'i18next';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactNode } from 'react';
-import { Banner } from '@/components/Banner';
 import { useNotificationAccess } from '@/hooks/useNotificationAccess';
 import { openSystemSettings } from '@/lib/systemSettings';
+import { Banner } from './Banner';
 
-/** Nothing, while reminders can show. */
-export function NotificationWarning(): ReactNode {
+/** Nothing, while notifications can show. `text` says what is lost, where that is not the reminders. */
+export function NotificationWarning({ text }: { text?: string }): ReactNode {
   const { status, request } = useNotificationAccess();
   if (status === 'granted') return null;
   const words = {
@@ -19,5 +19,5 @@ export function NotificationWarning(): ReactNode {
       : { text: t('reminders.deniedInBrowser') },
     unavailable: { text: t('reminders.unavailable') },
   };
-  return <Banner tone="caution" icon={BellOff} {...words[status]} />;
+  return <Banner tone="caution" icon={BellOff} {...words[status]} {...(text && { text })} />;
 }
