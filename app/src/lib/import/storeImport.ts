@@ -8,7 +8,8 @@ import { t } from 'i18next';
 import { momentNow } from '../clock';
 import { saveFromDevice, type Recipient } from '../sensor/deviceWork';
 
-const DAYS_A_WRITE = 45;
+/** Every write has the open screens work their figures out again, so a usual 90-day export takes just one. */
+const DAYS_A_WRITE = 120;
 
 /** Resolves to the number of new readings. If it is cut short, importing the file again adds the rest. */
 export async function storeImport(
