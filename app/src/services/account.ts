@@ -6,8 +6,9 @@ import {
   type Account,
   type SignedIn,
 } from '@metabolic/core/schemas/account';
-import { appointmentSchema, messageSchema, type Message } from '@metabolic/core/schemas/coaching';
+import type { Message } from '@metabolic/core/schemas/coaching';
 import { ApiFailure, createApi, type Api } from './api';
+import { fetchAppointments, fetchMessages } from './coaching';
 
 export const requestCode = async (phone: string): Promise<{ expiresInSec: number }> =>
   codeSentSchema.parse((await createApi().post('/auth/code', { phone })).data);
@@ -31,12 +32,9 @@ export async function fetchCoachingHistory(api: Api, userId: string): Promise<Co
   const messages: Message[] = [];
   // Pages come newest first, and a thread's first message is number 1.
   while (messages[0]?.number !== 1) {
-    const { data } = await api.get(`/members/${userId}/messages`, {
-      params: { before: messages[0]?.number },
-    });
-    const page = messageSchema.array().parse(data);
-    if (page.length === 0) break;
+    const page = await fetchMessages(api, userId, messages[0]?.number);
+    if (!page?.length) break;
     messages.unshift(...page);
   }
-  return { messages, appointments: appointmentSchema.array().parse((await api.get('/appointments')).data) };
+  return { messages, appointments: await fetchAppointments(api) };
 }
