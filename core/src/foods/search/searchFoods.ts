@@ -27,8 +27,8 @@ export interface SearchOutcome {
 const ATTEMPTS = ['asTyped', 'doubting', 'near'] as const;
 
 function matchesIn(index: FoodIndex, words: string[], attempt: (typeof ATTEMPTS)[number]): Match[] {
-  // USDA's long names hold a part of almost any query.
-  if (attempt === 'near' && index.tier === 'further') return [];
+  // USDA's long names hold almost any first letter, and a part of almost any query.
+  if (index.tier === 'further' && (attempt === 'near' || words.join('').length === 1)) return [];
   const readings = readingsOf(words, index);
   return (attempt === 'near' ? readings.slice(0, 1) : readings).flatMap((reading, at) => {
     const lookedUp = reading.map((word) => ({
