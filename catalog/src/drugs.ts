@@ -1,4 +1,4 @@
-import { findByName } from '@metabolic/core/medications/findByName';
+import { findByName } from '@metabolic/core/lookup/findByName';
 import type { Drug } from '@metabolic/core/schemas/medication';
 
 const MOST_FOUND = 20;

@@ -15,11 +15,12 @@ async function handleAnswer({ action, opens, subject, shownAtMs }: NotificationA
   if (!workspace) return;
   if (action === 'open') return awaitedDestination.set(opens);
 
-  const { ids } = await workspace.store.save((logbook) =>
-    (dosesAskedBy(logbook, subject, shownAtMs) ?? []).flatMap((dose) => markDose(dose, action, momentNow())),
-  );
-  // Too late to mark, or marked already: the screen shows how things stand.
-  if (ids.length === 0) awaitedDestination.set(opens);
+  await workspace.store.save((logbook) => {
+    const asked = dosesAskedBy(logbook, subject, shownAtMs) ?? [];
+    // Too late to mark: the screen shows how things stand.
+    if (asked.some(({ isEditable }) => !isEditable)) awaitedDestination.set(opens);
+    return asked.flatMap((dose) => markDose(dose, action, momentNow()));
+  });
   await refreshReminders(workspace);
   // Offline, the mark waits in the queue.
   await workspace.syncer.once().catch(() => {});

@@ -1,26 +1,32 @@
 import { activities } from '@metabolic/catalog/activities';
-import { findByName } from '@metabolic/core/medications/findByName';
+import { findByName } from '@metabolic/core/lookup/findByName';
 import { daysEnding } from '@metabolic/core/time/day';
+import { cn } from 'heroui-native/utils';
 import { t } from 'i18next';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
+import { Copy } from '@/components/Copy';
 import { ChipChoice } from '@/components/fields/Choices';
+import { FieldFrame, useFieldBox } from '@/components/fields/FieldFrame';
 import { TextBox, type FormBinding } from '@/components/fields/TextBox';
 import { Icon } from '@/components/Icon';
 import { PillButton } from '@/components/PillButton';
 import { useLogbook } from '@/hooks/useLogbook';
 import { useToday } from '@/hooks/useTime';
 
-const SHORTLIST_LENGTH = 5;
+const SHORTLIST_LENGTH = 6;
 const RECENT_DAYS = 30;
 
 /** Offers the member's recent activities, then the commonest. The rest are found by search or listed in full. */
-export function ActivityField<Values extends FieldValues, Output>(
-  binding: FormBinding<Values, Output, string>,
-): ReactNode {
+export function ActivityField<Values extends FieldValues, Output>({
+  onChosen,
+  ...binding
+}: FormBinding<Values, Output, string> & { onChosen: () => void }): ReactNode {
   const { field, fieldState } = useController(binding);
+  const [isChanging, setIsChanging] = useState(false);
+  const box = useFieldBox();
   const [query, setQuery] = useState('');
   const [showsAll, setShowsAll] = useState(false);
   const all = activities().map(({ name }) => name);
@@ -44,6 +50,28 @@ export function ActivityField<Values extends FieldValues, Output>(
     field.onChange(name);
     setQuery('');
     setShowsAll(false);
+    setIsChanging(false);
+    onChosen();
+  }
+
+  // Folded away once chosen, which keeps the minutes in view above the keyboard.
+  if (field.value && !isChanging) {
+    return (
+      <FieldFrame label={t('exercise.activity')}>
+        <View className={cn(box, 'flex-wrap justify-between gap-0')}>
+          <Copy variant="strong" className="shrink">
+            {field.value}
+          </Copy>
+          <PillButton
+            variant="link"
+            className="-mr-2"
+            label={t('exercise.change')}
+            aria-label={t('exercise.changeSpoken')}
+            onPress={() => setIsChanging(true)}
+          />
+        </View>
+      </FieldFrame>
+    );
   }
 
   return (

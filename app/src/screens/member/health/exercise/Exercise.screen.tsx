@@ -53,12 +53,12 @@ export function ExerciseScreen({ navigation }: ScreenProps<'Exercise'>): ReactNo
       <PillButton
         variant="secondary"
         label={t('exercise.schedule')}
-        className="grow basis-32"
+        className="grow basis-[8rem]"
         onPress={() => navigation.navigate('ExercisePlan')}
       />
       <PillButton
         label={t('exercise.add')}
-        className="grow basis-32 px-3"
+        className="grow basis-[8rem] px-3"
         onPress={() => navigation.navigate('ExerciseEntry')}
       />
     </ButtonRow>

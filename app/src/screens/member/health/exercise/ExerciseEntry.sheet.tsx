@@ -31,7 +31,7 @@ function EntryForm({ navigation, route: { params } }: ScreenProps<'ExerciseEntry
   const [plan] = useState(() => logbook.get('exercisePlan', params?.planId ?? ''));
   const { shape, defaults } = sessionForm(held ?? plan);
   // Until a start is chosen, the session has just finished.
-  const { control, formState, handleSubmit } = useSchemaForm(
+  const { control, formState, handleSubmit, setFocus } = useSchemaForm(
     z.object({ ...shape, start: pastMomentInput().nullable() }),
     {
       ...defaults,
@@ -64,7 +64,7 @@ function EntryForm({ navigation, route: { params } }: ScreenProps<'ExerciseEntry
         />
       }
     >
-      <ActivityField control={control} name="activity" />
+      <ActivityField control={control} name="activity" onChosen={() => setFocus('minutes')} />
       <View className="flex-row flex-wrap gap-3">
         <FormNumber
           control={control}

@@ -22,7 +22,7 @@ export function ExercisePlanSheet({ route: { params } }: ScreenProps<'ExercisePl
   const logbook = useLogbook('exercisePlan');
   const [held] = useState(() => logbook.get('exercisePlan', params?.id ?? ''));
   const { shape, defaults } = sessionForm(held);
-  const { control, formState, handleSubmit } = useSchemaForm(
+  const { control, formState, handleSubmit, setFocus } = useSchemaForm(
     z.object({ ...shape, time: z.string(), weekdays: repeatInput() }),
     {
       ...defaults,
@@ -49,7 +49,7 @@ export function ExercisePlanSheet({ route: { params } }: ScreenProps<'ExercisePl
         />
       }
     >
-      <ActivityField control={control} name="activity" />
+      <ActivityField control={control} name="activity" onChosen={() => setFocus('minutes')} />
       <View className="flex-row flex-wrap gap-3">
         <FormNumber
           control={control}

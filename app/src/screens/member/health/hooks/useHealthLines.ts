@@ -12,7 +12,6 @@ import Moon from 'lucide-react-native/icons/moon';
 import { useLogbook } from '@/hooks/useLogbook';
 import { useSave } from '@/hooks/useSave';
 import { useNow, useZone } from '@/hooks/useTime';
-import { deviceZone } from '@/lib/clock';
 import { formatNumber } from '@/lib/format/number';
 import { formatMinutes } from '@/lib/format/time';
 import type { ScheduleLine } from '../../today/components/ScheduleRow';
@@ -22,9 +21,11 @@ function useExerciseLines(today: Day): ScheduleLine[] {
   const navigation = useNavigation();
   const logbook = useLogbook('exercise', 'exercisePlan', 'weight');
   const save = useSave();
+  const nowMs = useNow();
+  const zone = useZone();
 
   async function logPlan(plan: Entry<'exercisePlan'>): Promise<void> {
-    const body = exerciseFrom(logbook, plannedSession(plan, Date.now(), deviceZone));
+    const body = exerciseFrom(logbook, plannedSession(plan, nowMs, zone));
     if (body) await save([{ kind: 'exercise', body }], t('exercise.logged', { activity: plan.activity }));
     else navigation.navigate('ExerciseEntry', { planId: plan.id });
   }

@@ -1,6 +1,6 @@
 import type { WellbeingKind } from '@metabolic/core/schemas/wellbeing';
 import type { Entry } from '@metabolic/core/sync/kinds';
-import { utcDay } from '@metabolic/core/time/day';
+import { daysBetween, utcDay } from '@metabolic/core/time/day';
 import { cn } from 'heroui-native/utils';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
@@ -18,6 +18,9 @@ const LINES = [
   { color: 'muted', swatch: 'bg-muted' },
 ] as const;
 
+/** An entry from long before would squeeze the recent ones into a corner. */
+const CHARTED_DAYS = 365;
+
 /** The latest entry above the chart of `entries`, which are newest first. */
 export function LogTrend({
   kind,
@@ -29,12 +32,14 @@ export function LogTrend({
   const { units } = useProfile();
   const today = useToday();
   const { text, plotted, levels, lines } = shapeOf(kind);
-  const [last, first] = [entries[0], entries.at(-1)];
-  if (!last || !first) return null;
+  const [last] = entries;
+  if (!last) return null;
+  const charted = entries.filter((entry) => daysBetween(dayLogged(entry), dayLogged(last)) < CHARTED_DAYS);
+  const first = charted.at(-1) ?? last;
 
   const series = plotted(last, units).map((_, line) => ({
     color: LINES[line]?.color,
-    points: entries
+    points: charted
       .map((entry) => ({ x: wallMsOf(entry), y: plotted(entry, units)[line] ?? 0 }))
       .sort((one, other) => one.x - other.x),
   }));
@@ -45,7 +50,7 @@ export function LogTrend({
     last: text(last, units),
     to: formatDate(dayLogged(last)),
   });
-  const pattern = dayLogged(first).slice(0, 4) === dayLogged(last).slice(0, 4) ? 'd MMM' : 'd MMM yy';
+  const pattern = dayLogged(first).slice(0, 4) === dayLogged(last).slice(0, 4) ? 'd MMM' : 'MMM yyyy';
 
   return (
     <Panel>

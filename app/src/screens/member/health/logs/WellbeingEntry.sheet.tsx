@@ -1,8 +1,9 @@
 import type { WellbeingKind } from '@metabolic/core/schemas/wellbeing';
 import type { Change } from '@metabolic/core/sync/logbook';
 import { t } from 'i18next';
-import { useState, type ReactNode } from 'react';
-import { Controller, type Control } from 'react-hook-form';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Controller, useWatch, type Control } from 'react-hook-form';
+import { View } from 'react-native';
 import { FormNumber, FormText } from '@/components/fields/TextBox';
 import { FormMoment, PickerField } from '@/components/fields/TimeFields';
 import { useLogbook, useProfile } from '@/hooks/useLogbook';
@@ -64,11 +65,17 @@ function EntryForm<K extends WellbeingKind>({ kind, id }: { kind: K; id?: string
   const [fields] = useState(() =>
     LOG_FIELDS[kind](id === undefined ? undefined : logbook.get(kind, id), units),
   );
-  const { control, formState, handleSubmit } = useSchemaForm(
+  const { control, formState, handleSubmit, trigger } = useSchemaForm(
     logSchema(kind, fields),
     Object.fromEntries(fields.map(({ name, initial }) => [name, initial])),
   );
   const { finish, deleter } = useEditor(formState.isDirty);
+  // A rule can span two fields, so after a refused save each change checks them all.
+  const values = useWatch({ control });
+  const { isSubmitted } = formState;
+  useEffect(() => {
+    if (isSubmitted) void trigger();
+  }, [values, isSubmitted, trigger]);
   const log: WellbeingKind = kind;
   const title = t(`wellbeing.${log}.title`);
   // The store checks the body against its kind's schema.
@@ -80,9 +87,13 @@ function EntryForm<K extends WellbeingKind>({ kind, id }: { kind: K; id?: string
       dirty={formState.isDirty}
       footer={<SaveOrDelete onSave={onSave} onDelete={deleter(kind, id, t('health.deleted', { title }))} />}
     >
-      {fields.map((field, index) => (
-        <Field key={field.name} field={field} control={control} autoFocus={index === 0 && id === undefined} />
-      ))}
+      <View className="flex-row flex-wrap gap-x-3 gap-y-4">
+        {fields.map((field, index) => (
+          <View key={field.name} className={field.type === 'number' ? 'shrink grow basis-[8rem]' : 'w-full'}>
+            <Field field={field} control={control} autoFocus={index === 0 && id === undefined} />
+          </View>
+        ))}
+      </View>
     </SheetLayout>
   );
 }

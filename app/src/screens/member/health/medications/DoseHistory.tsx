@@ -18,7 +18,9 @@ const DAYS_A_PAGE = 7;
 
 export function DoseHistory(): ReactNode {
   const logbook = useLogbook('medication', 'dose');
-  const [nowMs, zone, today] = [useNow(), useZone(), useToday()];
+  const nowMs = useNow();
+  const zone = useZone();
+  const today = useToday();
   const lineOf = useDoseLine();
   const { items, more } = usePaged(
     useCallback(() => doseHistory(logbook, nowMs, zone), [logbook, nowMs, zone]),

@@ -51,7 +51,6 @@ export function MedicationEditorScreen({ route: { params } }: ScreenProps<'Medic
       <FormChoice
         control={control}
         name="unit"
-        asChips
         label={t('medications.unit')}
         options={DOSE_UNITS.map((value) => ({ value, label: formatDoseUnit(value) }))}
       />

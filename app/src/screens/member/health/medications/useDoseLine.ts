@@ -1,10 +1,12 @@
 import { markDose, type DoseMark, type ScheduledDose } from '@metabolic/core/medications/doses';
-import { clockOf } from '@metabolic/core/time/moment';
+import { HOUR_MS } from '@metabolic/core/time/duration';
+import { clockOf, instantOf } from '@metabolic/core/time/moment';
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import Pill from 'lucide-react-native/icons/pill';
 import type { Tint } from '@/components/Tag';
 import { useSave } from '@/hooks/useSave';
+import { useNow } from '@/hooks/useTime';
 import { momentNow } from '@/lib/clock';
 import { formatDose } from '@/lib/format/schedule';
 import { formatClock } from '@/lib/format/time';
@@ -21,6 +23,7 @@ export const doseStatus = ({ status }: ScheduledDose): { label: string; tone: Ti
 export function useDoseLine(): (dose: ScheduledDose) => ScheduleLine {
   const navigation = useNavigation();
   const save = useSave();
+  const nowMs = useNow();
   return (dose) => {
     const { medicationId, name, day, time, status, marking } = dose;
     const named = { name, clock: formatClock(time) };
@@ -30,18 +33,23 @@ export function useDoseLine(): (dose: ScheduledDose) => ScheduleLine {
       status === 'taken' &&
       marking &&
       t('medications.takenAt', { clock: formatClock(clockOf(marking.actedAt)) });
-    const actions = [
-      {
-        label: t('notifications.taken'),
-        spoken: t('medications.takenSpoken', named),
-        onPress: mark('taken'),
-      },
-      {
-        label: t('notifications.skip'),
-        spoken: t('medications.skipSpoken', named),
-        onPress: mark('skipped'),
-      },
-    ];
+    const open = (): void => navigation.navigate('Dose', { medicationId, day, time });
+    // A later dose is marked in its sheet, so that a stray tap cannot take tonight's in place of this morning's.
+    const actions =
+      instantOf(dose.scheduledAt) - nowMs > HOUR_MS
+        ? [{ label: t('medications.mark'), spoken: t('medications.markSpoken', named), onPress: open }]
+        : [
+            {
+              label: t('notifications.taken'),
+              spoken: t('medications.takenSpoken', named),
+              onPress: mark('taken'),
+            },
+            {
+              label: t('notifications.skip'),
+              spoken: t('medications.skipSpoken', named),
+              onPress: mark('skipped'),
+            },
+          ];
     return {
       key: `dose ${medicationId} ${time}`,
       time,
@@ -49,8 +57,9 @@ export function useDoseLine(): (dose: ScheduledDose) => ScheduleLine {
       title: name,
       detail: [formatDose(dose), takenAt].filter(Boolean).join(' · '),
       done: status === 'taken',
-      onPress: () => navigation.navigate('Dose', { medicationId, day, time }),
-      ...(status === 'pending' ? { actions } : { status: doseStatus(dose) }),
+      status: status === 'missed' || status === 'skipped' ? doseStatus(dose) : undefined,
+      onPress: open,
+      actions: status === 'pending' ? actions : undefined,
     };
   };
 }

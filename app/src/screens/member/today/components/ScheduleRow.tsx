@@ -1,4 +1,5 @@
 import type { ClockTime } from '@metabolic/core/time/moment';
+import { cn } from 'heroui-native/utils';
 import { t } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
@@ -31,6 +32,16 @@ export interface ScheduleLine {
 export function ScheduleRow({ line, isNext }: { line: ScheduleLine; isNext: boolean }): ReactNode {
   const { time, icon, title, detail, done, status, onPress, actions = [] } = line;
   const clock = formatClock(time);
+  const buttons = actions.map((action, index) => (
+    <PillButton
+      key={action.label}
+      label={action.label}
+      aria-label={action.spoken}
+      onPress={action.onPress}
+      variant={isNext && index === 0 ? 'primary' : 'secondary'}
+      className={cn('min-h-11 px-4', actions.length > 1 && 'grow')}
+    />
+  ));
   return (
     <View testID="schedule-line" className="flex-row flex-wrap items-center justify-end gap-2">
       <Tap onPress={onPress} className="shrink grow basis-[10rem] flex-row items-center gap-3">
@@ -42,9 +53,12 @@ export function ScheduleRow({ line, isNext }: { line: ScheduleLine; isNext: bool
           <IconDisc icon={icon} />
         )}
         <View className="flex-1">
-          <Copy variant="overline" tone={isNext ? 'accent' : 'muted'}>
-            {done ? t('today.doneAt', { clock }) : isNext ? t('today.nextAt', { clock }) : clock}
-          </Copy>
+          <View className="flex-row flex-wrap items-center gap-x-2">
+            <Copy variant="overline" tone={isNext ? 'accent' : 'muted'} className="shrink">
+              {done ? t('today.doneAt', { clock }) : isNext ? t('today.nextAt', { clock }) : clock}
+            </Copy>
+            {status && <Tag {...status} />}
+          </View>
           <Copy variant="strong">{title}</Copy>
           {detail ? (
             <Copy variant="caption" numberOfLines={2}>
@@ -52,18 +66,13 @@ export function ScheduleRow({ line, isNext }: { line: ScheduleLine; isNext: bool
             </Copy>
           ) : null}
         </View>
-        {status && <Tag {...status} />}
       </Tap>
-      {actions.map((action, index) => (
-        <PillButton
-          key={action.label}
-          label={action.label}
-          aria-label={action.spoken}
-          onPress={action.onPress}
-          variant={isNext && index === 0 ? 'primary' : 'secondary'}
-          className="min-h-11 px-4"
-        />
-      ))}
+      {/* Two buttons would leave a long name no room, so they go under it. */}
+      {actions.length > 1 ? (
+        <View className="w-full flex-row flex-wrap gap-2 pb-1 pl-13">{buttons}</View>
+      ) : (
+        buttons
+      )}
     </View>
   );
 }

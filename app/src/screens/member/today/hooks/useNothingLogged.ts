@@ -12,6 +12,7 @@ const LOGS = [
   'weight',
   'bloodPressure',
   'pulse',
+  'dose',
 ] as const;
 
 export function useNothingLogged(): boolean {
