@@ -19,3 +19,10 @@ test('limits are named in the member’s units, and both figures named are accep
   expect(problem(input, '55.1')).toBe('Enter 55.2 to 771.6 lb.');
   expect([problem(input, '55.2'), problem(input, '771.6')]).toEqual([undefined, undefined]);
 });
+
+test('a figure in the thousands is never taken as a small decimal where the field runs to thousands', () => {
+  const grams = numberInput({ bounds: { min: 1, max: 2000 }, unit: 'g', decimals: 1 });
+  for (const typed of ['2,001', '2.500', '1,500']) expect(problem(grams, typed)).toMatch(/two ways/);
+  expect(grams.schema.parse('2,5')).toBe(2.5);
+  expect(numberInput(weightRule('metric')).schema.parse('82,500')).toBe(82.5);
+});

@@ -33,6 +33,9 @@ export function numberInput(rule: NumberRule, stored?: number): NumberInput {
   const { bounds, unit, decimals = 0, whole = false, toShown = same, toStored = same } = rule;
   const text = stored === undefined ? '' : formatForInput(toShown(stored), decimals);
   const fits = (shown: number): boolean => toStored(shown) >= bounds.min && toStored(shown) <= bounds.max;
+  // Where figures run to thousands, `2,500` is more likely too much than two and a half.
+  const mayBeMeant = (shown: number): boolean =>
+    (fits(shown) && (!whole || Number.isInteger(shown))) || Math.min(shown, toShown(bounds.max)) >= 1000;
 
   function read(typed: string, context: z.RefinementCtx): number {
     const refuse = (message: string): never => {
@@ -40,7 +43,7 @@ export function numberInput(rule: NumberRule, stored?: number): NumberInput {
       return z.NEVER;
     };
     if (stored !== undefined && typed.trim() === text) return stored;
-    const number = readTypedNumber(typed, (shown) => fits(shown) && (!whole || Number.isInteger(shown)));
+    const number = readTypedNumber(typed, mayBeMeant);
     if ('problem' in number) return refuse(t(`fields.${number.problem}`));
     if (!fits(number.value)) {
       // Rounded inwards, so that both limits named are accepted.

@@ -1,7 +1,7 @@
 import { snapshotOf } from '@metabolic/core/foods/snapshot';
 import type { MealPart } from '@metabolic/core/schemas/meal';
 import { t } from 'i18next';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { FoodFinder } from '@/components/food/FoodFinder';
 import { PillButton } from '@/components/PillButton';
@@ -43,6 +43,14 @@ interface ComposerProps {
   removal?: { label: string; run: () => Promise<unknown> };
 }
 
+/** Hidden, not closed, so that going back finds the same results; and not redrawn while a portion is typed. */
+const Underneath = memo(
+  function Underneath({ hidden, children }: { hidden: boolean; children: ReactNode }): ReactNode {
+    return <View className={hidden ? 'hidden' : 'flex-1'}>{children}</View>;
+  },
+  (before, after) => before.hidden && after.hidden,
+);
+
 /** Puts a meal together, logged or planned: search, a food's portion, and a review of the plate. */
 export function Composer(props: ComposerProps): ReactNode {
   const { header, parts, firstStep, details, removal } = props;
@@ -74,8 +82,7 @@ export function Composer(props: ComposerProps): ReactNode {
 
   return (
     <>
-      {/* Hidden, not closed, so that going back from a portion finds the same results. */}
-      <View className={portion ? 'hidden' : 'flex-1'}>
+      <Underneath hidden={Boolean(portion)}>
         <FullScreenLayout
           scroll={step === 'review'}
           header={<ComposerHeader {...header} onBack={toFirstStep} />}
@@ -107,7 +114,7 @@ export function Composer(props: ComposerProps): ReactNode {
             </>
           )}
         </FullScreenLayout>
-      </View>
+      </Underneath>
       {portion && (
         <PortionStep
           plate={plate}
