@@ -46,7 +46,11 @@ interface ComposerProps {
 /** Hidden, not closed, so that going back finds the same results; and not redrawn while a portion is typed. */
 const Underneath = memo(
   function Underneath({ hidden, children }: { hidden: boolean; children: ReactNode }): ReactNode {
-    return <View className={hidden ? 'hidden' : 'flex-1'}>{children}</View>;
+    return (
+      <View aria-hidden={hidden} className={hidden ? 'hidden' : 'flex-1'}>
+        {children}
+      </View>
+    );
   },
   (before, after) => before.hidden && after.hidden,
 );

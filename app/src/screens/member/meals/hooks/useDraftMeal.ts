@@ -14,7 +14,7 @@ import { useWorkspace } from '@/contexts/Workspace.context';
 import { useKnownFoods } from '@/hooks/foods/useKnownFoods';
 import { draftChange, mealDrafts } from '@/hooks/useMealDrafts';
 import { useSave } from '@/hooks/useSave';
-import { useNow, useToday } from '@/hooks/useTime';
+import { useMinute, useToday } from '@/hooks/useTime';
 import { deviceZone, momentNow } from '@/lib/clock';
 import type { RouteParams } from '@/navigation/params';
 
@@ -50,7 +50,7 @@ export function useDraftMeal({
   const { logbook } = useWorkspace().store;
   const save = useSave();
   const today = useToday();
-  const nowMs = useNow();
+  const nowMs = useMinute();
   const known = useKnownFoods();
 
   const fresh = (): Entered => ({ id: randomUUID(), chosen: request, items: [] });

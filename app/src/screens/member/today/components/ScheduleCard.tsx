@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { Copy } from '@/components/Copy';
 import { Panel } from '@/components/Panel';
 import { Row } from '@/components/Row';
-import { useNow, useZone } from '@/hooks/useTime';
+import { useMinute, useZone } from '@/hooks/useTime';
 import { useScheduleLines } from '../hooks/useScheduleLines';
 import { ScheduleRow } from './ScheduleRow';
 
@@ -16,7 +16,7 @@ const STILL_NEXT_MINUTES = 90;
 export function ScheduleCard(): ReactNode {
   const navigation = useNavigation();
   const lines = useScheduleLines();
-  const minute = minuteOfDay(clockOf(momentAt(useNow(), useZone())));
+  const minute = minuteOfDay(clockOf(momentAt(useMinute(), useZone())));
   const next = lines.find(
     ({ done, status, time }) => !done && !status && minuteOfDay(time) >= minute - STILL_NEXT_MINUTES,
   );
