@@ -274,6 +274,13 @@ describe('weight against target', () => {
     ]);
   });
 
+  test('gaining past the target, or a target set after years of gain, is not reaching it', async () => {
+    expect(await weighed({ 4: 72, 18: 76.5 })).toMatchObject([{ course: 'further', toGoKg: 2.5 }]);
+    expect(await weighed({ 4: 95, 18: 94 }, { targetWeightKg: 85 })).toMatchObject([
+      { course: 'closer', toGoKg: 9 },
+    ]);
+  });
+
   test('fast loss and underweight get a caution, and a glucose goal hears nothing of weight', async () => {
     expect(await weighed({ 4: 80, 18: 76 })).toMatchObject([{ caution: 'fast' }]);
     expect(await weighed({ 4: 60, 18: 59 })).toMatchObject([{ caution: 'underweight' }]);

@@ -11,6 +11,8 @@ const TREND_DAYS = 28;
 /** Over fewer days, a change is mostly water. */
 const MIN_DAYS_APART = 5;
 const STEADY_KG = 0.3;
+const ROUNDING_KG = 0.05;
+const NEAR_TARGET_KG = 1;
 const FAST_KG_A_WEEK = 1.5;
 /** The first week of a diet sheds water, however sound the diet is. */
 const MIN_DAYS_FOR_PACE = 14;
@@ -44,17 +46,20 @@ export function weightFinding(
   const since = comparable.find((other) => age(other) <= TREND_DAYS) ?? comparable.at(-1);
   if (!since) return undefined;
 
-  // The very first weight tells whether the target lies below or above.
-  const [start = since] = logbook.list('weight', daysEnding(logbook.days('weight')[0] ?? day, 1));
-  const direction = start.weightKg >= targetKg ? -1 : 1;
-  const toGo = ({ weightKg }: Entry<'weight'>): number => Math.max(0, direction * (targetKg - weightKg));
-  const isThere = (weight: Entry<'weight'>): boolean => toGo(weight) < 0.05;
-  const reached = isThere(entry) && !earlier.some(isThere);
+  // Going on past the target counts as being there on the way down, but not far past it on the way up.
+  const [start = since] = earlier;
+  const distance = ({ weightKg }: Entry<'weight'>): number => Math.abs(weightKg - targetKg);
+  const isThere = (weight: Entry<'weight'>): boolean =>
+    start.weightKg > targetKg
+      ? weight.weightKg < targetKg + ROUNDING_KG
+      : weight.weightKg > targetKg - ROUNDING_KG && distance(weight) <= NEAR_TARGET_KG;
+  const reached = isThere(entry) && !earlier.some(isThere) && distance(start) > NEAR_TARGET_KG;
   const isWeeksFirst = !earlier.some(({ at }) => dayOf(at) >= mondayOf(day));
   if (!reached && !isWeeksFirst) return undefined;
 
   const changeKg = entry.weightKg - since.weightKg;
-  const moving = Math.abs(changeKg) < STEADY_KG ? 'steady' : direction * changeKg > 0 ? 'closer' : 'further';
+  const moving =
+    Math.abs(changeKg) < STEADY_KG ? 'steady' : distance(entry) < distance(since) ? 'closer' : 'further';
   const isFast = age(since) >= MIN_DAYS_FOR_PACE && (-changeKg * 7) / age(since) > FAST_KG_A_WEEK;
   const isUnderweight = bmiOf(entry.weightKg, heightCm) < UNDERWEIGHT_BMI;
   return {
@@ -64,7 +69,7 @@ export function weightFinding(
     changeKg,
     course: reached ? 'reached' : isThere(entry) ? 'holding' : moving,
     targetKg,
-    toGoKg: toGo(entry),
+    toGoKg: distance(entry),
     caution: isUnderweight ? 'underweight' : isFast ? 'fast' : undefined,
   };
 }
