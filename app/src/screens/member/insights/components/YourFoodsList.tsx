@@ -91,7 +91,7 @@ export function YourFoodsList(): ReactNode {
           <Copy variant="overline" role="heading">
             {t('yourFoods.nearlyKnown')}
           </Copy>
-          <Copy variant="label">{partNames(nearlyKnown.map(({ portion }) => portion))}</Copy>
+          <Copy variant="label">{nearlyKnown.map(({ portion }) => portion.food.name).join(' · ')}</Copy>
           <Copy variant="caption">{t('yourFoods.nearlyKnownHelp')}</Copy>
         </Panel>
       )}
