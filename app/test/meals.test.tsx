@@ -3,7 +3,11 @@ import { navigationRef } from '@/lib/navigationRef';
 import { testFood, testMeal } from '../../core/test/support/records';
 import { goTo, renderMember } from './support/renderApp';
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+async function press(name) {
+  const target = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(target));
+}
+
 const ownFood = { kind: 'customFood', id: 'test-food', body: { ...testFood(), servings: [] } };
 
 test('a searched food is stored with its grams, and the back button steps out of its portion first', async () => {
