@@ -4,10 +4,14 @@ import { t } from 'i18next';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Copy } from '@/components/Copy';
 import { Segments } from '@/components/fields/Choices';
 import { IconButton } from '@/components/Icon';
+
+/** A screen's height over its text scale, under which the keyboard and the meal types leave no room for a result. */
+const ROOMY_HEIGHT = 600;
 
 export interface ComposerHeaderProps {
   title: string;
@@ -30,6 +34,8 @@ export function ComposerHeader({
   onBack,
 }: ComposerHeaderProps): ReactNode {
   const navigation = useNavigation();
+  const { height, fontScale } = useWindowDimensions();
+  const isCramped = useKeyboardState(({ isVisible }) => isVisible) && height / fontScale < ROOMY_HEIGHT;
   return (
     <View className="px-4">
       <View className="-mx-2 min-h-14 flex-row items-center gap-1 pt-1">
@@ -45,13 +51,15 @@ export function ComposerHeader({
           {time}
         </View>
       </View>
-      <Segments
-        label={t('composer.mealType')}
-        options={MEAL_TYPES.map((value) => ({ value, label: t(`mealTypes.${value}`) }))}
-        value={mealType}
-        onChange={onChangeType}
-      />
-      {hint}
+      {!isCramped && (
+        <Segments
+          label={t('composer.mealType')}
+          options={MEAL_TYPES.map((value) => ({ value, label: t(`mealTypes.${value}`) }))}
+          value={mealType}
+          onChange={onChangeType}
+        />
+      )}
+      {!isCramped && hint}
     </View>
   );
 }

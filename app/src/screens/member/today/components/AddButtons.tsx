@@ -18,6 +18,9 @@ const BUTTONS = [
   { name: 'more', icon: Ellipsis, route: 'MoreLogs' },
 ] as const;
 
+// In pairs, so that large text wraps them two by two.
+const PAIRS = [BUTTONS.slice(0, 2), BUTTONS.slice(2)];
+
 export function AddButtons(): ReactNode {
   const navigation = useNavigation();
   return (
@@ -33,20 +36,22 @@ export function AddButtons(): ReactNode {
         </View>
       )}
       <View className="flex-row flex-wrap gap-2">
-        {BUTTONS.map(({ name, icon, route }) => (
-          <Tap
-            key={name}
-            aria-label={t(`today.add.${name}.spoken`)}
-            onPress={() => navigation.navigate(route)}
-            className="min-w-16 grow items-center rounded-3xl bg-surface px-1 py-3"
-          >
-            <View className="min-w-14 items-center gap-1.5">
-              <IconDisc icon={icon} className="rounded-xl" />
-              <Copy variant="label" className="font-semibold text-[0.8125rem]">
-                {t(`today.add.${name}.label`)}
-              </Copy>
-            </View>
-          </Tap>
+        {PAIRS.map((pair, index) => (
+          <View key={index} className="grow basis-[8rem] flex-row gap-2">
+            {pair.map(({ name, icon, route }) => (
+              <Tap
+                key={name}
+                aria-label={t(`today.add.${name}.spoken`)}
+                onPress={() => navigation.navigate(route)}
+                className="flex-1 items-center gap-1.5 rounded-3xl bg-surface px-1 py-3"
+              >
+                <IconDisc icon={icon} className="rounded-xl" />
+                <Copy variant="label" className="font-semibold text-[0.8125rem]">
+                  {t(`today.add.${name}.label`)}
+                </Copy>
+              </Tap>
+            ))}
+          </View>
         ))}
       </View>
     </>
