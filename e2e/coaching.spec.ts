@@ -116,6 +116,40 @@ test('an unsent message survives a restart, and signing out warns of it', async 
   await expect(page.getByTestId('message')).toHaveCount(0);
 });
 
+test('a long thread opens at its end, and earlier messages come a page at a time', async ({
+  server,
+  openMember,
+}) => {
+  const { page, account } = await openMember();
+  const elsewhere = new WebSocket(`${server.url.replace('http', 'ws')}/ws`);
+  await new Promise((resolve) => (elsewhere.onopen = resolve));
+  elsewhere.send(JSON.stringify({ type: 'auth', token: account.token }));
+  for (let number = 1; number <= 55; number++) {
+    elsewhere.send(
+      JSON.stringify({ type: 'message.send', tempId: `${number}`, text: `Question ${number}?` }),
+    );
+  }
+  await openMessages(page);
+  await expect(bubble(page, 'Question 55?')).toBeInViewport();
+  elsewhere.close();
+
+  await page.reload();
+  await openMessages(page);
+  await expect(bubble(page, 'Question 55?')).toBeInViewport();
+  async function scrollUpTo(locator) {
+    await page.mouse.move(200, 400);
+    await expect(async () => {
+      await page.mouse.wheel(0, -5000);
+      await expect(locator).toBeInViewport({ timeout: 500 });
+    }).toPass();
+  }
+  await scrollUpTo(bubble(page, 'Question 6?'));
+  await expect(bubble(page, 'Question 5?')).toHaveCount(0);
+  await button(page, 'Earlier messages').click();
+  await scrollUpTo(bubble(page, 'Question 1?'));
+  await expect(button(page, 'Earlier messages')).toHaveCount(0);
+});
+
 test('acceptance 11: two members tap the same slot; one succeeds and the other sees "Slot just taken"', async ({
   server,
   openApp,
@@ -239,8 +273,8 @@ test("a coach sees a sharing member's logs as the member does, until the switch 
   await expectAccessible(coach);
 
   await openTab(page, 'Glucose');
-  await coach.getByRole('radio', { name: 'Glucose' }).click();
-  for (const each of [page, coach]) await button(each, 'Previous day').click();
+  await button(page, 'Previous day').click();
+  await button(coach, /^Low.*Yesterday, 06:00/).click();
   await expect(coach.getByTestId('day-chart')).toHaveText(await page.getByTestId('day-chart').textContent());
   await expect(coach.getByTestId('day-figures')).toHaveText(
     await page.getByTestId('day-figures').textContent(),

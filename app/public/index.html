@@ -30,6 +30,11 @@
       textarea {
         outline: none;
       }
+      /* As on a phone, a field of several lines grows with its text. */
+      textarea {
+        resize: none;
+        field-sizing: content;
+      }
     </style>
   </head>
   <body>

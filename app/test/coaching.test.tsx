@@ -1,10 +1,11 @@
 import { queuedMessages } from '@metabolic/core/coaching/thread';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { goTo, renderApp, renderMember } from './support/renderApp';
 
 async function write(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-  fireEvent.press(screen.getByRole('button', { name: 'Send' }));
+  const field = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(field, text));
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Send' })));
   await screen.findByText('Offline – will send');
 }
 

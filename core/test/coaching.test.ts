@@ -26,6 +26,12 @@ test.each([
   expect(concernsOf({ zoneName, lastLoggedDay: '2027-01-04', lows: [], highs: [] }, NOW)).toEqual(concerns);
 });
 
+test('quiet days tell nothing of the time before the shared days', () => {
+  expect(concernsOf({ lastLoggedDay: '2020-01-01', lows: [], highs: [] }, NOW)).toEqual([
+    { type: 'quiet', count: 28 },
+  ]);
+});
+
 test('a day counts as logged once, whatever was logged on it', async () => {
   const logbook = await logbookWith([
     typed('2027-01-02T08:00', 100),

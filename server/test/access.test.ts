@@ -56,6 +56,7 @@ const ROUTES = {
   'POST /sync': SIGNED_IN,
   'GET /foods': SIGNED_IN,
   'GET /foods/:id/alternatives': [401, 200, 404, 404],
+  'GET /drugs': SIGNED_IN,
   'GET /inbox': COACHES,
   'GET /members/:id': COACHES,
   'GET /members/:id/logs': COACHES,

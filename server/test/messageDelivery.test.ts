@@ -148,8 +148,9 @@ test("a device drops what the server no longer has: messages lost in a restore, 
   await desk.courier.catchUp(member.userId);
   expect(desk.texts(member.userId)).toEqual(['After the restore']);
 
+  await desk.courier.queue(member.userId, 'Too late');
   await member.delete('/me');
   desk.wake();
   await until(() => !desk.thread(member.userId));
-  expect(desk.storage.keys().join()).not.toContain(member.userId);
+  expect([...desk.storage.keys()]).toEqual([]);
 });

@@ -11,9 +11,9 @@ import { coachingKeys, fetchAppointments, fetchOpenSlots } from '@/services/coac
 
 const lastAppointments = deviceValue('appointments', z.array(appointmentSchema));
 
-/** The last answer is kept on the device, so that the time of a session can be looked up offline. */
+/** A member's device keeps the last answer, so that the time of a session can be looked up offline. */
 export function useAppointments(): UseQueryResult<Appointment[]> {
-  const { api, store } = useWorkspace();
+  const { api, store, account } = useWorkspace();
   const query = useQuery({
     queryKey: coachingKeys.appointments,
     queryFn: () => fetchAppointments(api),
@@ -23,8 +23,8 @@ export function useAppointments(): UseQueryResult<Appointment[]> {
   const { data } = query;
   useEffect(() => {
     // The server has them, so a failure loses nothing.
-    if (data) store.save([lastAppointments.change(data)]).catch(() => {});
-  }, [data, store]);
+    if (data && account.role === 'member') store.save([lastAppointments.change(data)]).catch(() => {});
+  }, [data, store, account.role]);
   return query;
 }
 

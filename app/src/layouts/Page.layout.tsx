@@ -51,17 +51,19 @@ export function FullScreenLayout({
 
 interface PageHeaderProps {
   title?: string;
+  /** 1 for a title that may be cut short, such as a person's name. */
+  titleLines?: number;
   /** At the end of the header. */
   action?: ReactNode;
   onBack: () => void;
 }
 
-export function PageHeader({ title, action, onBack }: PageHeaderProps): ReactNode {
+export function PageHeader({ title, titleLines = 3, action, onBack }: PageHeaderProps): ReactNode {
   return (
     <View className="min-h-14 flex-row items-center gap-1 px-2 pt-1">
       <IconButton icon={ChevronLeft} size={26} label={t('common.back')} onPress={onBack} />
       {title ? (
-        <Copy variant="heading" numberOfLines={3} className="flex-1 font-bold text-xl">
+        <Copy variant="heading" numberOfLines={titleLines} className="min-w-0 flex-1 font-bold text-xl">
           {title}
         </Copy>
       ) : null}
@@ -73,8 +75,10 @@ export function PageHeader({ title, action, onBack }: PageHeaderProps): ReactNod
 type PageLayoutProps = Omit<FullScreenProps, 'header'> & Partial<PageHeaderProps> & { title: string };
 
 /** A screen above the tabs, with a way back. */
-export function PageLayout({ title, action, onBack, ...screen }: PageLayoutProps): ReactNode {
+export function PageLayout({ title, titleLines, action, onBack, ...screen }: PageLayoutProps): ReactNode {
   const navigation = useNavigation();
-  const header = <PageHeader title={title} action={action} onBack={onBack ?? navigation.goBack} />;
+  const header = (
+    <PageHeader title={title} titleLines={titleLines} action={action} onBack={onBack ?? navigation.goBack} />
+  );
   return <FullScreenLayout header={header} {...screen} />;
 }

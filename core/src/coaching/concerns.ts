@@ -8,7 +8,7 @@ import type { Logbook } from '../sync/logbook';
 import { daysBetween, daysIn, singleDay, type Day, type DayRange } from '../time/day';
 import { DAY_MS } from '../time/duration';
 import { dayAt } from '../time/moment';
-import { homeZoneOrUtc } from './sharing';
+import { homeZoneOrUtc, SHARED_DAYS } from './sharing';
 
 export const CONCERN_DAYS = 7;
 export const QUIET_AFTER_DAYS = 3;
@@ -47,15 +47,16 @@ export function digestOf(
   };
 }
 
-/** The most pressing first. */
+export const episodesThisWeek = (starts: number[], nowMs: number): number[] =>
+  starts.filter((atMs) => atMs > nowMs - CONCERN_DAYS * DAY_MS);
+
+/** The most pressing first. Quiet days are counted no further back than logs are shared. */
 export function concernsOf({ zoneName, lastLoggedDay, lows, highs }: LogDigest, nowMs: number): Concern[] {
-  const thisWeek = (starts: number[]): number =>
-    starts.filter((atMs) => atMs > nowMs - CONCERN_DAYS * DAY_MS).length;
   const quietDays = lastLoggedDay ? daysBetween(lastLoggedDay, dayAt(nowMs, homeZoneOrUtc(zoneName))) : 0;
   const concerns: Concern[] = [
-    { type: 'lows', count: thisWeek(lows) },
-    { type: 'highs', count: thisWeek(highs) },
-    { type: 'quiet', count: quietDays >= QUIET_AFTER_DAYS ? quietDays : 0 },
+    { type: 'lows', count: episodesThisWeek(lows, nowMs).length },
+    { type: 'highs', count: episodesThisWeek(highs, nowMs).length },
+    { type: 'quiet', count: quietDays >= QUIET_AFTER_DAYS ? Math.min(quietDays, SHARED_DAYS) : 0 },
   ];
   return concerns.filter(({ count }) => count > 0);
 }

@@ -135,7 +135,7 @@ export class Courier {
     let fetched: Message[] = [];
     do {
       const page = await this.line.fetchPage(threadId, fetched[0]?.number);
-      if (!page) return void (await this.store.save([{ kind: 'thread', id: threadId, body: null }]));
+      if (!page) return this.forget(threadId);
       fetched = [...page, ...fetched];
     } while ((fetched[0]?.number ?? 0) > (held[0]?.number ?? Infinity));
 
@@ -151,6 +151,16 @@ export class Courier {
     const [oldest] = threadIn(this.store.logbook, threadId).messages;
     const page = await this.line.fetchPage(threadId, oldest?.number);
     if (page) await this.take(threadId, page);
+  }
+
+  /** Nothing about a member who has left stays on a coach's device, not even a reply that was never sent. */
+  private async forget(threadId: string): Promise<void> {
+    await this.store.save((logbook) => [
+      ...queuedMessages(logbook)
+        .filter((queued) => queued.threadId === threadId)
+        .map(({ id }): Change => ({ kind: 'queuedMessage', id, body: null })),
+      { kind: 'thread', id: threadId, body: null },
+    ]);
   }
 
   private follows(threadId: string): boolean {

@@ -49,7 +49,7 @@ export function Conversation({ threadId, title, composerLabel, top, empty }: Con
     </>
   );
   return (
-    <PageLayout title={title} scroll={false} footer={footer}>
+    <PageLayout title={title} titleLines={1} scroll={false} footer={footer}>
       {top}
       {thread.messages.length + thread.queued.length > 0 ? (
         <MessageList ref={list} thread={thread} />

@@ -22,21 +22,27 @@ export function DayIntakeCard({ day }: { day: Day }): ReactNode {
 
   return (
     <Panel testID="day-intake">
-      <View className="items-center">
-        <EnergyRing
-          balance={balance}
-          size={176}
-          figure={eaten}
-          caption={
-            budget ? t('energy.ofKcal', { kcal: formatNumber(budget.allowance) }) : t('energy.kcalEaten')
-          }
-        />
-        {budget && burned > 0 && (
-          <Copy variant="caption" className="text-center">
-            {t('energy.allowance', { target: formatNumber(budget.target), burned: formatNumber(burned) })}
-          </Copy>
-        )}
-      </View>
+      {budget ? (
+        <View className="items-center">
+          <EnergyRing
+            balance={balance}
+            size={176}
+            figure={eaten}
+            caption={t('energy.ofKcal', { kcal: formatNumber(budget.allowance) })}
+          />
+          {burned > 0 && (
+            <Copy variant="caption" className="text-center">
+              {t('energy.allowance', { target: formatNumber(budget.target), burned: formatNumber(burned) })}
+            </Copy>
+          )}
+        </View>
+      ) : (
+        // With no target, as in a coach's view, a ring would stay empty.
+        <View className="flex-row flex-wrap items-baseline gap-x-2">
+          <Copy variant="figure">{formatNumber(eaten)}</Copy>
+          <Copy tone="muted">{t('energy.kcalEaten')}</Copy>
+        </View>
+      )}
       <NutrientBars grams={totalsOn(logbook, day)} guide={budget && guideAmounts(budget.target)} />
       {hasQuickEntry && <Copy variant="caption">{t('meals.quickEntryGap')}</Copy>}
     </Panel>

@@ -107,10 +107,12 @@ export const inbox = {
     highs_one: 'Very high once this week',
     highs_other: 'Very high {{count}} times this week',
     quiet: 'Nothing logged for {{count}} days',
+    longQuiet: 'Nothing logged for {{count}} days or more',
   },
 } as const;
 
 export const memberLogs = {
+  episodes: { lows: 'Low', highs: 'Very high' },
   open: 'Shared logs',
   views: { overview: 'Overview', meals: 'Meals', glucose: 'Glucose', compare: 'Compare' },
   notShared: 'This member does not share their logs',
@@ -128,7 +130,7 @@ export const memberLogs = {
   noWeights: 'No weight logged in the last {{days}} days.',
   daysLogged: 'Days logged',
   daysOf: '{{count}} of the last {{total}}',
-  daysHelp: 'Days with a meal, a typed reading or a weight, up to today.',
+  daysHelp: 'With a meal, a typed reading or a weight.',
   recentMeals: 'Recent meals',
   noMeals: 'No meals logged in the last {{days}} days.',
   mealGone: 'The member has deleted this meal',

@@ -13,6 +13,7 @@ export function MemberLogsScreen({ navigation, route }: ScreenProps<'MemberLogs'
   const { data: member } = useMember(memberId);
   return (
     <PageLayout
+      titleLines={1}
       title={member?.name ?? t('memberLogs.open')}
       action={
         <IconButton

@@ -26,7 +26,7 @@ function SharedMeal({ mealId }: { mealId: string }): ReactNode {
 export function SharedMealScreen({ route }: ScreenProps<'SharedMeal'>): ReactNode {
   const { memberId, mealId } = route.params;
   return (
-    <PageLayout title={useMember(memberId).data?.name ?? t('glucose.meal.title')}>
+    <PageLayout titleLines={1} title={useMember(memberId).data?.name ?? t('glucose.meal.title')}>
       <SharedRecords memberId={memberId}>
         <SharedMeal mealId={mealId} />
       </SharedRecords>

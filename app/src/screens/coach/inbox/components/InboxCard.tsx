@@ -24,7 +24,7 @@ export function InboxCard({ entry, onPress }: { entry: InboxEntry; onPress: () =
   return (
     <Panel testID="inbox-entry" onPress={onPress} className="gap-1.5">
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-        <Copy variant="strong" className="shrink">
+        <Copy variant="strong" className="max-w-full">
           {name ?? t('inbox.unnamed')}
         </Copy>
         {waitedMs !== undefined ? (

@@ -1,9 +1,8 @@
 import { REVIEWED_DAYS } from '@metabolic/core/coaching/sharing';
 import type { Concern } from '@metabolic/core/schemas/coaching';
-import { daysEnding } from '@metabolic/core/time/day';
+import { daysEnding, type Day } from '@metabolic/core/time/day';
 import { t } from 'i18next';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { DayStepper } from '@/components/DayStepper';
 import { Segments } from '@/components/fields/Choices';
 import { FortnightSummary } from '@/components/glucose/FortnightSummary';
@@ -15,7 +14,7 @@ import { DayMeals } from '@/components/meals/DayMeals';
 import { useChosenDay } from '@/hooks/useChosenDay';
 import { useLogbook } from '@/hooks/useLogbook';
 import { useToday } from '@/hooks/useTime';
-import { ConcernTags } from '../../components/ConcernTags';
+import { ConcernsCard } from './ConcernsCard';
 import { DaysLogged } from './DaysLogged';
 import { GoalCard } from './GoalCard';
 import { RecentMeals } from './RecentMeals';
@@ -37,6 +36,11 @@ export function LogViews({ concerns, onOpenMeal }: LogViewsProps): ReactNode {
   const hasReadings = logbook.days('sensorDay').length + logbook.days('typedReading').length > 0;
   const range = daysEnding(today, REVIEWED_DAYS);
 
+  function openGlucoseOn(chosen: Day): void {
+    setDay(chosen);
+    setView('glucose');
+  }
+
   return (
     <>
       <Segments
@@ -47,11 +51,7 @@ export function LogViews({ concerns, onOpenMeal }: LogViewsProps): ReactNode {
       />
       {view === 'overview' ? (
         <>
-          {concerns.length > 0 && (
-            <View className="flex-row flex-wrap gap-1.5 px-1">
-              <ConcernTags concerns={concerns} />
-            </View>
-          )}
+          {concerns.length > 0 && <ConcernsCard concerns={concerns} onOpenDay={openGlucoseOn} />}
           {hasReadings && <LatestGlucoseCard />}
           <GoalCard />
           <DaysLogged range={range} />

@@ -1,4 +1,5 @@
 import type { CoachedMember, Inbox } from '@metabolic/core/schemas/coaching';
+import { MINUTE_MS } from '@metabolic/core/time/duration';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useWorkspace } from '@/contexts/Workspace.context';
 import { coachingKeys, fetchMember } from '@/services/coaching';
@@ -9,6 +10,7 @@ export function useMember(memberId: string): UseQueryResult<CoachedMember | null
   return useQuery({
     queryKey: [...coachingKeys.member(memberId), 'summary'],
     queryFn: () => fetchMember(api, memberId),
+    refetchInterval: MINUTE_MS,
     // Offline too, the inbox knows whose thread this is.
     placeholderData: () =>
       queryClient

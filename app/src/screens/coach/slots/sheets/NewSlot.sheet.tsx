@@ -46,12 +46,12 @@ export function NewSlotSheet({ navigation }: ScreenProps<'NewSlot'>): ReactNode 
       <PillButton
         variant="secondary"
         label={t('slots.saveAndNext')}
-        className="grow basis-32"
+        className="max-w-full grow"
         onPress={() => add(() => edit({ startAt: momentAt(endOf(slot), zone) }))}
       />
       <PillButton
         label={t('common.save')}
-        className="grow basis-32"
+        className="max-w-full grow"
         onPress={() => add(() => navigation.isFocused() && navigation.goBack())}
       />
     </ButtonRow>

@@ -27,6 +27,8 @@ export function SlotPicker({ slots, disabled, onBook }: SlotPickerProps): ReactN
   // The day stays as it is when its last slot goes, so that no other time slips under the member's thumb.
   const [day, setDay] = useState<Day>(firstDay);
   const [bookingId, setBookingId] = useState<string>();
+  // Two coaches can offer the same time, and the member has no way to tell them apart.
+  const choices = new Map(days.get(day)?.map((slot) => [`${slot.startAt} ${slot.minutes}`, slot]));
   const hasSlots = (each: Day): boolean => days.has(each);
 
   async function book(slot: Slot): Promise<void> {
@@ -45,11 +47,12 @@ export function SlotPicker({ slots, disabled, onBook }: SlotPickerProps): ReactN
           <Copy variant="caption">{t(hasSlots(day) ? 'booking.help' : 'booking.noneThatDay')}</Copy>
         </View>
         <View className="flex-row flex-wrap gap-2">
-          {days.get(day)?.map((slot) => (
+          {[...choices.values()].map((slot) => (
             <ChoiceChip
               key={slot.id}
               label={formatSlotHours(slot)}
               aria-label={t('booking.bookAt', { hours: formatSlotHours(slot) })}
+              className="min-w-[31%] px-2"
               selected={slot.id === bookingId}
               disabled={disabled || bookingId !== undefined}
               onPress={() => book(slot)}
