@@ -121,17 +121,17 @@ test('a long thread opens at its end, and earlier messages come a page at a time
   openMember,
 }) => {
   const { page, account } = await openMember();
-  const elsewhere = new WebSocket(`${server.url.replace('http', 'ws')}/ws`);
-  await new Promise((resolve) => (elsewhere.onopen = resolve));
-  elsewhere.send(JSON.stringify({ type: 'auth', token: account.token }));
-  for (let number = 1; number <= 55; number++) {
-    elsewhere.send(
-      JSON.stringify({ type: 'message.send', tempId: `${number}`, text: `Question ${number}?` }),
-    );
-  }
+  // As from another device of the member's.
+  await page.evaluate(async (token) => {
+    const socket = new WebSocket(`ws://${location.host}/ws`);
+    await new Promise((resolve) => (socket.onopen = resolve));
+    socket.send(JSON.stringify({ type: 'auth', token }));
+    for (let number = 1; number <= 55; number++) {
+      socket.send(JSON.stringify({ type: 'message.send', tempId: `${number}`, text: `Question ${number}?` }));
+    }
+  }, account.token);
   await openMessages(page);
   await expect(bubble(page, 'Question 55?')).toBeInViewport();
-  elsewhere.close();
 
   await page.reload();
   await openMessages(page);
