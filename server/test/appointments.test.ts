@@ -53,6 +53,12 @@ test('an appointment goes from requested to confirmed to done, and the member he
   expect((await act(coach, 'cancel', appointment)).status).toBe(422);
 });
 
+test("an old appointment leaves the coach's list and stays in the member's", async () => {
+  await booked(1);
+  server.advance(31 * 24 * HOUR_MS);
+  expect([(await listOf(member)).length, (await listOf(coach)).length]).toEqual([1, 0]);
+});
+
 test('a request that is never confirmed ends as cancelled by nobody', async () => {
   const appointment = await booked(1);
   server.advance(90 * MINUTE_MS);

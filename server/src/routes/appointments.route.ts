@@ -13,7 +13,7 @@ const list = createRoute({
   path: '/appointments',
   tags,
   summary: "List the caller's appointments",
-  description: 'Those to come, and those of the last 30 days.',
+  description: "All of a member's. A coach gets those to come and those of the last 30 days.",
   ...signedIn(),
   responses: { 200: jsonAnswer(z.array(appointmentSchema), 'In order of their start.'), ...REFUSALS },
 });

@@ -12,7 +12,7 @@ import { Refusal } from './refusal';
 import type { Caller } from './sessions';
 import { isOffered, NOT_CANCELLED, overlapping, timeOf, withdrawSlots } from './slots';
 
-const PAST_DAYS_LISTED = 30;
+const COACH_PAST_DAYS = 30;
 
 const belongsTo = ({ userId, role }: Caller): SQL =>
   eq(role === 'coach' ? slots.coachId : appointments.memberId, userId);
@@ -35,13 +35,13 @@ async function readAppointments(
   });
 }
 
-/** In order of their start. */
+/** In order of their start. A member gets every one, since their export is made from this. */
 export const listAppointments = ({ db, now }: Backend, caller: Caller): Promise<Appointment[]> =>
   readAppointments(
     db,
     now(),
     belongsTo(caller),
-    gt(slots.startAt, new Date(now() - PAST_DAYS_LISTED * DAY_MS)),
+    caller.role === 'coach' ? gt(slots.startAt, new Date(now() - COACH_PAST_DAYS * DAY_MS)) : undefined,
   );
 
 /** Booking one's own slot again gives the same appointment, so a lost answer is safe to retry. */
