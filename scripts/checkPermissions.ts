@@ -10,6 +10,7 @@ const ANDROID = {
   ACCESS_NETWORK_STATE: 'noticing that the phone is offline',
   ACCESS_WIFI_STATE: 'the same, in expo-network',
   POST_NOTIFICATIONS: 'reminders and alerts',
+  SCHEDULE_EXACT_ALARM: 'dose reminders on time',
   VIBRATE: 'haptics',
   RECEIVE_BOOT_COMPLETED: 'reminders and the background task after a restart',
   WAKE_LOCK: 'the background task',
