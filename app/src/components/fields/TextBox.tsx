@@ -5,6 +5,7 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 import { usePalette } from '@/contexts/Palette.context';
 import { Copy } from '../Copy';
 import { FieldFrame, useFieldBox, type FieldFrameProps } from './FieldFrame';
+import { selectAll, SYSTEM_SELECTS_ON_FOCUS } from './selectAll';
 
 export interface TextBoxProps extends FieldFrameProps, Omit<TextInputProps, 'className'> {
   ref?: Ref<TextInput>;
@@ -31,6 +32,7 @@ export function TextBox({
   end,
   onFocus,
   onBlur,
+  selectTextOnFocus,
   ...input
 }: TextBoxProps): ReactNode {
   const [focused, setFocused] = useState(false);
@@ -51,10 +53,11 @@ export function TextBox({
             'min-h-11 min-w-0 flex-1 py-2 text-foreground',
             large ? 'font-bold text-[1.875rem]' : 'font-normal text-[1rem]',
           )}
+          selectTextOnFocus={selectTextOnFocus && SYSTEM_SELECTS_ON_FOCUS}
           onFocus={(event) => {
             setFocused(true);
-            // iOS skips `selectTextOnFocus` when `autoFocus` gave the focus. A browser's field has no such method.
-            if (input.selectTextOnFocus) field.current?.setSelection?.(0, input.value?.length ?? 0);
+            // In a browser, `autoFocus` comes before the ref is set.
+            if (selectTextOnFocus) selectAll(field.current ?? (event.target as TextInput), input.value ?? '');
             onFocus?.(event);
           }}
           onBlur={(event) => {
