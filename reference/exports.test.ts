@@ -1,22 +1,31 @@
 import { expect, test } from 'bun:test';
 import { readFileSync } from 'node:fs';
 import { parseExport } from '../core/src/glucose/import/parseExport';
-import { placeReadings } from '../core/src/glucose/import/placeReadings';
+import { placeRows } from '../core/src/glucose/import/placeReadings';
+import { wholeSecond } from '../core/src/glucose/sensorReading';
 import { momentAt, zoneOf } from '../core/src/time/moment';
-import { namedZone } from '../core/src/time/zone';
+import { fixedZone, namedZone } from '../core/src/time/zone';
 import { referencePath, referenceRows } from './folder';
 
 // The expected values allow for other mmol/L factors than ours.
 const TOLERANCE_MGDL = 0.5;
 
-for (const expected of referenceRows('glucose/exports/expected.csv')) {
+const listed = referenceRows('glucose/exports/expected.csv');
+
+test('there are exports to check', () => expect(listed.length).toBeGreaterThan(0));
+
+for (const expected of listed) {
   test(`${expected.file} reads as expected`, async () => {
     const parsed = await parseExport(readFileSync(referencePath('glucose/exports', expected.file), 'utf8'));
     if ('problem' in parsed) throw new Error(`Refused: ${parsed.problem}`);
     const zone = expected.utc_offset
       ? zoneOf(`2020-01-01T00:00:00${expected.utc_offset}`)
       : namedZone('America/New_York');
-    const { readings, skipped } = placeReadings(parsed, { zone, order: parsed.dates.order, nowMs: Infinity });
+    const { skipped, dates } = parsed;
+    // The expected figures count repeated rows, which an import leaves out.
+    const readings = placeRows(parsed, zone, dates.order).map(({ atMs, value }) => ({ atMs, ...value }));
+    // A file from elsewhere can hold the hour that New York's clocks skip.
+    const writtenSeconds = placeRows(parsed, fixedZone(0), dates.order).map(({ atMs }) => wholeSecond(atMs));
     const wallTimes = readings.map(({ atMs }) => momentAt(atMs, zone).slice(0, 19));
     const countBeyond = (side) => readings.filter(({ beyondRange }) => beyondRange === side).length;
 
@@ -24,7 +33,7 @@ for (const expected of referenceRows('glucose/exports/expected.csv')) {
       unit: parsed.unit,
       date_order: parsed.dates.order,
       readings: readings.length,
-      distinct_timestamps: new Set(wallTimes).size,
+      distinct_timestamps: new Set(writtenSeconds).size,
       // Nightscout has no such words: it writes Low as the number 39.
       low_strings: parsed.format === 'nightscout' ? 0 : countBeyond('low'),
       high_strings: countBeyond('high'),

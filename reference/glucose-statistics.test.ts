@@ -1,8 +1,5 @@
 import { expect, test } from 'bun:test';
-import { readingsBetween } from '../core/src/glucose/readings';
 import { glucoseStatistics } from '../core/src/glucose/statistics';
-import { addReadings } from '../core/test/support/glucose';
-import { newStore } from '../core/test/support/records';
 import { referenceRows } from './folder';
 
 const published = referenceRows('glucose', 'reference', 'iglu-expected.csv');
@@ -15,10 +12,7 @@ for (const row of published) {
       atMs: Date.parse(`${local_time}Z`),
       mgdl: Number(mgdl),
     }));
-    const store = newStore();
-    await addReadings(store, readings);
-    const stored = readingsBetween(store.logbook, { fromMs: readings[0].atMs, toMs: readings.at(-1).atMs });
-    const { meanMgdl, sdMgdl, cvPercent, gmiPercent, percentIn } = glucoseStatistics(stored.readings);
+    const { meanMgdl, sdMgdl, cvPercent, gmiPercent, percentIn } = glucoseStatistics(readings);
 
     const ours = {
       mean: meanMgdl,

@@ -45,6 +45,17 @@ describe('Clarity', () => {
     ]);
   });
 
+  test('keeps the Spanish words for Low and High', async () => {
+    const { readings } = await readFile(
+      [
+        'Marca temporal (AAAA-MM-DDThh:mm:ss);Tipo de evento;Nivel de glucosa (mg/dl)',
+        `${AT};Niveles estimados de glucosa;Nivel bajo`,
+        '2025-03-20T12:00:00;Niveles estimados de glucosa;Nivel alto',
+      ].join('\n'),
+    );
+    expect(readings.map(({ beyondRange }) => beyondRange)).toEqual(['low', 'high']);
+  });
+
   test('a file of calibrations has no readings', async () => {
     expect(await parseExport(clarityCsv([[AT, 99, 'Calibration']]))).toMatchObject({ problem: 'noReadings' });
   });
@@ -67,6 +78,14 @@ describe('Clarity', () => {
       future: { count: 1, row: 8 },
     });
   });
+});
+
+test.each([
+  'ID\tTime\tRecord Type\tHistoric Glucose (mg/dL)',
+  'ID\tHora\tTipo de registro\tHist\ufffdrico glucosa (mg/dL)',
+])('reads the file of Libre’s desktop program, headed %s', async (header) => {
+  const { pairs } = await readFile(`Member\n${header}\n7\t2025/03/20 08:00\t0\t104`);
+  expect(pairs).toEqual([['2025-03-20T08:00', 104]]);
 });
 
 describe('an export saved again', () => {
@@ -166,6 +185,7 @@ describe('any other file', () => {
     ['notEntries', '[{"eventType":"Meal Bolus"}]'],
     ['unknownColumns', 'date,amount\n2025-03-20,12'],
     ['noUnit', libreCsv([[AT, 6.1]], { unit: '' })],
+    ['wrongUnit', libreCsv([9.5, 14.1, 18.3, 22.4].map((mmol) => [AT, mmol]))],
     ['noReadings', libreCsv([[AT, 100, 1]])],
   ])('is refused as %s', async (problem, text) => {
     expect(await parseExport(text)).toMatchObject({ problem });

@@ -97,3 +97,29 @@ test.each([
     ['2025-11-02T06:11', 106],
   ]);
 });
+
+test('no hour is lost or invented when clocks go forward', async () => {
+  const rows = ['01:45', '03:00'].map((clock) => [`2025-03-09 ${clock}`, 100]);
+  const { pairs } = await readFile(libreCsv(rows), { zone: namedZone('America/New_York') });
+  expect(pairs.map(([time]) => time)).toEqual(['2025-03-09T06:45', '2025-03-09T07:00']);
+});
+
+test.each([
+  ['first', '25-03-20 23:50', '25-03-21 00:05'],
+  ['last, after the day and month', '20.03.25 23:50', '21.03.25 00:05'],
+  ['last, after the month and day', '3/20/25 23:50', '3/21/25 0:05'],
+])('a two-digit year is found when it comes %s', async (_, ...times) => {
+  const { pairs } = await readFile(libreCsv(times.map((time) => [time, 100])));
+  expect(pairs.map(([time]) => time)).toEqual(['2025-03-20T23:50', '2025-03-21T00:05']);
+});
+
+// A spreadsheet in the US took 12 March for 3 December, and could make nothing of 13 March.
+test.each(['45994.99', '2025-12-03 23:45'])('a file half converted to %s is refused', async (converted) => {
+  const text = libreCsv([converted, '13-03-2025 00:00'].map((time) => [time, 100]));
+  expect(await parseExport(text)).toEqual({ problem: 'mixedDateOrders' });
+});
+
+test('day numbers that lost their times are refused, not read as midnight', async () => {
+  const text = libreCsv(['45736', '45736', '45737'].map((time) => [time, 100]));
+  expect(await parseExport(text)).toEqual({ problem: 'noTimesOfDay' });
+});

@@ -22,14 +22,15 @@ export function originChanges(
   return { changes: [{ kind: 'glucoseOrigin', id, body: origin }, ...changes], added };
 }
 
+export const originDays = (logbook: Logbook<'sensorDay'>, originId: string): Entry<'sensorDay'>[] =>
+  logbook.days('sensorDay').flatMap((day) => logbook.get('sensorDay', `${originId}/${day}`) ?? []);
+
 /** How many readings an origin holds, and from when to when. */
 export function originExtent(
   logbook: Logbook<'sensorDay'>,
   originId: string,
 ): (TimeSpan & { count: number }) | undefined {
-  const days = logbook
-    .days('sensorDay')
-    .flatMap((day) => logbook.get('sensorDay', `${originId}/${day}`) ?? []);
+  const days = originDays(logbook, originId);
   const [first, last] = [days[0], days.at(-1)];
   if (!first || !last) return undefined;
   return {

@@ -1,9 +1,17 @@
 import type { Entry } from '../sync/kinds';
 import type { Change, Logbook } from '../sync/logbook';
 import { utcDay } from '../time/day';
-import { DAY_MS, SECOND_MS } from '../time/duration';
+import { DAY_MS } from '../time/duration';
 import { instantOf } from '../time/moment';
-import { GAP_MS, SAME_READING_MS, byTime, packDay, unpackDay, type SensorReading } from './sensorReading';
+import {
+  GAP_MS,
+  SAME_READING_MS,
+  byTime,
+  packDay,
+  unpackDay,
+  wholeSecond,
+  type SensorReading,
+} from './sensorReading';
 
 export { BEYOND_RANGE_MGDL, type SensorReading } from './sensorReading';
 
@@ -94,9 +102,7 @@ export function newReadingChanges(
   originId: string,
   readings: readonly SensorReading[],
 ): { changes: Change[]; added: number } {
-  const incoming = readings
-    .map((reading) => ({ ...reading, atMs: Math.floor(reading.atMs / SECOND_MS) * SECOND_MS }))
-    .sort(byTime);
+  const incoming = readings.map((reading) => ({ ...reading, atMs: wholeSecond(reading.atMs) })).sort(byTime);
   const [first, last] = [incoming[0], incoming.at(-1)];
   if (!first || !last) return { changes: [], added: 0 };
 

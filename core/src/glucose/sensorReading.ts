@@ -18,6 +18,9 @@ export const BEYOND_RANGE_MGDL: Record<BeyondRange, number> = { low: 40, high: 4
 /** Readings closer than this are one reading sent twice. */
 export const SAME_READING_MS = MINUTE_MS;
 
+/** Readings are kept to the second. */
+export const wholeSecond = (ms: number): number => Math.floor(ms / SECOND_MS) * SECOND_MS;
+
 /** A longer stretch without a reading is a gap, and no line is drawn across it. */
 export const GAP_MS = 30 * MINUTE_MS;
 

@@ -121,7 +121,11 @@ export const devices = {
     chooseDateFirst: 'Choose a date above',
     partlyHeld: 'You already have {{figure}} of these, which will not be added again.',
     allHeld: 'You already have every reading in this file.',
+    shifted:
+      'You imported these readings before at other times, from {{name}}: the one at {{here}} is saved at {{there}}. Check the time zone and dates here, or remove the earlier import first.',
+    removeEarlier: 'Remove earlier import',
     confirm: 'Import {{readings}}',
+    confirmAnyway: 'Import anyway',
     done: '{{readings}} imported',
     doneDetail: 'You can remove them again in Devices.',
     seeGlucose: 'See my glucose',
@@ -135,12 +139,14 @@ export const devices = {
     firstAtWith: 'First at row {{row}}: “{{example}}”',
     skipped: {
       damaged: 'Unreadable because of a stray quotation mark',
-      badTime: 'No date and time that can be read',
+      badTime: 'No readable date and time, or one before 1999',
       badValue: 'No glucose value that can be read',
       noUnit: 'Looks like mmol/L, but has no unit',
       implausible: 'Not a possible value in the file’s unit',
       future: 'Dated in the future: check the time zone',
       errorCode: 'Sensor error codes',
+      repeat: 'Repeats, under a minute after another reading',
+      otherDevice: 'From a second device, at times that the first covers',
       scan: 'Scans, which the sensor’s history also covers',
       notAReading: 'Notes, settings and other events',
     },
@@ -161,8 +167,11 @@ export const devices = {
         'This file lacks the column headings of a Dexcom Clarity or LibreView export, and is not Nightscout JSON.',
       noUnit:
         'The glucose column does not say whether it is in mg/dL or mmol/L. Export the file again, and keep its headings.',
+      wrongUnit:
+        'The glucose values do not fit the unit in their column’s heading. Choose the original export.',
       mixedDateOrders:
-        'Some dates in this file put the day first and others the month. Choose the original export.',
+        'The dates in this file are not all written in the same order, as happens when a spreadsheet saves it. Choose the original export.',
+      noTimesOfDay: 'The dates in this file have lost their times of day. Choose the original export.',
       noReadings: 'This file holds no sensor readings.',
     },
   },

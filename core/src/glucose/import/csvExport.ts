@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import { DAY_MS } from '../../time/duration';
 import { findCsvLayout, type CsvLayout } from './csvLayout';
 import { findDateOrder } from './dateOrder';
 import { readGlucoseCell } from './glucoseCell';
@@ -10,7 +11,7 @@ import {
   type RefusedExport,
   type SkippedRows,
 } from './parsedExport';
-import { readWrittenTime } from './writtenTime';
+import { readWrittenTime, wallMsOf } from './writtenTime';
 
 const SLICE_LENGTH = 200_000;
 const CALIBRATION = /[ck]alibr|talonn/;
@@ -88,7 +89,7 @@ export async function parseCsvExport(
     const value = readGlucoseCell(glucoseCell, layout.unit);
     if (typeof value === 'string') return noteSkipped(group.skipped, value, row, glucoseCell);
     const time = readWrittenTime(timeCell);
-    if (time) group.rows.push({ row, time, value });
+    if (time) group.rows.push({ row, time, value, device: cells[layout.device] });
     else noteSkipped(group.skipped, 'badTime', row, timeCell);
   };
   await forEachRow(text, layout.delimiter, readRow, onProgress);
@@ -101,10 +102,15 @@ export async function parseCsvExport(
     const isScan = layout.format === 'libreView' && type === '1';
     if (type !== readingType) noteSkipped(skipped, isScan ? 'scan' : 'notAReading', firstRow, '', count);
   }
+  // Under the wrong heading, the few values that pass would turn 22 mmol/L into a low of 22 mg/dL.
+  if ((skipped.implausible?.count ?? 0) > 2 * rows.length) return { problem: 'wrongUnit', skipped };
   if (rows.length === 0) return { problem: 'noReadings', skipped };
 
   const dates = findDateOrder(rows, layout.titleTime);
   if (!dates) return { problem: 'mixedDateOrders' };
+  if (rows.length > 2 && rows.every(({ time }) => wallMsOf(time, dates.order) % DAY_MS === 0)) {
+    return { problem: 'noTimesOfDay' };
+  }
   const needsZone = rows.some(({ time }) => time.offset === undefined);
   return { format: layout.format, unit: layout.unit, dates, needsZone, rows, skipped };
 }

@@ -14,6 +14,8 @@ interface Columns {
 export interface CsvLayout extends Columns {
   delimiter: string;
   unit: GlucoseUnit;
+  /** LibreView's serial number, or -1. It lists a reader's and a phone's history of the same hours in full. */
+  device: number;
   /** The rows before the data, the header included. */
   headRows: number;
   /** When the file was made, if its title says. */
@@ -25,13 +27,18 @@ const HEAD_LENGTH = 20_000;
 const HEAD_ROWS = 50;
 
 // Names are tried first, so that a column moved or removed in a spreadsheet does no harm.
-const TIME_NAME = /time.?stamp|zeitstempel|tidsst.{1,2}mpel|horodatage|marca.temporal/;
+const TIME_NAME =
+  /time.?stamp|zeitstempel|tidsst.{1,2}mpel|horodatage|marca.temporal|sello.de.tiempo|data.e.ora|^(time|hora)$/;
+const SERIAL_NAME = /\bs.{1,2}ri[ae]/;
 const NAMES = {
   clarity: {
-    type: /^(event.?type|ereignisart|tipo.de.evento)$/,
-    glucose: /glucose.?value|glukosewert|nivel.de.glucosa/,
+    type: /^(event.?type|ereignisart|tipo.d[ei].evento)$/,
+    glucose: /glucose.?value|glukosewert|nivel.de.glucosa|valore.del.glucosio/,
   },
-  libreView: { type: /^(record.?type|aufzeichnungstyp|registertyp)$/, glucose: /histori|verlauf/ },
+  libreView: {
+    type: /^(record.?type|aufzeichnungstyp|registertyp|tipo.de.registro)$/,
+    glucose: /hist.{1,2}ri|verlauf/,
+  },
 };
 
 function columnsByName(header: string[]): Columns | undefined {
@@ -76,7 +83,8 @@ export function findCsvLayout(text: string): CsvLayout | RefusedExport {
         .flat()
         .map((cell) => readWrittenTime(cell.trim()))
         .find((time) => time?.offset === 0);
-      return { ...columns, delimiter, unit, headRows: index + 1, titleTime };
+      const device = columns.format === 'libreView' ? names.findIndex((name) => SERIAL_NAME.test(name)) : -1;
+      return { ...columns, delimiter, unit, device, headRows: index + 1, titleTime };
     }
   }
   return { problem: 'unknownColumns' };

@@ -18,9 +18,24 @@ const spanMs = (rows: Timed, order: DateOrder): number =>
 /** The day on which a file would begin if it were read in that order. */
 export const firstDayOf = (rows: Timed, order: DateOrder): Day => utcDay(firstMs(rows, order));
 
-/** Undefined when some rows can only be day-first and others only month-first. */
+/** A spreadsheet in another country converts the dates that it can, swapping day and month, and leaves the rest. */
+function isHalfConverted(rows: Timed): boolean {
+  const converted = rows.filter(({ time }) => time.yearFirst);
+  return converted.length > 0 && converted.every(({ time }) => new Date(time.yearFirstMs).getUTCDate() <= 12);
+}
+
+/** Read any other way, `25-03-20` and `25-03-21` lie a year apart. */
+function hasShortYearFirst(rows: Timed): boolean {
+  if (rows.some(({ time }) => Number.isNaN(time.yearFirstMs))) return false;
+  const yearFirstSpanMs = spanMs(rows, 'ymd');
+  return !(spanMs(rows, 'dmy') <= yearFirstSpanMs || spanMs(rows, 'mdy') <= yearFirstSpanMs);
+}
+
+/** Undefined when no one order can be trusted for all rows. */
 export function findDateOrder(rows: Timed, title?: WrittenTime): DateOrderFinding | undefined {
   if (rows.every(({ time }) => time.yearFirst)) return { order: 'ymd', basis: 'rows' };
+  if (isHalfConverted(rows)) return undefined;
+  if (hasShortYearFirst(rows)) return { order: 'ymd', basis: 'rows' };
 
   const notDayFirst = rows.some(({ time }) => Number.isNaN(time.dayFirstMs));
   const notMonthFirst = rows.some(({ time }) => Number.isNaN(time.monthFirstMs));

@@ -11,8 +11,8 @@ export function unitNamedIn(text: string): GlucoseUnit | undefined {
 }
 
 // Clarity translates these. A dot stands for a letter that a spreadsheet's encoding may have mangled.
-const LOW_WORD = /^(low?|niedrig|bas(se|s[oa])?|ba(j|ix)[oa]|laag|l.gt?|lavt?|matala|niski|n.zk.)$/i;
-const HIGH_WORD = /^(hi(gh)?|hoch|haute?|.lev.e?|alt[oa]|hoog|h.[gjy]t?|korkea|wysoki|vysok.)$/i;
+const LOW_WORD = /^(low?|niedrig|bas(se|s[oa])?|(nivel )?ba(j|ix)[oa]|laag|l.gt?|lavt?|matala|niski|n.zk.)$/i;
+const HIGH_WORD = /^(hi(gh)?|hoch|haute?|.lev.e?|(nivel )?alt[oa]|hoog|h.[gjy]t?|korkea|wysoki|vysok.)$/i;
 const NUMBER_AND_UNIT = /^(\d{1,6}(?:[.,]\d{1,20})?)\s?(mg\/dl|mmol\/l)?$/i;
 
 export function readGlucoseCell(cell: string, unit: GlucoseUnit): GlucoseValue | 'badValue' | 'implausible' {

@@ -13,6 +13,8 @@ export const SKIP_REASONS = [
   'implausible',
   'future',
   'errorCode',
+  'repeat',
+  'otherDevice',
   'scan',
   'notAReading',
 ] as const;
@@ -40,6 +42,8 @@ export interface ExportRow {
   row: number;
   time: WrittenTime;
   value: GlucoseValue;
+  /** Where a file can hold several devices' readings of the same hours. */
+  device?: string;
 }
 
 /** A file's readings as it writes them, before a zone and a date order turn their times into instants. */
@@ -64,7 +68,9 @@ export type ExportProblem =
   | 'notEntries'
   | 'unknownColumns'
   | 'noUnit'
+  | 'wrongUnit'
   | 'mixedDateOrders'
+  | 'noTimesOfDay'
   | 'noReadings';
 
 export interface RefusedExport {

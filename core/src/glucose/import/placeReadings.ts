@@ -1,7 +1,8 @@
 import { HOUR_MS, MINUTE_MS } from '../../time/duration';
 import { instantsAtWallTime, type Zone } from '../../time/zone';
-import type { SensorReading } from '../readings';
-import { noteSkipped, type ParsedExport, type SkippedRows } from './parsedExport';
+import { CLOCK_SLACK_MS } from '../latest';
+import { GAP_MS, SAME_READING_MS, byTime, wholeSecond, type SensorReading } from '../sensorReading';
+import { noteSkipped, type ExportRow, type ParsedExport, type SkippedRows } from './parsedExport';
 import { wallMsOf, type DateOrder } from './writtenTime';
 
 export interface Placement {
@@ -16,8 +17,6 @@ export interface PlacedReadings {
   skipped: SkippedRows;
 }
 
-/** A reader's clock may run a little ahead of the phone's. */
-const CLOCK_SLACK_MS = 5 * MINUTE_MS;
 const STEP_SAMPLE = 500;
 
 /** The usual step from one row to the next: negative in a file that runs newest first. */
@@ -46,22 +45,65 @@ function secondRunTeller(stepMs: number): (wallMs: number) => boolean {
   };
 }
 
-/** Turns a file's written times into instants. Quick enough to run again whenever a choice changes. */
-export function placeReadings(parsed: ParsedExport, { zone, order, nowMs }: Placement): PlacedReadings {
-  const stepMs = usualStepMs(parsed.rows.slice(0, STEP_SAMPLE).map(({ time }) => wallMsOf(time, order)));
-  const isSecondRun = secondRunTeller(Math.abs(stepMs));
-  const instantAt = (wallMs: number): number => {
-    const instants = instantsAtWallTime(wallMs, zone);
-    return instants.length === 2 && isSecondRun(wallMs) ? instants[1] : instants[0];
-  };
+interface PlacedRow extends ExportRow {
+  atMs: number;
+}
 
+/** Every row with its instant, in time order. */
+export function placeRows({ rows }: ParsedExport, zone: Zone, order: DateOrder): PlacedRow[] {
+  const stepMs = usualStepMs(rows.slice(0, STEP_SAMPLE).map(({ time }) => wallMsOf(time, order)));
+  const tellers = new Map<string | undefined, (wallMs: number) => boolean>();
+  const instantAt = (wallMs: number, device?: string): number => {
+    const instants = instantsAtWallTime(wallMs, zone);
+    if (instants.length === 1) return instants[0];
+    const isSecondRun = tellers.get(device) ?? secondRunTeller(Math.abs(stepMs));
+    tellers.set(device, isSecondRun);
+    return instants[isSecondRun(wallMs) ? 1 : 0];
+  };
+  return (stepMs < 0 ? [...rows].reverse() : rows)
+    .map(({ row, time, value, device }) => {
+      const wallMs = wallMsOf(time, order);
+      const atMs = time.offset === undefined ? instantAt(wallMs, device) : wallMs - time.offset * MINUTE_MS;
+      return { row, time, value, device, atMs };
+    })
+    .sort(byTime);
+}
+
+/** For each row, when its device reads next. */
+function nextReadingTimes(rows: PlacedRow[]): Float64Array {
+  const times = new Float64Array(rows.length).fill(Infinity);
+  const lastIndexOf = new Map<string | undefined, number>();
+  rows.forEach(({ device, atMs }, index) => {
+    const before = lastIndexOf.get(device);
+    if (before !== undefined) times[before] = atMs;
+    lastIndexOf.set(device, index);
+  });
+  return times;
+}
+
+/**
+ * The readings to store: at least a minute apart, and from one device until that has a gap. Quick enough to
+ * run again whenever a choice changes.
+ */
+export function placeReadings(parsed: ParsedExport, { zone, order, nowMs }: Placement): PlacedReadings {
+  const rows = placeRows(parsed, zone, order);
+  const nextMs = nextReadingTimes(rows);
   const readings: SensorReading[] = [];
-  const unplaced: SkippedRows = {};
-  for (const { row, time, value } of stepMs < 0 ? [...parsed.rows].reverse() : parsed.rows) {
-    const wallMs = wallMsOf(time, order);
-    const atMs = time.offset === undefined ? instantAt(wallMs) : wallMs - time.offset * MINUTE_MS;
-    if (atMs > nowMs + CLOCK_SLACK_MS) noteSkipped(unplaced, 'future', row);
-    else readings.push({ atMs, ...value });
-  }
-  return { readings: readings.sort((a, b) => a.atMs - b.atMs), skipped: { ...parsed.skipped, ...unplaced } };
+  const skipped: SkippedRows = { ...parsed.skipped };
+  let lastMs = -Infinity;
+  let device: string | undefined;
+  let coveredToMs = -Infinity;
+  rows.forEach((placed, index) => {
+    const atMs = wholeSecond(placed.atMs);
+    if (atMs > nowMs + CLOCK_SLACK_MS) return noteSkipped(skipped, 'future', placed.row);
+    if (placed.device !== device && atMs <= coveredToMs)
+      return noteSkipped(skipped, 'otherDevice', placed.row);
+    device = placed.device;
+    const followingMs = nextMs[index] ?? Infinity;
+    coveredToMs = followingMs - placed.atMs <= GAP_MS ? followingMs : atMs;
+    if (atMs - lastMs < SAME_READING_MS) return noteSkipped(skipped, 'repeat', placed.row);
+    lastMs = atMs;
+    readings.push({ atMs, ...placed.value });
+  });
+  return { readings, skipped };
 }

@@ -8,6 +8,9 @@ export interface WrittenTime {
   dayFirstMs: number;
   /** Likewise with the month first. The two are equal when the date can be read only one way. */
   monthFirstMs: number;
+  /** Likewise with the year first, which `25-03-20` allows too. */
+  yearFirstMs: number;
+  /** The date can only be read year first. */
   yearFirst: boolean;
   /** Minutes east of UTC, where the file says. */
   offset?: number;
@@ -45,6 +48,7 @@ const monthOf = (part: string): number =>
 export const exactTime = (wallMs: number, offset?: number): WrittenTime => ({
   dayFirstMs: wallMs,
   monthFirstMs: wallMs,
+  yearFirstMs: wallMs,
   yearFirst: true,
   offset,
 });
@@ -80,8 +84,9 @@ export function readWrittenTime(cell: string): WrittenTime | undefined {
   const dayFirstMs = midnightMs(third, monthOf(second), Number(first)) + clockMs;
   const monthFirstMs = midnightMs(third, monthOf(first), Number(second)) + clockMs;
   if (Number.isNaN(dayFirstMs) && Number.isNaN(monthFirstMs)) return undefined;
-  return { dayFirstMs, monthFirstMs, yearFirst: false, offset };
+  const yearFirstMs = third <= 31 ? midnightMs(Number(first), monthOf(second), third) + clockMs : NaN;
+  return { dayFirstMs, monthFirstMs, yearFirstMs, yearFirst: false, offset };
 }
 
 export const wallMsOf = (time: WrittenTime, order: DateOrder): number =>
-  order === 'mdy' ? time.monthFirstMs : time.dayFirstMs;
+  order === 'ymd' ? time.yearFirstMs : order === 'mdy' ? time.monthFirstMs : time.dayFirstMs;

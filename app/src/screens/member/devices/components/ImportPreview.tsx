@@ -19,6 +19,7 @@ import { formatClock, formatDate } from '@/lib/format/time';
 import { cityOf } from '@/lib/import/timeZones';
 import type { FoundExport } from '../hooks/useImportFlow';
 import { useImportPreview } from '../hooks/useImportPreview';
+import { useRemoveOrigin } from '../hooks/useRemoveOrigin';
 import { TimeZoneSheet } from '../sheets/TimeZone.sheet';
 import { fullDate, readingCount } from '../wording';
 import { SkippedCard } from './SkippedCard';
@@ -45,8 +46,9 @@ export function ImportPreview({
   onImport,
   onPickAnother,
 }: ImportPreviewProps): ReactNode {
-  const { readings, skipped, newCount, zone, zoneName, setZoneName, order, setOrder } =
+  const { readings, skipped, newCount, shifted, zone, zoneName, setZoneName, order, setOrder } =
     useImportPreview(parsed);
+  const remove = useRemoveOrigin();
   const [isChoosingZone, setChoosingZone] = useState(false);
   const confirm = useSingleRun(() => onImport(fileName, readings));
   const orders = useMemo(
@@ -60,8 +62,8 @@ export function ImportPreview({
     [parsed],
   );
 
-  function timeOf(reading: SensorReading): string {
-    const moment = momentAt(reading.atMs, zone);
+  function timeOf(ms: number): string {
+    const moment = momentAt(ms, zone);
     return `${fullDate(dayOf(moment))}, ${formatClock(clockOf(moment))}`;
   }
   const [first, last] = [readings[0], readings.at(-1)];
@@ -74,9 +76,12 @@ export function ImportPreview({
     <PillButton
       label={
         order
-          ? t('devices.import.confirm', { readings: readingCount(newCount) })
+          ? t(shifted ? 'devices.import.confirmAnyway' : 'devices.import.confirm', {
+              readings: readingCount(newCount),
+            })
           : t('devices.import.chooseDateFirst')
       }
+      variant={shifted ? 'secondary' : undefined}
       disabled={!order}
       onPress={confirm}
     />
@@ -90,8 +95,8 @@ export function ImportPreview({
           <Copy variant="figure">{readingCount(readings.length)}</Copy>
           <Copy variant="caption">{fileName}</Copy>
         </View>
-        {order && first && <Fact label={t('devices.import.first')} value={timeOf(first)} />}
-        {order && last && <Fact label={t('devices.import.last')} value={timeOf(last)} />}
+        {order && first && <Fact label={t('devices.import.first')} value={timeOf(first.atMs)} />}
+        {order && last && <Fact label={t('devices.import.last')} value={timeOf(last.atMs)} />}
         <Fact label={t('devices.import.unit')} value={parsed.unit} />
         {!parsed.needsZone && (
           <Fact label={t('devices.import.zone')} value={t('devices.import.zoneInFile')} />
@@ -108,7 +113,18 @@ export function ImportPreview({
           />
         </Panel>
       )}
-      {order && repeats > 0 && (
+      {order && shifted && (
+        <Banner
+          tone="caution"
+          text={t('devices.import.shifted', {
+            name: shifted.origin.label,
+            here: timeOf(shifted.fileMs),
+            there: timeOf(shifted.storedMs),
+          })}
+          action={{ label: t('devices.import.removeEarlier'), onPress: () => remove(shifted.origin) }}
+        />
+      )}
+      {order && !shifted && repeats > 0 && (
         <Banner
           text={
             newCount === 0

@@ -6,37 +6,24 @@ import { t } from 'i18next';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { askToConfirm } from '@/components/confirm';
 import { Copy } from '@/components/Copy';
-import { useNotice } from '@/components/Notice';
 import { Panel } from '@/components/Panel';
 import { PillButton } from '@/components/PillButton';
 import { Row } from '@/components/Row';
 import { useDeviceValue } from '@/hooks/useDeviceValue';
 import { useLogbook } from '@/hooks/useLogbook';
-import { useSave } from '@/hooks/useSave';
 import { useZone } from '@/hooks/useTime';
 import { healthLink } from '@/lib/health/healthLink';
 import { sensorLink } from '@/lib/sensor/sensorLink';
+import { useRemoveOrigin } from '../hooks/useRemoveOrigin';
 import { period, readingCount } from '../wording';
 
-function StoredOrigin({ origin: { id, label } }: { origin: Entry<'glucoseOrigin'> }): ReactNode {
+function StoredOrigin({ origin }: { origin: Entry<'glucoseOrigin'> }): ReactNode {
+  const { id, label } = origin;
   const logbook = useLogbook('sensorDay');
   const extent = useMemo(() => originExtent(logbook, id), [logbook, id]);
   const zone = useZone();
-  const save = useSave();
-  const notify = useNotice();
-
-  // An origin's deletion is final on every device, so this one is asked about and not undone.
-  async function remove(): Promise<void> {
-    const confirmed = await askToConfirm({
-      title: t('devices.stored.removeTitle'),
-      message: t('devices.stored.removeMessage', { name: label }),
-      confirmLabel: t('devices.stored.remove'),
-    });
-    if (confirmed && (await save([{ kind: 'glucoseOrigin', id, body: null }])))
-      notify(t('devices.stored.removed'));
-  }
+  const remove = useRemoveOrigin();
   return (
     <View className="flex-row items-center gap-3 border-border border-t pt-3">
       <View className="flex-1">
@@ -54,7 +41,7 @@ function StoredOrigin({ origin: { id, label } }: { origin: Entry<'glucoseOrigin'
         className="-mr-3"
         label={t('devices.stored.remove')}
         aria-label={t('devices.stored.removeNamed', { name: label })}
-        onPress={remove}
+        onPress={() => remove(origin)}
       />
     </View>
   );

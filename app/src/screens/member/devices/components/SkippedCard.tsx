@@ -7,7 +7,7 @@ import { Panel } from '@/components/Panel';
 import { formatNumber } from '@/lib/format/number';
 
 /** Rows that every export has. Where they are is of no use to anyone. */
-const ROUTINE = ['errorCode', 'scan', 'notAReading'];
+const ROUTINE = ['errorCode', 'repeat', 'otherDevice', 'scan', 'notAReading'];
 
 export function SkippedCard({ skipped }: { skipped: SkippedRows }): ReactNode {
   const lines = SKIP_REASONS.flatMap((reason) => (skipped[reason] ? [{ reason, ...skipped[reason] }] : []));

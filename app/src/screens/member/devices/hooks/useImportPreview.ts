@@ -1,5 +1,6 @@
 import type { ParsedExport } from '@metabolic/core/glucose/import/parsedExport';
 import { placeReadings, type PlacedReadings } from '@metabolic/core/glucose/import/placeReadings';
+import { findShiftedImport, type ShiftedImport } from '@metabolic/core/glucose/import/shiftedImport';
 import type { DateOrder } from '@metabolic/core/glucose/import/writtenTime';
 import { newReadingChanges } from '@metabolic/core/glucose/readings';
 import { namedZone, type Zone } from '@metabolic/core/time/zone';
@@ -12,6 +13,7 @@ const UNSAVED_ORIGIN = 'preview';
 
 interface ImportPreview extends PlacedReadings {
   newCount: number;
+  shifted?: ShiftedImport;
   zone: Zone;
   /** Undefined for the device's own zone. */
   zoneName?: string;
@@ -37,5 +39,6 @@ export function useImportPreview(parsed: ParsedExport): ImportPreview {
     () => newReadingChanges(logbook, UNSAVED_ORIGIN, placed.readings).added,
     [logbook, placed],
   );
-  return { ...placed, newCount, zone, zoneName, setZoneName, order, setOrder };
+  const shifted = useMemo(() => findShiftedImport(logbook, placed.readings), [logbook, placed]);
+  return { ...placed, newCount, shifted, zone, zoneName, setZoneName, order, setOrder };
 }
