@@ -29,8 +29,6 @@ const hide = (): void => notice.set(undefined);
 /** Shows a toast, in place of the one before. */
 export const showNotice = (text: string, options?: NoticeOptions): void => notice.set({ text, ...options });
 
-export const useNotice = (): typeof showNotice => showNotice;
-
 // iOS presents a sheet above the app's own views.
 const AboveSheets = ({ children }: { children: ReactNode }): ReactNode =>
   Platform.OS === 'ios' ? (
@@ -61,7 +59,7 @@ export function NoticeHost(): ReactNode {
           role={failure ? 'alert' : 'status'}
           className={cn(
             COLUMN,
-            'min-h-14 flex-row items-center gap-3 rounded-3xl border border-border bg-overlay py-1.5 pr-2 pl-4 shadow-overlay',
+            'min-h-14 flex-row items-center gap-3 rounded-3xl border border-separator bg-default py-1.5 pr-2 pl-4',
           )}
         >
           <Icon icon={failure ? CircleAlert : CircleCheck} color={failure ? 'alert' : 'good'} />

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { t } from 'i18next';
-import { useNotice } from '@/components/Notice';
+import { showNotice } from '@/components/Notice';
 import { useWorkspace } from '@/contexts/Workspace.context';
 import { connectHealthStore, healthLink, importFromHealthStore } from '@/lib/health/healthLink';
 import { healthStore } from '@/lib/health/healthStore';
@@ -20,7 +20,6 @@ export interface HealthAccess {
 
 export function useHealthAccess(): HealthAccess {
   const workspace = useWorkspace();
-  const notify = useNotice();
   const link = useDeviceValue(healthLink);
   // Asked again on each return to the app, which is when a change in Settings shows.
   const { data: permission } = useQuery({
@@ -42,7 +41,7 @@ export function useHealthAccess(): HealthAccess {
       // The first import can take a while, and Devices shows how it went.
       importFromHealthStore(workspace).catch(() => {});
     } catch {
-      notify(t('devices.health.requestFailed'), { failure: true });
+      showNotice(t('devices.health.requestFailed'), { failure: true });
     }
   }
 

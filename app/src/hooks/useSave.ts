@@ -1,7 +1,7 @@
 import type { RecordStore } from '@metabolic/core/sync/recordStore';
 import { t } from 'i18next';
 import { useCallback } from 'react';
-import { useNotice } from '@/components/Notice';
+import { showNotice } from '@/components/Notice';
 import { useWorkspace } from '@/contexts/Workspace.context';
 import { confirmByTouch } from '@/lib/haptics';
 
@@ -16,21 +16,20 @@ export type Save = (
 
 export function useSave(): Save {
   const { store } = useWorkspace();
-  const notify = useNotice();
   return useCallback<Save>(
     async function save(changes, done?: string): Promise<string[] | undefined> {
       try {
         const { ids, undo } = await store.save(changes);
         if (done) {
           confirmByTouch();
-          notify(done, { action: { label: t('common.undo'), onPress: () => void save(undo) } });
+          showNotice(done, { action: { label: t('common.undo'), onPress: () => void save(undo) } });
         }
         return ids;
       } catch {
-        notify(t('common.saveFailed'), { failure: true });
+        showNotice(t('common.saveFailed'), { failure: true });
         return undefined;
       }
     },
-    [store, notify],
+    [store],
   );
 }

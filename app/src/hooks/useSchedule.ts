@@ -3,7 +3,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { t } from 'i18next';
 import { useEffect } from 'react';
 import { z } from 'zod';
-import { useNotice } from '@/components/Notice';
+import { showNotice } from '@/components/Notice';
 import { useWorkspace } from '@/contexts/Workspace.context';
 import { deviceValue } from '@/lib/store/deviceValue';
 import { failureCode, type Api, type ApiFailure } from '@/services/api';
@@ -46,16 +46,15 @@ export function useScheduleChange(): (
   wording: Wording,
 ) => Promise<boolean> {
   const { api, queryClient } = useWorkspace();
-  const notify = useNotice();
   return async (request, { done, refusals, onProblem }) => {
     try {
       await request(api);
-      notify(done);
+      showNotice(done);
       return true;
     } catch (error) {
       const problem = refusals?.[failureCode(error) ?? 'internal'] ?? t('appointments.failed');
       if (onProblem) onProblem(problem);
-      else notify(problem, { failure: true });
+      else showNotice(problem, { failure: true });
       return false;
     } finally {
       // Also after a failure: the lists were out of date, or the change went through and its answer was lost.

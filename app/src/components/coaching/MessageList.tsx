@@ -11,7 +11,7 @@ import { useToday, useZone } from '@/hooks/useTime';
 import { formatLocalClock } from '@/lib/format/appointment';
 import { formatDay } from '@/lib/format/time';
 import { Copy } from '../Copy';
-import { useNotice } from '../Notice';
+import { showNotice } from '../Notice';
 import { PillButton } from '../PillButton';
 import { Bubble } from './Bubble';
 import { QueuedBubble } from './QueuedBubble';
@@ -45,11 +45,10 @@ function SentBubble({ message, previous }: { message: Message; previous?: Line }
 /** Opens at the newest message. */
 export function MessageList({ thread, ref }: { thread: ThreadView; ref: Ref<FlatList<Line>> }): ReactNode {
   const { courier } = useMessenger();
-  const notify = useNotice();
   const lines = useMemo<Line[]>(() => [...thread.messages, ...thread.queued].reverse(), [thread]);
   const [oldest] = thread.messages;
   const loadEarlier = ({ threadId }: Message): Promise<void> =>
-    courier.loadEarlier(threadId).catch(() => notify(t('coaching.loadFailed'), { failure: true }));
+    courier.loadEarlier(threadId).catch(() => showNotice(t('coaching.loadFailed'), { failure: true }));
 
   return (
     <FlatList

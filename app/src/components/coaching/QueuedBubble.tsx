@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useMessenger } from '@/contexts/Messenger.context';
 import { useSave } from '@/hooks/useSave';
-import { useNotice } from '../Notice';
+import { showNotice } from '../Notice';
 import { PillButton } from '../PillButton';
 import { Bubble } from './Bubble';
 
@@ -16,12 +16,11 @@ export function QueuedBubble({
 }): ReactNode {
   const { courier } = useMessenger();
   const save = useSave();
-  const notify = useNotice();
   const bubble = { text, isOwn: true, sender: t('messages.fromYou') };
   if (!refusal) return <Bubble {...bubble} caption={t('messages.status.sending')} />;
 
   const resend = (): Promise<void> =>
-    courier.queue(threadId, text, id).catch(() => notify(t('common.saveFailed'), { failure: true }));
+    courier.queue(threadId, text, id).catch(() => showNotice(t('common.saveFailed'), { failure: true }));
   return (
     <View>
       <Bubble

@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useNotice } from '@/components/Notice';
+import { showNotice } from '@/components/Notice';
 import { useSave } from '@/hooks/useSave';
 import { useToday } from '@/hooks/useTime';
 import type { ScreenProps } from '@/navigation/params';
@@ -14,11 +14,10 @@ export function PlanEditorScreen({ route: { params = {} } }: ScreenProps<'PlanEd
   const { plan, history, dirty, startedEmpty, change } = usePlanForm(params);
   const today = useToday();
   const save = useSave();
-  const notify = useNotice();
 
   async function savePlan(): Promise<unknown> {
     // The field says so too, but may be scrolled out of sight.
-    if (plan.weekdays.length === 0) return notify(t('fields.noWeekday'), { failure: true });
+    if (plan.weekdays.length === 0) return showNotice(t('fields.noWeekday'), { failure: true });
     return save([{ kind: 'mealPlan', id: planId, body: plan }], t('mealPlans.saved'));
   }
 

@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import { useState } from 'react';
-import { useNotice } from '@/components/Notice';
+import { showNotice } from '@/components/Notice';
 import { useSingleRun } from '@/hooks/useSingleRun';
 
 /** A button's props for work that takes a while and ends in a save. */
@@ -9,14 +9,13 @@ export function useAttempt(
   done?: string,
 ): { busy: boolean; onPress: () => Promise<void> } {
   const [busy, setBusy] = useState(false);
-  const notify = useNotice();
   const onPress = useSingleRun(async () => {
     setBusy(true);
     try {
       await work();
-      if (done) notify(done);
+      if (done) showNotice(done);
     } catch {
-      notify(t('common.saveFailed'), { failure: true });
+      showNotice(t('common.saveFailed'), { failure: true });
     }
     setBusy(false);
   });

@@ -1,13 +1,12 @@
 import type { Entry } from '@metabolic/core/sync/kinds';
 import { t } from 'i18next';
 import { askToConfirm } from '@/components/confirm';
-import { useNotice } from '@/components/Notice';
+import { showNotice } from '@/components/Notice';
 import { useSave } from '@/hooks/useSave';
 
 /** An origin's deletion is final on every device, so this one is asked about and not undone. */
 export function useRemoveOrigin(): (origin: Entry<'glucoseOrigin'>) => Promise<void> {
   const save = useSave();
-  const notify = useNotice();
   return async ({ id, label }) => {
     const confirmed = await askToConfirm({
       title: t('devices.stored.removeTitle'),
@@ -15,7 +14,7 @@ export function useRemoveOrigin(): (origin: Entry<'glucoseOrigin'>) => Promise<v
       confirmLabel: t('devices.stored.remove'),
     });
     if (confirmed && (await save([{ kind: 'glucoseOrigin', id, body: null }]))) {
-      notify(t('devices.stored.removed'));
+      showNotice(t('devices.stored.removed'));
     }
   };
 }

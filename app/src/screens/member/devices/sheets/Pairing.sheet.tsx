@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { Banner } from '@/components/Banner';
 import { Copy } from '@/components/Copy';
 import { LoadingState } from '@/components/EmptyState';
-import { useNotice } from '@/components/Notice';
+import { showNotice } from '@/components/Notice';
 import { PillButton } from '@/components/PillButton';
 import { Row } from '@/components/Row';
 import { PopupSheet } from '@/layouts/Sheet.layout';
@@ -16,13 +16,12 @@ import { usePairing } from '../hooks/usePairing';
 
 export function PairingSheet({ radio, onClose }: { radio: SensorRadio; onClose: () => void }): ReactNode {
   const { step, found, search, choose } = usePairing(radio);
-  const notify = useNotice();
   const sheet = { title: t('devices.pairing.title'), onClose };
 
   async function connect(sensor: NearbySensor): Promise<void> {
     if (!(await choose(sensor))) return;
     onClose();
-    notify(t('devices.pairing.connected', { name: sensorName(sensor) }));
+    showNotice(t('devices.pairing.connected', { name: sensorName(sensor) }));
   }
 
   if (step.name === 'warning') {

@@ -6,7 +6,7 @@ import { MAX_MEAL_ITEMS } from '@metabolic/core/schemas/limits';
 import type { MealPart } from '@metabolic/core/schemas/meal';
 import { t } from 'i18next';
 import { useState } from 'react';
-import { useNotice } from '@/components/Notice';
+import { showNotice } from '@/components/Notice';
 
 export interface OpenPortion {
   food: Food;
@@ -35,13 +35,12 @@ export interface Plate {
 }
 
 export function usePlate(parts: MealPart[], onChange: (parts: MealPart[]) => void): Plate {
-  const notify = useNotice();
   const [portion, setPortion] = useState<OpenPortion>();
 
   function change(next: MealPart[]): boolean {
     const fits = next.length <= MAX_MEAL_ITEMS;
     if (fits) onChange(next);
-    else notify(t('composer.full', { max: MAX_MEAL_ITEMS }), { failure: true });
+    else showNotice(t('composer.full', { max: MAX_MEAL_ITEMS }), { failure: true });
     return fits;
   }
 

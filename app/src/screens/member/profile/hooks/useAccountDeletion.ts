@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { t } from 'i18next';
 import { askToConfirm } from '@/components/confirm';
-import { useNotice } from '@/components/Notice';
+import { showNotice } from '@/components/Notice';
 import { useWorkspace } from '@/contexts/Workspace.context';
 import { endSession } from '@/lib/account/session';
 import { eraseAccount } from '@/services/account';
@@ -10,7 +10,6 @@ import { failureCode } from '@/services/api';
 /** The device is erased only once the server has erased its side. */
 export function useAccountDeletion(): { start: () => Promise<void>; busy: boolean } {
   const { api, account } = useWorkspace();
-  const notify = useNotice();
   const { mutate, isPending } = useMutation({
     mutationFn: () => eraseAccount(api),
     // Offline it must fail now, and not wait to run when the member no longer expects it.
@@ -19,7 +18,7 @@ export function useAccountDeletion(): { start: () => Promise<void>; busy: boolea
       const code = failureCode(error);
       // An earlier try got through, and this answer has already ended the session.
       if (code === 'account_deleted') return;
-      notify(t(code === 'unreachable' ? 'profile.deletion.offline' : 'profile.deletion.failed'), {
+      showNotice(t(code === 'unreachable' ? 'profile.deletion.offline' : 'profile.deletion.failed'), {
         failure: true,
       });
     },

@@ -3,7 +3,7 @@ import { glucoseCsv } from '@metabolic/core/export/glucoseCsv';
 import { mealsCsv } from '@metabolic/core/export/mealsCsv';
 import { dayOf } from '@metabolic/core/time/moment';
 import { t } from 'i18next';
-import { useNotice } from '@/components/Notice';
+import { showNotice } from '@/components/Notice';
 import { useWorkspace } from '@/contexts/Workspace.context';
 import { useOffline } from '@/hooks/useSyncStatus';
 import { deviceZone, momentNow } from '@/lib/clock';
@@ -16,7 +16,6 @@ export type ExportName = 'everything' | 'meals' | 'glucose';
 export function useExport(): (name: ExportName) => Promise<void> {
   const { store, syncer, account, api } = useWorkspace();
   const offline = useOffline();
-  const notify = useNotice();
 
   function fileOf(name: ExportName, coaching?: CoachingHistory): TextFile {
     const now = momentNow();
@@ -39,9 +38,9 @@ export function useExport(): (name: ExportName) => Promise<void> {
     const fromServer = offline ? undefined : await catchUp(name).catch(() => undefined);
     try {
       await shareFile(fileOf(name, fromServer?.coaching));
-      if (!fromServer) notify(t('profile.exports.deviceOnly'));
+      if (!fromServer) showNotice(t('profile.exports.deviceOnly'));
     } catch {
-      notify(t('profile.exports.failed'), { failure: true });
+      showNotice(t('profile.exports.failed'), { failure: true });
     }
   };
 }
