@@ -38,6 +38,11 @@ const sample = (id, clock, value, metadata) => ({
   value,
   metadata,
 });
+const sensorRun = () =>
+  ['45', '50', '55']
+    .map((minute) => `12:${minute}`)
+    .concat('13:00', '13:05')
+    .map((clock) => sample(clock, clock, 112));
 const readingsOf = ({ store }) =>
   readingsBetween(store.logbook, { fromMs: NOW - 86_400_000, toMs: NOW }).readings;
 
@@ -79,7 +84,8 @@ test('imports a workout once, by its time without pauses, as soon as there is a 
 test('imports glucose in mg/dL, also what another app writes late, and keeps meter values apart', async () => {
   const member = await connected();
   kit.glucose = [
-    sample('a', '13:05', 112),
+    ...sensorRun(),
+    { ...sample('u', '12:52', 150), sourceId: 'a.meter.app' },
     sample('m', '12:00', 95, { HKWasUserEntered: true, HKBloodGlucoseMealTime: 1 }),
   ];
   await importFromHealthStore(member);
@@ -88,19 +94,22 @@ test('imports glucose in mg/dL, also what another app writes late, and keeps met
 
   expect(readingsOf(member)).toEqual([
     { atMs: Date.UTC(2026, 4, 4, 7), mgdl: 88 },
-    { atMs: Date.UTC(2026, 4, 4, 17, 5), mgdl: 112 },
+    ...[45, 50, 55, 60, 65].map((minute) => ({ atMs: Date.UTC(2026, 4, 4, 16, minute), mgdl: 112 })),
   ]);
-  expect(member.store.logbook.list('typedReading')).toMatchObject([{ mgdl: 95, tag: 'beforeMeal' }]);
+  expect(member.store.logbook.list('typedReading')).toMatchObject([
+    { mgdl: 95, tag: 'beforeMeal' },
+    { mgdl: 150 },
+  ]);
 });
 
 test('a locked phone fails the sync, and the next one catches up', async () => {
   const member = await connected();
-  Object.assign(kit, { locked: true, glucose: [sample('a', '13:05', 112)] });
+  Object.assign(kit, { locked: true, glucose: sensorRun() });
   await importFromHealthStore(member);
   expect(healthLink.read(member.store.logbook)).toEqual({ status: 'error' });
 
   kit.locked = false;
   await importFromHealthStore(member);
   expect(healthLink.read(member.store.logbook)).toMatchObject({ status: 'connected', lastSyncMs: NOW });
-  expect(readingsOf(member)).toHaveLength(1);
+  expect(readingsOf(member)).toHaveLength(5);
 });

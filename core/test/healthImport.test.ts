@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'bun:test';
-import { meterReadingChanges, sensorReadingsIn } from '../src/health/healthGlucose';
+import { meterReadingChanges, sensorReadingsIn, withMetersTold } from '../src/health/healthGlucose';
 import { workoutChanges } from '../src/health/healthWorkouts';
 import { fixedZone } from '../src/time/zone';
 import { newStore } from './support/records';
@@ -102,4 +102,26 @@ test('glucose is split into sensor and meter readings, without values that canno
   ]);
   await store.save([{ kind: 'typedReading', id: 'c', body: null }]);
   expect(meterReadingChanges(store.logbook, values, zone)).toEqual([]);
+});
+
+test('unmarked finger pricks are a meter’s, also beside another app’s sensor readings', () => {
+  const written = (writer, minutes) =>
+    minutes.map((minute) => ({
+      externalId: `${writer}${minute}`,
+      atMs: AT + minute * 60_000,
+      mgdl: 110,
+      writer,
+    }));
+  const told = withMetersTold([
+    ...written('meter', [7, 22, 130, 400]),
+    ...written('cgm', [0, 15, 30, 45, 60, 600]),
+  ]);
+  expect(told.filter(({ fromMeter }) => fromMeter).map(({ writer }) => writer)).toEqual(
+    Array(4).fill('meter'),
+  );
+});
+
+test('a meter’s lowest reading, 1.1 mmol/L, is kept', () => {
+  const lowest = { externalId: 'a', atMs: AT, mgdl: 1.1 * 18.016, fromMeter: true };
+  expect(meterReadingChanges(newStore().logbook, [lowest], zone)).toMatchObject([{ body: { mgdl: 20 } }]);
 });

@@ -192,6 +192,7 @@ describe('comparing meals', () => {
       score: (60 + 74) / 2,
       riseMgdl: 35,
       peakMgdl: 135,
+      peakBeyondRange: false,
       minutesToBaseline: 75,
       daysNotBack: 1,
     });

@@ -45,6 +45,8 @@ export interface AverageResponse {
   score: number;
   riseMgdl: number;
   peakMgdl: number;
+  /** The sensor said High on some day, so the true peak and rise are larger than shown. */
+  peakBeyondRange: boolean;
   /** Over the days on which glucose came back; null if it never did. */
   minutesToBaseline: number | null;
   daysNotBack: number;
@@ -69,6 +71,7 @@ function averageResponse(reports: MealReport[]): AverageResponse | undefined {
     score: Math.round(meanOf(responses.map(({ score }) => score))),
     riseMgdl: meanOf(responses.map(({ riseMgdl }) => riseMgdl)),
     peakMgdl: meanOf(responses.map(({ peakMgdl }) => peakMgdl)),
+    peakBeyondRange: reports.some(({ response, peakBeyondRange }) => response && peakBeyondRange),
     minutesToBaseline: returns.length > 0 ? Math.round(meanOf(returns)) : null,
     daysNotBack: responses.length - returns.length,
   };

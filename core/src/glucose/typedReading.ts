@@ -19,6 +19,9 @@ export const otherGlucoseUnit = (unit: GlucoseUnit): GlucoseUnit => (unit === 'm
 
 const { min, max } = BOUNDS.typedMgdl;
 
+/** A meter's lowest reading, 1.1 mmol/L, is a little under 20 mg/dL. */
+export const withinTypedBounds = (mgdl: number): number => Math.min(max, Math.max(min, mgdl));
+
 function fitsUnit(value: number, unit: GlucoseUnit): boolean {
   const whole = Math.round(mgdlFrom(value, unit));
   return whole >= min && whole <= max;
@@ -35,8 +38,7 @@ export function readTypedGlucose(
   // Meters show mg/dL whole, so 22.5 is a very high reading in mmol/L and not a very low one.
   if (fitsOther && unit === 'mg/dL' && !Number.isInteger(value)) return { problem: 'otherUnit' };
   if (!fitsUnit(value, unit)) return { problem: fitsOther ? 'otherUnit' : 'outOfRange' };
-  // A meter's lowest reading, 1.1 mmol/L, is a little under 20 mg/dL.
-  return { mgdl: Math.min(max, Math.max(min, mgdlFrom(value, unit))) };
+  return { mgdl: withinTypedBounds(mgdlFrom(value, unit)) };
 }
 
 export const withInstant = (entry: Entry<'typedReading'>): TypedReading => ({

@@ -10,6 +10,7 @@ import { nearestBy, type Plot } from '../charts/plot';
 import { Copy } from '../Copy';
 import { Panel } from '../Panel';
 import { TARGET_BAND, curveRuns, glucoseAxis, minutesAxis } from './glucosePlots';
+import { orMore } from './responseFigures';
 
 const HEIGHT = 200;
 
@@ -49,7 +50,7 @@ export function MealCurve({ report }: { report: MealReport }): ReactNode {
   const summary = response
     ? t('glucose.meal.spoken', {
         baseline: value(response.baselineMgdl),
-        peak: value(response.peakMgdl),
+        peak: orMore(value(response.peakMgdl), report.peakBeyondRange),
         when: formatFromMeal(response.peakMinutes),
       })
     : t('glucose.meal.spokenPartial', {

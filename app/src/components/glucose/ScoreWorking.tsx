@@ -1,6 +1,7 @@
 import type { MealReport } from '@metabolic/core/glucose/mealReport';
 import { POINTS_PER_MGDL, type MealResponse } from '@metabolic/core/glucose/mealResponse';
 import { glucoseDecimals, glucoseIn, mgdlFrom } from '@metabolic/core/units/glucose';
+import { roundTo } from '@metabolic/core/units/typedNumber';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -8,6 +9,7 @@ import { useProfile } from '@/hooks/useLogbook';
 import { formatNumber } from '@/lib/format/number';
 import { Copy } from '../Copy';
 import { Panel } from '../Panel';
+import { orMore } from './responseFigures';
 
 function Step({ title, detail, points }: { title: string; detail?: string; points: string }): ReactNode {
   return (
@@ -39,7 +41,9 @@ export function ScoreWorking({
   const { baselineMgdl, peakMgdl, peakMinutes, riseMgdl, minutesToBaseline, penalty, score, auc2h } =
     response;
   // One decimal more than elsewhere, so that the rise is the difference of the figures shown.
-  const exact = (mgdl: number): string => formatNumber(glucoseIn(mgdl, unit), glucoseDecimals(unit) + 1);
+  const decimals = glucoseDecimals(unit) + 1;
+  const asShown = (mgdl: number): number => mgdlFrom(roundTo(glucoseIn(mgdl, unit), decimals), unit);
+  const exact = (mgdl: number): string => formatNumber(glucoseIn(mgdl, unit), decimals);
   const withUnit = (mgdl: number): string => t('glucose.withUnit', { value: exact(mgdl), unit });
   // Taken from the score where it can be, so that the rounded sum holds.
   const risePoints = score > 0 ? 100 - penalty - score : Math.round(POINTS_PER_MGDL * riseMgdl);
@@ -65,10 +69,12 @@ export function ScoreWorking({
       ) : (
         <>
           <Step
-            title={t('glucose.working.rise', { rise: withUnit(riseMgdl) })}
+            title={t('glucose.working.rise', {
+              rise: orMore(withUnit(asShown(peakMgdl) - asShown(baselineMgdl)), report.peakBeyondRange),
+            })}
             detail={t('glucose.working.riseHelp', {
               baseline: exact(baselineMgdl),
-              peak: exact(peakMgdl),
+              peak: orMore(exact(peakMgdl), report.peakBeyondRange),
               minutes: Math.round(peakMinutes),
               points: formatNumber(POINTS_PER_MGDL * mgdlFrom(1, unit), 1),
               unit,

@@ -8,17 +8,20 @@ import { formatGlucose } from '@/lib/format/number';
 import { formatMinutes } from '@/lib/format/time';
 import type { Figure } from './Figures';
 
+/** A figure that rests on a sensor's High is only the least that it can have been. */
+export const orMore = (figure: string, isBeyondRange: boolean): string =>
+  isBeyondRange ? t('glucose.response.orMore', { figure }) : figure;
+
 export function responseFigures(
   { riseMgdl, peakMgdl, minutesToBaseline }: MealResponse,
   { followedToEnd, peakBeyondRange }: MealReport,
   unit: GlucoseUnit,
 ): Figure[] {
   const notBack = t(followedToEnd ? 'glucose.response.notBack' : 'glucose.response.notBackYet');
-  const rise = formatRise(riseMgdl, unit);
   return [
     {
       label: t('glucose.response.rise'),
-      value: peakBeyondRange && riseMgdl > 0 ? t('glucose.response.orMore', { rise }) : rise,
+      value: orMore(formatRise(riseMgdl, unit), peakBeyondRange && riseMgdl > 0),
     },
     {
       label: t('glucose.response.peak'),
@@ -32,7 +35,7 @@ export function responseFigures(
 }
 
 export function averageFigures(
-  { riseMgdl, peakMgdl, minutesToBaseline, daysNotBack }: AverageResponse,
+  { riseMgdl, peakMgdl, peakBeyondRange, minutesToBaseline, daysNotBack }: AverageResponse,
   unit: GlucoseUnit,
 ): Figure[] {
   // Days with no rise take 0 minutes, which must not pass for the time taken on the days that rose.
@@ -41,8 +44,11 @@ export function averageFigures(
     count: daysNotBack,
   });
   return [
-    { label: t('glucose.response.rise'), value: formatRise(riseMgdl, unit) },
-    { label: t('glucose.response.peak'), value: formatGlucose(peakMgdl, unit) },
+    {
+      label: t('glucose.response.rise'),
+      value: orMore(formatRise(riseMgdl, unit), peakBeyondRange && riseMgdl > 0),
+    },
+    { label: t('glucose.response.peak'), value: orMore(formatGlucose(peakMgdl, unit), peakBeyondRange) },
     {
       label: t('glucose.response.backIn'),
       value: neverBack ? t('glucose.compare.notBack') : formatMinutes(minutesToBaseline ?? 0),

@@ -1,4 +1,4 @@
-import { meterReadingChanges, sensorReadingsIn } from '@metabolic/core/health/healthGlucose';
+import { meterReadingChanges, sensorReadingsIn, withMetersTold } from '@metabolic/core/health/healthGlucose';
 import { seenWorkoutsSchema, workoutChanges } from '@metabolic/core/health/healthWorkouts';
 import { latestEntry, type Change } from '@metabolic/core/sync/logbook';
 import { DAY_MS } from '@metabolic/core/time/duration';
@@ -50,7 +50,7 @@ const saveToLink = (
 
 async function importGlucose(recipient: Recipient, source: HealthStore, link: HealthLink): Promise<void> {
   const found = await source.glucoseSince(lookFromMs(link.newestGlucoseMs, GLUCOSE_OVERLAP_MS));
-  const values = found.filter(({ atMs }) => atMs <= Date.now());
+  const values = withMetersTold(found.filter(({ atMs }) => atMs <= Date.now()));
   if (values.length === 0) return;
   await saveToLink(recipient, { newestGlucoseMs: newestOf(values.map(({ atMs }) => atMs)) }, (logbook) => [
     ...deviceReadingChanges(logbook, { type: 'health', label: source.name }, sensorReadingsIn(values)),

@@ -79,6 +79,12 @@ async function activeKcal({
   return total.ACTIVE_CALORIES_TOTAL.inKilocalories || undefined;
 }
 
+function isFromMeter(specimenSource: number, recordingMethod?: RecordingMethod): boolean | undefined {
+  if (specimenSource === SpecimenSource.INTERSTITIAL_FLUID) return false;
+  const isManual = recordingMethod === RecordingMethod.RECORDING_METHOD_MANUAL_ENTRY;
+  return specimenSource === SpecimenSource.CAPILLARY_BLOOD || isManual ? true : undefined;
+}
+
 export const healthStore: HealthStore = {
   name: 'Health Connect',
   permission,
@@ -113,10 +119,8 @@ export const healthStore: HealthStore = {
         externalId: metadata?.id ?? time,
         atMs: Date.parse(time),
         mgdl: level.inMilligramsPerDeciliter,
-        fromMeter:
-          specimenSource !== SpecimenSource.INTERSTITIAL_FLUID &&
-          (specimenSource === SpecimenSource.CAPILLARY_BLOOD ||
-            metadata?.recordingMethod === RecordingMethod.RECORDING_METHOD_MANUAL_ENTRY),
+        fromMeter: isFromMeter(specimenSource, metadata?.recordingMethod),
+        writer: metadata?.dataOrigin,
         tag: TAGS[relationToMeal],
       }),
     );

@@ -15,6 +15,9 @@ import { activityNameOf } from './workoutNames';
 // New Architecture. So its module is called as it is, and only its types are imported.
 const healthKit = (): AppleHealthKit | undefined => NativeModules.AppleHealthKit ?? undefined;
 
+/** The library's types leave out the writing app, which its module gives. */
+type GlucoseSample = HealthValue & { sourceId?: string };
+
 const READ_TYPES = ['Workout', 'BloodGlucose'] as HealthKitType[];
 const MEAL_TIMES = { 1: 'beforeMeal', 2: 'afterMeal' } as const;
 
@@ -65,14 +68,15 @@ export const healthStore: HealthStore = {
   async glucoseSince(ms) {
     // The unit would otherwise be mmol/L.
     const options = { startDate: new Date(ms).toISOString(), unit: 'mgPerdL' as HealthUnit, ascending: true };
-    const samples = await ask<HealthValue[]>((kit, done) => kit.getBloodGlucoseSamples(options, done));
-    return samples.map(({ id, startDate, value, metadata }) => {
+    const samples = await ask<GlucoseSample[]>((kit, done) => kit.getBloodGlucoseSamples(options, done));
+    return samples.map(({ id, startDate, value, metadata, sourceId }) => {
       const tag = metadata?.HKBloodGlucoseMealTime && MEAL_TIMES[metadata.HKBloodGlucoseMealTime];
       return {
         externalId: id ?? startDate,
         atMs: instantIn(startDate),
         mgdl: value,
-        fromMeter: Boolean(metadata?.HKWasUserEntered || tag),
+        fromMeter: metadata?.HKWasUserEntered || tag ? true : undefined,
+        writer: sourceId,
         tag: tag || undefined,
       };
     });

@@ -84,7 +84,7 @@ export const glucose = {
     peak: 'Peak',
     backIn: 'Back in',
     noRise: 'No rise',
-    orMore: '{{rise}} or more',
+    orMore: '{{figure}} or more',
     notBack: 'Over 4 h',
     notBackYet: 'Not yet',
     notEnough: 'Not enough glucose data',
