@@ -98,10 +98,14 @@ test.each([
   ]);
 });
 
-test('no hour is lost or invented when clocks go forward', async () => {
-  const rows = ['01:45', '03:00'].map((clock) => [`2025-03-09 ${clock}`, 100]);
-  const { pairs } = await readFile(libreCsv(rows), { zone: namedZone('America/New_York') });
-  expect(pairs.map(([time]) => time)).toEqual(['2025-03-09T06:45', '2025-03-09T07:00']);
+test('a row in the hour that clocks skip is counted, and never takes the place of a later one', async () => {
+  const rows = ['01:45', '02:00', '03:00'].map((clock, index) => [`2025-03-09 ${clock}`, 100 + index]);
+  const { pairs, skipped } = await readFile(libreCsv(rows), { zone: namedZone('America/New_York') });
+  expect(pairs).toEqual([
+    ['2025-03-09T06:45', 100],
+    ['2025-03-09T07:00', 102],
+  ]);
+  expect(skipped).toMatchObject({ skippedHour: { count: 1, row: 4 } });
 });
 
 test.each([

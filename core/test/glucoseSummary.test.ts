@@ -95,6 +95,16 @@ describe('the 14-day summary', () => {
     expect(summaryOf(store).gmiPercent).toBe(gmiPercent);
   });
 
+  test.each([
+    ['sample', undefined],
+    ['file', 3.31 + 0.02392 * 150],
+  ])('the GMI of 11 days that follow older %s readings', async (type, gmiPercent) => {
+    const store = newStore();
+    await addReadings(store, readingsFrom('2026-12-20T00:00Z', days(1), 15), 'older', type);
+    await addReadings(store, readingsFrom('2027-01-04T00:00Z', days(11), 15));
+    expect(summaryOf(store).gmiPercent).toBe(gmiPercent);
+  });
+
   test('counts serious lows apart', async () => {
     const store = newStore();
     await addReadings(store, readingsFrom('2027-01-10T02:00Z', [68, 48, 100, 100], 20));

@@ -3,6 +3,7 @@ import type { Logbook } from '../sync/logbook';
 import { daysEnding, singleDay, type Day, type DayRange } from '../time/day';
 import { dayBounds } from '../time/moment';
 import type { Zone } from '../time/zone';
+import { originExtent } from './originChanges';
 import { readingsBetween, type SensorTrace } from './readings';
 import { wornMs } from './sensorReading';
 import { glucoseStatistics, type GlucoseStatistics } from './statistics';
@@ -64,14 +65,18 @@ export function glucoseSummary(
   const statistics = glucoseStatistics(readings);
 
   const wearPercent = Math.min(100, (100 * wornMs(readings)) / (Math.min(endMs, nowMs) - firstDay.startMs));
-  const [firstSensorDay = day] = logbook.days('sensorDay');
-  const reachesBack = firstSensorDay < range.from || (readings[0]?.atMs ?? Infinity) < firstDay.endMs;
+  const reachesBack = (): boolean =>
+    (readings[0]?.atMs ?? Infinity) < firstDay.endMs ||
+    logbook
+      .list('glucoseOrigin')
+      .filter(({ type }) => (type === 'sample') === isSample)
+      .some(({ id }) => (originExtent(logbook, id)?.fromMs ?? Infinity) < firstDay.endMs);
   return {
     range,
     isSample,
     statistics,
     wearPercent,
-    gmiPercent: reachesBack && wearPercent >= MIN_WEAR_PERCENT ? statistics?.gmiPercent : undefined,
+    gmiPercent: wearPercent >= MIN_WEAR_PERCENT && reachesBack() ? statistics?.gmiPercent : undefined,
     meter: meterAverages(logbook.list('typedReading', range)),
   };
 }

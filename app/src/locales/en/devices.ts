@@ -144,6 +144,7 @@ export const devices = {
       noUnit: 'Looks like mmol/L, but has no unit',
       implausible: 'Not a possible value in the file’s unit',
       future: 'Dated in the future: check the time zone',
+      skippedHour: 'In the hour that the clocks skipped: check the time zone',
       errorCode: 'Sensor error codes',
       repeat: 'Repeats, under a minute after another reading',
       otherDevice: 'From a second device, at times that the first covers',

@@ -12,6 +12,7 @@ export const SKIP_REASONS = [
   'noUnit',
   'implausible',
   'future',
+  'skippedHour',
   'errorCode',
   'repeat',
   'otherDevice',

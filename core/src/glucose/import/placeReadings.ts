@@ -96,6 +96,13 @@ export function placeReadings(parsed: ParsedExport, { zone, order, nowMs }: Plac
   rows.forEach((placed, index) => {
     const atMs = wholeSecond(placed.atMs);
     if (atMs > nowMs + CLOCK_SLACK_MS) return noteSkipped(skipped, 'future', placed.row);
+    // Moved forward, such a row would be mixed in with the next hour's.
+    if (
+      placed.time.offset === undefined &&
+      placed.atMs + zone(atMs) * MINUTE_MS !== wallMsOf(placed.time, order)
+    ) {
+      return noteSkipped(skipped, 'skippedHour', placed.row);
+    }
     if (placed.device !== device && atMs <= coveredToMs)
       return noteSkipped(skipped, 'otherDevice', placed.row);
     device = placed.device;
