@@ -1,14 +1,15 @@
 import { signedInSchema, type SignedIn } from '@metabolic/core/schemas/account';
 import { observable } from '../observable';
 import { secrets } from '../secrets';
+import { hasDeviceStorage } from '../store/deviceStorage';
 import { eraseUserStore } from '../store/userStores';
 
 const SESSION_KEY = 'session';
 
+const stored = signedInSchema.safeParse(JSON.parse(secrets.get(SESSION_KEY) ?? 'null')).data;
+
 /** Who is signed in, if anyone. Change it through the functions below. */
-export const session = observable(
-  signedInSchema.safeParse(JSON.parse(secrets.get(SESSION_KEY) ?? 'null')).data,
-);
+export const session = observable(stored && hasDeviceStorage(stored.userId) ? stored : undefined);
 
 export type SessionEnd = 'signedOut' | 'expired' | 'deleted';
 

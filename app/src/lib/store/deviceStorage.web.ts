@@ -2,6 +2,9 @@ import { memoryStorage } from '@metabolic/core/sync/storage';
 import { createStore, entries, promisifyRequest } from 'idb-keyval';
 import type { DeviceStorage } from './deviceStorage.types';
 
+/** A browser clears its stores and its secrets together. */
+export const hasDeviceStorage = (): boolean => true;
+
 /** IndexedDB behind a copy in memory, which gives the phone's synchronous reads. */
 export async function openDeviceStorage(userId: string, onTakenOver: () => void): Promise<DeviceStorage> {
   const name = `records.${userId}`;
