@@ -3,6 +3,22 @@ import { withEntitlementsPlist } from 'expo/config-plugins';
 
 const APP_ID = 'app.metabolicwellness';
 
+/** Stops a phone build that could reach no server before it takes its minutes. The web build needs no address. */
+function checkedServerUrl(): string | undefined {
+  const url = process.env.SERVER_URL;
+  if (!['phone', 'ios', 'android'].includes(process.env.npm_lifecycle_event ?? '')) return url;
+  if (!url || !/^https?:\/\/[^/\s]+/.test(url)) {
+    throw new Error(
+      'Set SERVER_URL in app/.env to the address at which the phone reaches the server, such as ' +
+        'SERVER_URL=http://192.168.1.20:3000. See docs/phone.md.',
+    );
+  }
+  if (process.env.NODE_ENV === 'production' && !url.startsWith('https://')) {
+    throw new Error('A release build needs a SERVER_URL with https. See docs/phone.md.');
+  }
+  return url;
+}
+
 const config: ExpoConfig = {
   name: 'Metabolic Wellness',
   slug: 'metabolic-wellness',
@@ -30,13 +46,14 @@ const config: ExpoConfig = {
     adaptiveIcon: { foregroundImage: './src/assets/icon-foreground.png', backgroundColor: '#0A6CD6' },
   },
   web: { output: 'single', favicon: './src/assets/icon.png' },
-  extra: { serverUrl: process.env.SERVER_URL },
+  extra: { serverUrl: checkedServerUrl() },
   plugins: [
     ['expo-build-properties', { android: { minSdkVersion: 26 } }],
     ['expo-secure-store', { faceIDPermission: false }],
     '@react-native-community/datetimepicker',
     'expo-font',
-    'expo-localization',
+    // The app is in English. Android would mirror it, and the markers on its charts, on a right-to-left phone.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-notifications', { icon: './src/assets/notification-icon.png', color: '#0A6CD6' }],
     'expo-background-fetch',
     'react-native-health-connect',

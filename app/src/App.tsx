@@ -19,10 +19,13 @@ import { storeTakenOver } from '@/lib/store/userStores';
 import { SignedInApp } from '@/navigation/SignedInApp';
 import { OtherTabScreen } from '@/screens/account/OtherTab.screen';
 import { SignInFlow } from '@/screens/onboarding/SignInFlow';
+import { serverUrl } from '@/services/serverUrl';
 
 const HERO_UI = { toast: false, devInfo: { stylingPrinciples: false } };
 
 function SessionGate(): ReactNode {
+  // A build without a usable address says so at once, on the crash screen.
+  serverUrl();
   const account = useObservable(session);
   if (useObservable(storeTakenOver)) return <OtherTabScreen />;
   return (
