@@ -3,6 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { Copy } from './Copy';
 import { Icon } from './Icon';
 import { PillButton } from './PillButton';
@@ -17,6 +18,7 @@ interface BannerProps {
 
 /** Something to know about the screen as it stands: offline, stale, denied, failed. */
 export function Banner({ text, tone = 'muted', icon = Info, action }: BannerProps): ReactNode {
+  useAnnouncement(tone === 'alert' ? text : undefined);
   return (
     <View
       role={tone === 'alert' ? 'alert' : 'status'}

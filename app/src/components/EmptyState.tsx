@@ -33,7 +33,7 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
 
 export function LoadingState(): ReactNode {
   return (
-    <View role="progressbar" aria-label={t('common.loading')} className="items-center p-8">
+    <View accessible role="progressbar" aria-label={t('common.loading')} className="items-center p-8">
       <View aria-hidden>
         <Spinner />
       </View>

@@ -3,6 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, Platform, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { useObservable } from '@/hooks/useObservable';
@@ -40,7 +41,8 @@ const AboveSheets = ({ children }: { children: ReactNode }): ReactNode =>
 /** HeroUI's own toast draws its content twice to measure it, which gives a screen reader two Undo buttons. */
 export function NoticeHost(): ReactNode {
   const shown = useObservable(notice);
-  const { bottom } = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const bottom = Math.max(useSafeAreaInsets().bottom, keyboardHeight);
   useEffect(() => {
     if (!shown) return undefined;
     AccessibilityInfo.announceForAccessibility(shown.text);
@@ -54,7 +56,7 @@ export function NoticeHost(): ReactNode {
   const { text, failure, action } = shown;
   return (
     <AboveSheets>
-      <View className="absolute inset-x-3" style={{ bottom: bottom + CLEARANCE }}>
+      <View testID="notice" className="absolute inset-x-3" style={{ bottom: bottom + CLEARANCE }}>
         <View
           role={failure ? 'alert' : 'status'}
           className={cn(

@@ -1,6 +1,7 @@
 import { cn } from 'heroui-native/utils';
-import type { ReactNode, Ref } from 'react';
+import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useFormScrolling } from './keyboardScrolling';
 
 /** Wide screens get a centred column. */
 export const COLUMN = 'w-full max-w-140 self-center';
@@ -13,15 +14,15 @@ interface ScrollColumnProps {
 
 /** Cards, stacked and scrolling. */
 export function ScrollColumn({ children, className, ref }: ScrollColumnProps): ReactNode {
+  const scroll = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const scrolling = useFormScrolling(scroll, content);
+  useImperativeHandle(ref, () => scroll.current as ScrollView, []);
   return (
-    <ScrollView
-      ref={ref}
-      tabIndex={0}
-      className="flex-1"
-      contentContainerClassName="grow"
-      keyboardShouldPersistTaps="handled"
-    >
-      <View className={cn(COLUMN, 'grow gap-3 p-4', className)}>{children}</View>
+    <ScrollView ref={scroll} tabIndex={0} className="flex-1" contentContainerClassName="grow" {...scrolling}>
+      <View ref={content} className={cn(COLUMN, 'grow gap-3 p-4', className)}>
+        {children}
+      </View>
     </ScrollView>
   );
 }

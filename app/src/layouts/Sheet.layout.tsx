@@ -1,9 +1,13 @@
-import BottomSheet, { BottomSheetScrollView, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetBackgroundProps,
+  type BottomSheetScrollViewMethods,
+} from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
 import { cn } from 'heroui-native/utils';
 import { t } from 'i18next';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { Modal, Pressable, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -12,6 +16,7 @@ import { Copy } from '@/components/Copy';
 import { IconButton } from '@/components/Icon';
 import { OnSurfaceContext } from '@/components/Panel';
 import { COLUMN } from './Column.layout';
+import { useFormScrolling } from './keyboardScrolling';
 
 const HANDLE_HEIGHT = 16;
 const OPENING = { duration: 200 };
@@ -44,26 +49,40 @@ function SheetFrame({
   onClose,
 }: SheetProps & { onClose: () => void }): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
+  const [hostHeight, setHostHeight] = useState(0);
+  const scroll = useRef<BottomSheetScrollViewMethods>(null);
+  const content = useRef<View>(null);
+  const scrolling = useFormScrolling(scroll, content);
 
   return (
     <OnSurfaceContext value>
-      <View className="flex-1 bg-backdrop" style={{ paddingTop: top + HANDLE_HEIGHT }}>
+      <View
+        className="flex-1 bg-backdrop"
+        onAccessibilityEscape={onClose}
+        style={{ paddingTop: top + HANDLE_HEIGHT }}
+      >
         <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={{ flex: 1 }}>
           <View className={cn(COLUMN, 'flex-1')}>
-            <View className="flex-1" testID="sheet-host">
+            <View
+              className="flex-1"
+              testID="sheet-host"
+              onLayout={({ nativeEvent }) => setHostHeight(nativeEvent.layout.height)}
+            >
               <Pressable aria-hidden tabIndex={-1} className="flex-1" onPress={onClose} />
               <BottomSheet
                 accessible={false}
                 accessibilityRole="none"
                 accessibilityLabel={null}
+                // The library ignores a move to the very top, which would leave a tall sheet behind the keyboard.
+                maxDynamicContentSize={hostHeight > 1 ? hostHeight - 1 : undefined}
                 animationConfigs={OPENING}
                 enablePanDownToClose={!dirty}
                 onClose={onClose}
                 handleComponent={Handle}
                 backgroundComponent={Background}
               >
-                <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-                  <View className="gap-4 px-4 pb-2">
+                <BottomSheetScrollView ref={scroll} {...scrolling}>
+                  <View ref={content} className="gap-4 px-4 pb-2">
                     <View className="-mb-1 flex-row items-center gap-2 pl-1">
                       <Copy variant="heading" className="flex-1 font-bold text-xl">
                         {title}

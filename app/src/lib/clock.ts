@@ -1,17 +1,20 @@
 import { MINUTE_MS } from '@metabolic/core/time/duration';
 import { momentAt, type Moment } from '@metabolic/core/time/moment';
-import type { Zone } from '@metabolic/core/time/zone';
 import { AppState } from 'react-native';
+import { deviceZone, followDeviceZone } from './deviceZone';
 import { observable } from './observable';
 
-export const deviceZone: Zone = (ms) => -new Date(ms).getTimezoneOffset();
+export { deviceZone };
 
 export const momentNow = (): Moment => momentAt(Date.now(), deviceZone);
 
 /** The time that screens show things against. */
 export const screenClock = observable(Date.now());
 
-export const tickScreenClock = (): void => screenClock.set(Date.now());
+export function tickScreenClock(): void {
+  followDeviceZone();
+  screenClock.set(Date.now());
+}
 
 /** Ticks on each minute and on return to the foreground. Returns the way to stop. */
 export function runScreenClock(): () => void {

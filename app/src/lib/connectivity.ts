@@ -6,9 +6,14 @@ import { AppState } from 'react-native';
 export function watchConnectivity(): void {
   onlineManager.setEventListener((setOnline) => {
     const update = ({ isConnected }: NetworkState): void => setOnline(isConnected !== false);
-    void getNetworkStateAsync().then(update);
-    const subscription = addNetworkStateListener(update);
-    return () => subscription.remove();
+    const look = (): void => void getNetworkStateAsync().then(update, () => setOnline(true));
+    look();
+    const subscriptions = [
+      addNetworkStateListener(update),
+      // Android cuts an app in the background off, and nothing is sent for as long as it believes itself offline.
+      AppState.addEventListener('change', (state) => state === 'active' && look()),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
   });
   focusManager.setEventListener((setFocused) => {
     const subscription = AppState.addEventListener('change', (state) => setFocused(state === 'active'));

@@ -8,6 +8,7 @@ import { useMessenger } from '@/contexts/Messenger.context';
 import { useWorkspace } from '@/contexts/Workspace.context';
 import type { ThreadView } from '@/hooks/useThread';
 import { useToday, useZone } from '@/hooks/useTime';
+import { LIST_SCROLLING } from '@/layouts/keyboardScrolling';
 import { formatLocalClock } from '@/lib/format/appointment';
 import { formatDay } from '@/lib/format/time';
 import { Copy } from '../Copy';
@@ -57,7 +58,7 @@ export function MessageList({ thread, ref }: { thread: ThreadView; ref: Ref<Flat
       tabIndex={0}
       data={lines}
       initialNumToRender={15}
-      keyboardShouldPersistTaps="handled"
+      {...LIST_SCROLLING}
       contentContainerClassName="px-4"
       renderItem={({ item, index }) =>
         'sentAt' in item ? (

@@ -1,6 +1,7 @@
 import { cn } from 'heroui-native/utils';
 import { use, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { Copy } from '../Copy';
 import { OnSurfaceContext } from '../Panel';
 
@@ -41,6 +42,7 @@ export function FieldFrame({
 }
 
 export function FieldProblem({ message }: { message: string }): ReactNode {
+  useAnnouncement(message);
   return (
     <Copy role="alert" aria-live="polite" variant="caption" tone="alert" className="px-1">
       {message}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { formatClock, formatDate, USES_24_HOUR_CLOCK } from '@/lib/format/time';
 import { Copy } from '../Copy';
 import { Tap } from '../Tap';
-import { fromPickerDate, toPickerDate } from './pickerDate';
+import { fromPickerDate, pickerValue } from './pickerDate';
 import type { SystemPickerProps } from './SystemPicker.types';
 
 export function SystemPicker(props: SystemPickerProps): ReactNode {
@@ -13,7 +13,7 @@ export function SystemPicker(props: SystemPickerProps): ReactNode {
     DateTimePickerAndroid.open({
       mode,
       is24Hour: USES_24_HOUR_CLOCK,
-      value: toPickerDate(props),
+      ...pickerValue(props),
       onValueChange: (_, date) => onChange(fromPickerDate(date, mode)),
     });
   return (

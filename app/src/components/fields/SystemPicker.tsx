@@ -1,6 +1,6 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import type { ReactNode } from 'react';
-import { fromPickerDate, toPickerDate } from './pickerDate';
+import { fromPickerDate, pickerValue } from './pickerDate';
 import type { SystemPickerProps } from './SystemPicker.types';
 
 /** iOS draws its own compact control, which opens the picker. */
@@ -11,7 +11,7 @@ export function SystemPicker(props: SystemPickerProps): ReactNode {
       accessibilityLabel={label}
       mode={mode}
       display="compact"
-      value={toPickerDate(props)}
+      {...pickerValue(props)}
       onValueChange={(_, date) => onChange(fromPickerDate(date, mode))}
     />
   );

@@ -1,10 +1,20 @@
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
+import { clockOf, dayAt, instantOn, momentAt } from '@metabolic/core/time/moment';
+import { fixedZone } from '@metabolic/core/time/zone';
+import { deviceZone } from '@/lib/clock';
 import type { SystemPickerProps } from './SystemPicker.types';
 
-// The system's pickers deal in dates. A time rides on a day with no clock change, and a day on its noon.
-export const toPickerDate = ({ mode, value }: SystemPickerProps): Date =>
-  parseISO(mode === 'date' ? `${value}T12:00` : `2000-01-02T${value}`);
+type Mode = SystemPickerProps['mode'];
 
-export const fromPickerDate = (date: Date, mode: SystemPickerProps['mode']): string =>
-  format(date, mode === 'date' ? 'yyyy-MM-dd' : 'HH:mm');
+const GMT = fixedZone(0);
+
+/**
+ * The system's pickers deal in instants. A time is picked in GMT, where the picker and the app cannot disagree on
+ * the offset. A day rides on its noon in the phone's zone, so that the calendar marks the right day as today.
+ */
+export const pickerValue = ({ mode, value }: SystemPickerProps): { value: Date; timeZoneName?: string } =>
+  mode === 'date'
+    ? { value: new Date(instantOn(value, '12:00', deviceZone)) }
+    : { value: new Date(instantOn('2000-01-02', value, GMT)), timeZoneName: 'GMT' };
+
+export const fromPickerDate = (date: Date, mode: Mode): string =>
+  mode === 'date' ? dayAt(date.getTime(), deviceZone) : clockOf(momentAt(date.getTime(), GMT));

@@ -6,6 +6,7 @@ import { isValidElement, useEffect, useRef, useState, type ReactNode } from 'rea
 import { FlatList, View, type TextInput } from 'react-native';
 import { useKnownFoods } from '@/hooks/foods/useKnownFoods';
 import { useOffline } from '@/hooks/useSyncStatus';
+import { LIST_SCROLLING } from '@/layouts/keyboardScrolling';
 import { Banner } from '../Banner';
 import { TextBox } from '../fields/TextBox';
 import { Icon, IconButton } from '../Icon';
@@ -85,7 +86,7 @@ export function FoodFinder({ onOpen, onAdd, autoFocus, children }: FoodFinderPro
         tabIndex={0}
         className="flex-1"
         contentContainerClassName="gap-2 px-4 pb-4"
-        keyboardShouldPersistTaps="handled"
+        {...LIST_SCROLLING}
         initialNumToRender={8}
         windowSize={7}
         data={lines}

@@ -114,7 +114,7 @@ export function LatestGlucoseCard({ onPress }: { onPress?: (latest?: LatestGluco
             {formatReading(latest, unit)}
           </Copy>
           {trend && (
-            <View role="img" aria-label={t(`glucose.trends.${trend}`)}>
+            <View accessible role="img" aria-label={t(`glucose.trends.${trend}`)}>
               <Icon icon={ARROWS[trend]} size={26} />
             </View>
           )}

@@ -2,6 +2,7 @@ import type { SignedIn } from '@metabolic/core/schemas/account';
 import type { RecordStore } from '@metabolic/core/sync/recordStore';
 import { QueryClient } from '@tanstack/react-query';
 import { createApi, isWorthRetrying, type Api } from '@/services/api';
+import { followDeviceZone } from '../deviceZone';
 import { openUserStore } from '../store/userStores';
 import { createSyncer, type Syncer } from '../sync/syncer';
 import { endSession, session } from './session';
@@ -41,6 +42,7 @@ export function workspaceFor(signedIn: SignedIn): Promise<Workspace> {
 
 /** For work with no screen mounted: the background task and notification actions. */
 export async function currentWorkspace(): Promise<Workspace | undefined> {
+  followDeviceZone();
   const signedIn = session.get();
   return signedIn && workspaceFor(signedIn);
 }

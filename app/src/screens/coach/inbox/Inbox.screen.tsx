@@ -13,6 +13,7 @@ import { Segments } from '@/components/fields/Choices';
 import { TextBox } from '@/components/fields/TextBox';
 import { Icon } from '@/components/Icon';
 import { PillButton } from '@/components/PillButton';
+import { LIST_SCROLLING } from '@/layouts/keyboardScrolling';
 import { TabLayout } from '@/layouts/Tab.layout';
 import { InboxCard } from './components/InboxCard';
 import { useInbox } from './hooks/useInbox';
@@ -64,7 +65,7 @@ export function InboxScreen(): ReactNode {
     <TabLayout title={t('tabs.Inbox')} scroll={false}>
       <FlatList
         data={list?.entries}
-        keyboardShouldPersistTaps="handled"
+        {...LIST_SCROLLING}
         keyboardDismissMode="on-drag"
         contentContainerClassName="gap-3 p-4"
         renderItem={({ item }) => (

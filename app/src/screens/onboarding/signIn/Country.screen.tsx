@@ -11,6 +11,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { TextBox } from '@/components/fields/TextBox';
 import { Icon } from '@/components/Icon';
 import { Tap } from '@/components/Tap';
+import { LIST_SCROLLING } from '@/layouts/keyboardScrolling';
 import { countryName, findCountries } from './countries';
 import { SignedOutLayout } from './SignedOut.layout';
 
@@ -41,7 +42,7 @@ export function CountryScreen({ chosen, onChoose }: CountryScreenProps): ReactNo
         data={countries}
         keyExtractor={(country) => country}
         initialNumToRender={20}
-        keyboardShouldPersistTaps="handled"
+        {...LIST_SCROLLING}
         contentContainerClassName="px-4 pb-4"
         ListEmptyComponent={
           <EmptyState icon={Globe} title={t('signIn.noCountry')} message={t('signIn.noCountryHelp')} />

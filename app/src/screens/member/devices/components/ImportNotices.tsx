@@ -25,6 +25,7 @@ export function ImportProgress({ title, share }: { title: string; share: number 
   return (
     <EmptyState icon={FileUp} title={title}>
       <View
+        accessible
         role="progressbar"
         aria-label={title}
         aria-valuemin={0}
