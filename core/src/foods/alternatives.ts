@@ -3,8 +3,8 @@ import { glycemicLoad, totalsOf } from '../nutrition/totals';
 import type { Food, FoodSnapshot } from '../schemas/food';
 import { BOUNDS } from '../schemas/limits';
 import { giStatus } from './giStatus';
-import { termOf, wordsOf } from './search/words';
 import { usualGrams } from './snapshot';
+import { kindOf, standInRuleFor, standsIn, type StandInRule } from './standIns';
 
 export const MAX_ALTERNATIVES = 10;
 
@@ -15,10 +15,13 @@ const SOLIDS = { dryFrom: 65, wetUpTo: 30 };
 /** What counts as added: a rise in fat's share of the energy, and grams of sugar in 100 g. */
 const ADDED = { fatShare: 0.2, sugarG: 10 };
 const RICH_WORDS =
-  /\b(candied|sweetened|frosted|frosting|glazed|syrup|chocolate|fried|fries|buttered|premium)\b/g;
+  /\b(candied|sweetened|frosted|frosting|glazed|syrup|chocolate|fried|fries|buttered|premium|canned|raisin)\b/g;
 const BAND_WORTH: Record<Level, number> = { low: 0.15, medium: 0, high: -0.25 };
-/** Ingredients, and grapefruit, which interacts with some statins and blood pressure medicines. */
-const NEVER_OFFERED = /, dry\b|\bflour(,|$)|grapefruit/i;
+/**
+ * Ingredients, foods that are always fried, and grapefruit, which interacts with some statins and blood pressure
+ * medicines (the FDA's warning is cited in docs/food-search.md).
+ */
+const NEVER_OFFERED = /, dry\b|\bflour(,|$)|\b(chips|puffs|paratha|wasabi peas)\b|grapefruit/i;
 
 export interface Alternative {
   food: Food;
@@ -29,7 +32,8 @@ export interface Alternative {
   kcalChange: number;
 }
 
-export type NoAlternativeReason = 'notMeasured' | 'littleCarb' | 'noCategory' | 'lowest' | 'noneBetter';
+export type NoAlternativeReason =
+  'notMeasured' | 'littleCarb' | 'noCategory' | 'lowest' | 'noneBetter' | StandInRule;
 
 export interface Alternatives {
   /** The most useful first. */
@@ -65,9 +69,6 @@ function isRicher(food: Swappable, other: Food, ratio: number): boolean {
   );
 }
 
-/** "potato" in "Sweet potato, baked". */
-const kindOf = ({ name }: FoodSnapshot): string => termOf(wordsOf(name.split(',')[0] ?? '').pop() ?? '');
-
 /** What the swap saves, less what makes it a harder change: more energy, another form, a rarer food. */
 function usefulness(food: Swappable, other: Food, ratio: number, rarity: number): number {
   const loadSaved = 1 - loadOf(other, ratio) / (loadOf(food, 1) || 1);
@@ -95,11 +96,13 @@ export function lowerGiAlternatives(
 
   const peers = catalogue.filter(({ category }) => category === food.category);
   const lower = peers.filter(({ gi }) => gi !== null && gi < status.gi);
-  if (lower.length === 0) return { list: [], reason: 'lowest' };
+  const rule = standInRuleFor(food);
+  if (lower.length === 0) return { list: [], reason: rule ?? 'lowest' };
 
   const { min, max } = BOUNDS.portionGrams;
   const list = lower
     .filter(({ gi, name }) => status.gi - (gi ?? 0) >= LEAST_GI_GAP && !NEVER_OFFERED.test(name))
+    .filter((other) => standsIn(food, other))
     .map((other) => ({ other, ratio: likeness(food, other) }))
     .filter(({ other, ratio }) => loadOf(other, ratio) <= loadOf(food, 1) && !isRicher(food, other, ratio))
     .map((each) => ({
@@ -119,5 +122,5 @@ export function lowerGiAlternatives(
         kcalChange: kcalOf(other, likeGrams) - kcalOf(food, grams),
       };
     });
-  return list.length > 0 ? { list } : { list, reason: 'noneBetter' };
+  return list.length > 0 ? { list } : { list, reason: rule ?? 'noneBetter' };
 }

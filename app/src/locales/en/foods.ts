@@ -67,14 +67,18 @@ export const foods = {
       same: '{{portion}} · same kcal',
     },
     showMore: 'Show {{count}} more',
-    water: 'Water, tea and diet drinks have too little carbohydrate to have a GI at all.',
+    water: 'Water, unsweetened tea and diet drinks have too little carbohydrate to have a GI at all.',
     none: {
       notMeasured: 'We have no GI for this food, so there is nothing to compare it with.',
       littleCarb: 'This food has so little carbohydrate that it has no GI to lower.',
       noCategory: 'This food is in no category, so there is nothing like it to swap for.',
       lowest: 'Nothing in “{{category}}” has a lower measured GI.',
+      dish: 'Few dishes have a measured GI, and we have no lower one like this. Try less of its rice, pasta or bread, with more vegetables.',
+      drink: 'We don’t suggest one sweet drink for another: juice has about as much sugar as a fizzy drink.',
+      treat: 'Nothing like it has both a lower GI and much less sugar. A smaller portion lowers the load.',
+      diet: 'Swaps for this food stay gluten-free or plant-based as it is, and we have none with a clearly lower GI.',
       noneBetter:
-        'The others in “{{category}}” are only a few points lower, or bring more carbohydrate, sugar or fat. A smaller portion lowers the load too.',
+        'The others in “{{category}}” are only a few points lower, or are no better in carbohydrate, sugar, fat or fibre. A smaller portion lowers the load too.',
     },
   },
 } as const;
@@ -95,7 +99,8 @@ export const customFood = {
   servingMissing: 'Enter what one serving weighs.',
   oneServing: '1 serving',
   energy: 'Energy',
-  blanks: 'Energy and carbs are needed. Anything left blank adds nothing to your totals.',
+  blanks:
+    'Energy and carbs are needed. Anything left blank adds nothing to your totals. For a drink, count 1 ml as 1 g.',
   fiberConvention: 'On this label, fibre is',
   fiberInCarbs: 'Part of carbs',
   fiberApart: 'Listed apart',
