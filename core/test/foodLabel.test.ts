@@ -1,5 +1,5 @@
 import { expect, test } from 'bun:test';
-import { kcalIfKilojoules, labelFrom, labelProblem, per100gFrom } from '../src/foods/label';
+import { bareFigure, kcalIfKilojoules, labelFrom, labelProblem, per100gFrom } from '../src/foods/label';
 import { availableCarbsOf, totalsOf } from '../src/nutrition/totals';
 import { per100gSchema } from '../src/schemas/food';
 import { testFood } from './support/records';
@@ -67,3 +67,25 @@ test('a stored food gives back the label that was typed', () => {
   });
   expect(labelFrom(per100gFrom(typed), 33, true)).toEqual(typed);
 });
+
+test.each([
+  ['12g', 'g', '12'],
+  [' 3,5 g ', 'g', '3,5'],
+  ['<0.5g', 'g', '0.5'],
+  ['Less than 1 g', 'g', '1'],
+  ['Trace', 'g', '0'],
+  ['2/3 cup (55g)', 'g', '55'],
+  ['250 ml', 'g', '250'],
+  ['1046kJ/250kcal', 'kcal', '250'],
+  ['120 Calories', 'kcal', '120'],
+])('%p as a label prints it, in %s, is %p', (printed, unit, figure) => {
+  expect(bareFigure(printed, unit)).toBe(figure);
+});
+
+test.each([
+  ['500 mg', 'g'],
+  ['1 oz', 'g'],
+  ['1/2 g', 'g'],
+  ['-5 g', 'g'],
+  ['1046 kJ', 'kcal'],
+])('%p is not read as a number of %s', (printed, unit) => expect(bareFigure(printed, unit)).toBe(printed));

@@ -88,3 +88,21 @@ export function labelFrom(food: Per100g, perGrams: number, fiberApart: boolean):
     fiber: food.fiberG === null ? null : printed(food.fiberG),
   };
 }
+
+const FIGURE = String.raw`(?:^|[^\d.,])([\d.,]*\d(?: \d{3})?)\s*`;
+const WITH_UNIT = {
+  g: new RegExp(`${FIGURE}(?:g|gr|gm|grams?|ml)\\b`, 'i'),
+  kcal: new RegExp(`${FIGURE}(?:kcals?|cals?|calories)\\b`, 'i'),
+};
+
+/**
+ * The number in a figure copied whole from a label: "12 g", "<0.5g", "trace", "2/3 cup (55g)" or
+ * "1046 kJ / 250 kcal". Other text comes back as it is, for the number field to read or refuse.
+ */
+export function bareFigure(printed: string, unit: keyof typeof WITH_UNIT): string {
+  const text = printed.trim().replace(/^(<|less than)\s*/i, '');
+  if (/^(trace|tr|nil)$/i.test(text)) return '0';
+  // "1/2 g" and "-5 g" are not 2 g and 5 g.
+  if (/^(-|\d+\/\d+\s*(g|ml|k?cal))/i.test(text)) return text;
+  return WITH_UNIT[unit].exec(text)?.[1] ?? text;
+}

@@ -1,4 +1,10 @@
-import { labelFrom, labelProblem, per100gFrom, type NutritionLabel } from '@metabolic/core/foods/label';
+import {
+  bareFigure,
+  labelFrom,
+  labelProblem,
+  per100gFrom,
+  type NutritionLabel,
+} from '@metabolic/core/foods/label';
 import type { CustomFood } from '@metabolic/core/schemas/food';
 import { BOUNDS, MAX_GI, MAX_KCAL_PER_100G, MAX_NAME_LENGTH } from '@metabolic/core/schemas/limits';
 import { getLocales } from 'expo-localization';
@@ -6,7 +12,7 @@ import { t } from 'i18next';
 import { z } from 'zod';
 import { formatNumber } from '../format/number';
 import { textInput } from '../forms/inputs';
-import { numberInput, type NumberInput } from '../forms/numberInput';
+import { numberInput, type NumberInput, type NumberRule } from '../forms/numberInput';
 
 type Figure = 'servingGrams' | 'kcal' | 'carbs' | 'protein' | 'fat' | 'fiber' | 'gi';
 
@@ -24,6 +30,13 @@ export interface CustomFoodForm {
 const ENERGY_TYPED = { min: 0, max: 99_999 };
 const REGIONS_WITH_FIBER_IN_CARBS = ['US', 'CA'];
 
+/** A number field that also takes a figure as its label prints it. */
+function labelInput(unit: 'g' | 'kcal', rule: NumberRule, stored?: number): NumberInput {
+  const { text, schema, optional } = numberInput(rule, stored);
+  const bare = z.string().transform((printed) => bareFigure(printed, unit));
+  return { text, schema: bare.pipe(schema), optional: bare.pipe(optional) };
+}
+
 /** The editor's rules, for a stored food or for a new one with a suggested name. */
 export function customFoodForm(food: CustomFood | undefined, name = ''): CustomFoodForm {
   const serving = food?.servings[0];
@@ -34,12 +47,12 @@ export function customFoodForm(food: CustomFood | undefined, name = ''): CustomF
   const label = food && labelFrom(food, perServing && serving ? serving.grams : 100, fiberApart);
   const gramsRule = { bounds: { min: 0, max: BOUNDS.portionGrams.max }, unit: 'g', decimals: 2 };
   const inputs: Record<Figure, NumberInput> = {
-    servingGrams: numberInput({ ...gramsRule, bounds: BOUNDS.portionGrams }, serving?.grams),
-    kcal: numberInput({ bounds: ENERGY_TYPED, unit: t('nutrients.kcal'), decimals: 1 }, label?.kcal),
-    carbs: numberInput(gramsRule, label?.carbs),
-    protein: numberInput(gramsRule, label?.protein),
-    fat: numberInput(gramsRule, label?.fat),
-    fiber: numberInput(gramsRule, label?.fiber ?? undefined),
+    servingGrams: labelInput('g', { ...gramsRule, bounds: BOUNDS.portionGrams }, serving?.grams),
+    kcal: labelInput('kcal', { bounds: ENERGY_TYPED, unit: t('nutrients.kcal'), decimals: 1 }, label?.kcal),
+    carbs: labelInput('g', gramsRule, label?.carbs),
+    protein: labelInput('g', gramsRule, label?.protein),
+    fat: labelInput('g', gramsRule, label?.fat),
+    fiber: labelInput('g', gramsRule, label?.fiber ?? undefined),
     gi: numberInput({ bounds: { min: 0, max: MAX_GI }, unit: '', whole: true }, food?.gi ?? undefined),
   };
 
