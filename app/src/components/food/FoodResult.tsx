@@ -3,8 +3,10 @@ import { t } from 'i18next';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { per100gText, portionText } from '@/lib/foods/wording';
+import { usePortionUnit } from '@/hooks/foods/usePortionUnit';
+import { per100gText } from '@/lib/foods/wording';
 import { Icon, IconButton } from '../Icon';
+import { amountText } from '../meals/wording';
 import { FoodCard } from './FoodCard';
 
 export type PortionAction = (food: Food, grams: number) => unknown;
@@ -17,7 +19,10 @@ interface FoodResultProps {
 }
 
 export function FoodResult({ food, grams, onOpen, onAdd }: FoodResultProps): ReactNode {
-  const portion = portionText(food, grams);
+  const weight = amountText({ food, grams }, usePortionUnit());
+  const serving = food.servings.find((each) => each.grams === grams);
+  // "1 cup, 158 g", but never "3 oz, 3 oz".
+  const portion = serving && serving.label !== weight ? `${serving.label}, ${weight}` : weight;
   return (
     <FoodCard
       testID="food-result"

@@ -6,12 +6,12 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useKnownFoods } from '@/hooks/foods/useKnownFoods';
 import { usePortionInput } from '@/hooks/foods/usePortionInput';
-import { gramsText } from '@/lib/foods/wording';
 import { formatNumber } from '@/lib/format/number';
 import { NutrientBars } from '../charts/NutrientBars';
 import { Copy } from '../Copy';
 import { ChoiceChip } from '../fields/Choices';
 import { TextBox } from '../fields/TextBox';
+import { amountText } from '../meals/wording';
 import { Panel } from '../Panel';
 import { GiBadge } from './GiBadge';
 import { ServingChips } from './ServingChips';
@@ -92,7 +92,7 @@ export function PortionCard({
             <ServingChips servings={food.servings} grams={grams} onChoose={choose} />
             {lastGrams !== undefined && (
               <ChoiceChip
-                label={t('foods.lastTime', { portion: gramsText(lastGrams) })}
+                label={t('foods.lastTime', { portion: amountText({ food, grams: lastGrams }, unit) })}
                 onPress={() => choose(lastGrams)}
               />
             )}

@@ -5,10 +5,12 @@ import { t } from 'i18next';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { categoryName, gramsText } from '@/lib/foods/wording';
+import { usePortionUnit } from '@/hooks/foods/usePortionUnit';
+import { categoryName } from '@/lib/foods/wording';
 import { formatNumber } from '@/lib/format/number';
 import { Copy } from '../Copy';
 import { Icon } from '../Icon';
+import { amountText } from '../meals/wording';
 import { Panel } from '../Panel';
 import { PillButton } from '../PillButton';
 import { FoodCard } from './FoodCard';
@@ -25,9 +27,10 @@ interface SwapActions {
 
 function SwapCard({ swap, onSwap, onOpen }: SwapActions & { swap: Alternative }): ReactNode {
   const { food, grams, load, loadChange } = swap;
+  const unit = usePortionUnit();
   const kcal = roundTo(swap.kcalChange);
   const figures = t(`foods.swaps.kcal.${kcal < 0 ? 'fewer' : kcal > 0 ? 'more' : 'same'}`, {
-    portion: gramsText(grams),
+    portion: amountText(swap, unit),
     kcal: formatNumber(Math.abs(kcal)),
   });
   return (

@@ -1,6 +1,6 @@
 import { FOOD_CATEGORIES } from '@metabolic/core/foods/categories';
 import { giStatus } from '@metabolic/core/foods/giStatus';
-import type { Food, FoodSnapshot } from '@metabolic/core/schemas/food';
+import type { FoodSnapshot } from '@metabolic/core/schemas/food';
 import { t } from 'i18next';
 import { formatGrams, formatNumber } from '../format/number';
 
@@ -12,14 +12,6 @@ export function giText(food: Pick<FoodSnapshot, 'gi' | 'carbsG'>): string {
   return status.kind === 'known'
     ? t('foods.gi.badge', { gi: status.gi, level: t(`foods.level.${status.level}`) })
     : t(`foods.gi.${status.kind}`);
-}
-
-export const gramsText = (grams: number): string => t('nutrients.grams', { grams: formatNumber(grams, 1) });
-
-/** "1 cup, 158 g" where the weight is one of the food's servings. */
-export function portionText(food: Food, grams: number): string {
-  const serving = food.servings.find((each) => each.grams === grams);
-  return serving ? `${serving.label}, ${gramsText(grams)}` : gramsText(grams);
 }
 
 export const per100gText = (food: FoodSnapshot, form: 'short' | 'spoken'): string =>
