@@ -99,6 +99,28 @@ test("the server's foods join below, a late reply never shows, and they stay for
   await expect(results(page).filter({ hasText: joined.at(-1) })).toBeVisible();
 });
 
+test("a guess gives way to the server's very food, unless it is already shown", async ({ openMember }) => {
+  const page = await openLookup(openMember);
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 1000);
+  const replied = page.waitForResponse('**/foods?*');
+  await search(page, 'lamb liver');
+  await page.clock.runFor(250);
+  await (await replied).finished();
+  await page.clock.resume();
+  await expect(results(page).first()).toContainText('Lamb, liver');
+
+  let held;
+  await page.route('**/foods?*', (route) => (held = route));
+  await search(page, 'beef heart');
+  await expect(shown(page, /^Closest/)).toBeVisible();
+  const guesses = await namesOn(results(page));
+  await expect.poll(() => held).toBeDefined();
+  await held.continue();
+  await expect(results(page).nth(guesses.length)).toContainText('Beef, heart');
+  expect((await namesOn(results(page))).slice(0, guesses.length)).toEqual(guesses);
+});
+
 test('a custom food is made offline from its label, then found, edited and deleted', async ({
   openMember,
 }) => {

@@ -1,17 +1,20 @@
-import { everydayFoods } from '@metabolic/catalog/everydayFoods';
+import { everydayIndex } from '@metabolic/catalog/everydayIndex';
 import { usdaFoods } from '@metabolic/catalog/usdaFoods';
 import { indexFoods } from '@metabolic/core/foods/search/foodIndex';
-import { foodsToAdd, searchFoods } from '@metabolic/core/foods/search/searchFoods';
+import { bestOutcome, foodsToAdd, searchFoods } from '@metabolic/core/foods/search/searchFoods';
 import { expect, test } from 'bun:test';
 import { referenceRows } from './folder';
 
 const queries = referenceRows('food', 'search-queries.csv');
-const everyday = indexFoods(everydayFoods(), 'everyday');
+const everyday = everydayIndex();
 const further = indexFoods(usdaFoods(), 'further');
 
 const offline = (query) => searchFoods([everyday], query).foods;
 const onServer = (query) => searchFoods([everyday, further], query).foods;
-const online = (query) => [...offline(query), ...foodsToAdd(offline(query), onServer(query))];
+function online(query) {
+  const { foods } = bestOutcome(searchFoods([everyday], query), onServer(query));
+  return [...foods, ...foodsToAdd(foods, onServer(query))];
+}
 
 const isRight = (food, { name_matches, name_lacks, kcal_min, kcal_max }) =>
   new RegExp(name_matches, 'i').test(food.name) &&

@@ -115,6 +115,12 @@ describe('the rest of SR28', () => {
     expect(byId('sr-08077').servings[0].label).toBe('0.75 cup');
   });
 
+  test('has no serving with a stray bracket, a bare decimal point or USDA jargon', () => {
+    const untidy = /\( | \)|\S\(|\([^)]*$|^[^(]*\)|(^| )\.\d|NLEA|refuse/;
+    const labels = rest.flatMap((food) => food.servings.map(({ label }) => label));
+    expect(labels.filter((label) => untidy.test(label))).toEqual([]);
+  });
+
   test('keeps an unmeasured fibre or sugar unknown, not zero', () => {
     expect(byId('sr-09523').fiberG).toBeNull();
     expect(byId('sr-09523').sugarG).toBe(1.42);

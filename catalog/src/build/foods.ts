@@ -1,4 +1,6 @@
 import type { FoodCategory } from '@metabolic/core/foods/categories';
+import { hasBrand } from '@metabolic/core/foods/search/foodIndex';
+import { termOf, wordsOf } from '@metabolic/core/foods/search/words';
 import { foodSchema, type Food } from '@metabolic/core/schemas/food';
 import { describeInvalid } from '@metabolic/core/schemas/values';
 import type { FoodRow, GiSource } from './foodTables';
@@ -87,4 +89,13 @@ export function remainingUsdaFoods(rows: FoodRow[], sr28: Map<string, Sr28Food>)
         custom: false,
       });
     });
+}
+
+/** The terms that say what USDA's further foods are, less those that an everyday food has too. */
+export function termsOnlyIn(further: Food[], everyday: Food[]): string[] {
+  const termsOf = (names: string[]): string[] => names.flatMap(wordsOf).map(termOf);
+  const known = new Set(termsOf(everyday.flatMap(({ name, otherNames }) => [name, ...otherNames])));
+  // Past its first words, a brand spells as it likes ("Turk'y"), which would turn common typos into words.
+  const heads = new Set(termsOf(further.flatMap(({ name }) => name.split(hasBrand(name) ? ' ' : ', ', 2))));
+  return [...heads].filter((term) => /^\p{L}{3}/u.test(term) && !known.has(term));
 }

@@ -16,6 +16,7 @@ const REWORDINGS: [RegExp, string][] = [
     /cooked, (boiled|braised|broiled|roasted|grilled|baked|fried|pan-fried|pan-broiled|stewed|simmered|steamed|microwaved)/gi,
     '$1',
   ],
+  [/cooked, (dry|moist) heat/gi, 'cooked'],
   [/boiled, drained/gi, 'boiled'],
   [/\bw\/o\b/gi, 'without'],
   [/\bw\//gi, 'with '],
@@ -39,16 +40,27 @@ export function tidyText(text: string): string {
   );
 }
 
-export const tidyUsdaName = (description: string): string =>
-  tidyText(REWORDINGS.reduce((name, [wording, plain]) => name.replace(wording, plain), description));
+const reworded = (text: string, rewordings: [RegExp, string][]): string =>
+  rewordings.reduce((result, [wording, plain]) => result.replace(wording, plain), text);
 
-/** `.5 cup,  chopped` becomes `0.5 cup, chopped`. */
-export const tidyMeasure = (label: string): string =>
-  tidyText(
-    label
-      .replace(/^\./, '0.')
-      .replace(/,?\s*\(?1? ?NLEA serving\)?/i, (_, at: number) => (at ? '' : '1 serving')),
-  );
+export const tidyUsdaName = (description: string): string => tidyText(reworded(description, REWORDINGS));
+
+/** USDA's measures are cut from longer notes, so brackets can be spaced out or left open. */
+const MEASURE_REWORDINGS: [RegExp, string][] = [
+  [/^\(?1? ?NLEA serving\)?/i, '1 serving'],
+  [/,?\s*\(?1? ?NLEA serving\)?/i, ''],
+  [/,? (without|excluding) refuse|, serving size varied.*|\(not packed\)| \(sum of .*| size(?=\)| =)/gi, ''],
+  [/(?<=^|\s)\.(?=\d)/g, '0.'],
+  [/(\d)(oz|serving)\b/g, '$1 $2'],
+  [/^1 serving [-=] ([^(]*)$/, '1 serving ($1'],
+  [/\s*\(\s*/g, ' ('],
+  [/\s+\)/g, ')'],
+  [/^([^(]*)\)$/, '$1'],
+  [/(\([^)]*)$/, '$1)'],
+];
+
+/** `.5 cup,  chopped` becomes `0.5 cup, chopped`, and `3 oz ( 1serving )` becomes `3 oz (1 serving)`. */
+export const tidyMeasure = (label: string): string => tidyText(reworded(label, MEASURE_REWORDINGS));
 
 /** USDA's common names, less its commodity and meat-cut codes and whatever the name already says. */
 export const otherNamesOf = (commonNames: string, name: string): string[] =>

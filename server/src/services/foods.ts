@@ -1,4 +1,5 @@
 import { everydayFoods } from '@metabolic/catalog/everydayFoods';
+import { everydayIndex } from '@metabolic/catalog/everydayIndex';
 import { usdaFoods } from '@metabolic/catalog/usdaFoods';
 import { lowerGiAlternatives } from '@metabolic/core/foods/alternatives';
 import { indexFoods, type FoodIndex } from '@metabolic/core/foods/search/foodIndex';
@@ -13,7 +14,7 @@ let indexes: FoodIndex[] | undefined;
 
 /** Built on first use, and shared by every member. */
 export const catalogueIndexes = (): FoodIndex[] =>
-  (indexes ??= [indexFoods(everydayFoods(), 'everyday'), indexFoods(usdaFoods(), 'further')]);
+  (indexes ??= [everydayIndex(), indexFoods(usdaFoods(), 'further')]);
 
 async function customFoodsOf(db: Db, userId: string): Promise<Food[]> {
   const found = await readKind(db, userId, 'customFood');

@@ -1,22 +1,30 @@
+import { everydayIndex } from '@metabolic/catalog/everydayIndex';
 import { cacheWith } from '@metabolic/core/foods/cache';
 import { isLowGi } from '@metabolic/core/foods/giStatus';
 import { indexFoods } from '@metabolic/core/foods/search/foodIndex';
-import { foodsToAdd, searchFoods, type SearchOutcome } from '@metabolic/core/foods/search/searchFoods';
+import {
+  bestOutcome,
+  foodsToAdd,
+  searchFoods,
+  type SearchOutcome,
+} from '@metabolic/core/foods/search/searchFoods';
 import type { Food } from '@metabolic/core/schemas/food';
 import { MINUTE_MS } from '@metabolic/core/time/duration';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 import { useWorkspace } from '@/contexts/Workspace.context';
-import { bundledFood, bundledIndex } from '@/lib/foods/bundled';
+import { bundledFood } from '@/lib/foods/bundled';
 import { cachedFoods, cacheFoods } from '@/lib/foods/foodCache';
 import { fetchFoods } from '@/services/foods';
 import { useOffline } from '../useSyncStatus';
 import type { KnownFoods } from './useKnownFoods';
 
 const TYPING_PAUSE_MS = 200;
+const GUESS_WAIT_MS = 700;
 const OPENING_MS = 300;
 const FRESH_MS = 10 * MINUTE_MS;
 const NOTHING_TYPED: SearchOutcome = { foods: [], verdict: 'noWords' };
+const NOTHING_YET: SearchOutcome = { foods: [], verdict: 'nothing' };
 
 export interface FoodResults extends SearchOutcome {
   /** What the server found besides `foods`. */
@@ -31,6 +39,17 @@ function useAfterPause(text: string): string {
     return () => clearTimeout(timer);
   }, [text]);
   return settled;
+}
+
+/** Whether the phone's guesses for this query have been shown: offline at once, else when the server is slow. */
+function useGuessesShown(query: string, isGuess: boolean, server: FoodResults['server']): boolean {
+  const [shownFor, setShownFor] = useState<string>();
+  useEffect(() => {
+    if (!isGuess || server === 'done') return;
+    const timer = setTimeout(() => setShownFor(query), server === 'asking' ? GUESS_WAIT_MS : 0);
+    return () => clearTimeout(timer);
+  }, [query, isGuess, server]);
+  return shownFor === query || server === 'unreachable';
 }
 
 /** The phone's results at once, and the server's when they come. */
@@ -52,7 +71,7 @@ export function useFoodResults(typed: string, lowGiOnly: boolean, known: KnownFo
     if (!needsIndexes) return [];
     const eaten = known.recent.filter(({ id, custom }) => !custom && !bundledFood(id));
     const further = indexFoods(cacheWith(cachedFoods(store), eaten), 'further');
-    return [indexFoods(known.own, 'own'), bundledIndex(), further];
+    return [indexFoods(known.own, 'own'), everydayIndex(), further];
     // eslint-disable-next-line react-hooks/exhaustive-deps -- `offline` is the cue to read the cache again.
   }, [needsIndexes, known, store, offline]);
 
@@ -82,6 +101,11 @@ export function useFoodResults(typed: string, lowGiOnly: boolean, known: KnownFo
   });
 
   const found = worthAsking ? reply.data : [];
-  const further = foodsToAdd(local.foods, found ?? []);
-  return { ...local, further, server: found ? 'done' : offline || reply.isError ? 'unreachable' : 'asking' };
+  const server = found ? 'done' : offline || reply.isError ? 'unreachable' : 'asking';
+
+  // A guess waits a moment for the server, which may have the very food. Once shown, it keeps its place.
+  const isGuess = local.verdict === 'near';
+  const guessesShown = useGuessesShown(query, isGuess, server);
+  const shown = !isGuess || guessesShown ? local : found ? bestOutcome(local, found) : NOTHING_YET;
+  return { ...shown, further: foodsToAdd(shown.foods, found ?? []), server };
 }

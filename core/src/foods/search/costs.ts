@@ -13,6 +13,8 @@ export const COST = {
   furtherTier: 120,
   /** A word that only begins one of USDA's is more likely a slip for an everyday word. */
   furtherPrefix: 75,
+  /** For one of USDA's branded foods, so that its generic ones come first. */
+  brand: 25,
   familiar: -90,
 
   // How well one of the food's names fits.
@@ -27,8 +29,8 @@ export const COST = {
   inAnotherName: 16,
   unsaidWord: 14,
   unsaidDetail: 5,
-  /** Meat and fish are eaten cooked, unless the query says otherwise. */
-  unsaidRawFlesh: 25,
+  /** Meat and fish are eaten cooked, and a mix or a powder made up, unless the query says otherwise. */
+  unsaidUnready: 25,
   /** The most that unsaid words can add up to, so that a long name stays within its tier. */
   unsaidAtMost: 60,
   headUnsaid: 8,

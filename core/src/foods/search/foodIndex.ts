@@ -1,7 +1,7 @@
 import SearchableMap from 'minisearch/SearchableMap';
 import type { Food } from '../../schemas/food';
 import { COST } from './costs';
-import { KIND_WORDS, LINKS, SIDE_LINKS, UNSAID } from './vocabulary';
+import { KIND_WORDS, LINKS, SIDE_LINKS, UNREADY, UNSAID } from './vocabulary';
 import { spellingsOf, termOf, wordsOf } from './words';
 
 /** `own` holds a member's custom foods; `further` holds USDA's, which come after the everyday ones. */
@@ -28,18 +28,30 @@ export interface FoodIndex {
   foods: readonly Food[];
   /** For each food, its name and then its other names. */
   names: IndexedName[][];
+  /** For each food, whether it is one of USDA's with a brand in its name. */
+  branded: boolean[];
   terms: Map<string, Term>;
   /** Words as they are spelt, for look-up by prefix and by edit distance. */
   spellings: SearchableMap<Term>;
+  /** Terms of foods that are not in this index. They are no typos: perch is not a peach. */
+  termsElsewhere: ReadonlySet<string>;
 }
 
+/** For USDA's names, which capitalise little else after their first word. */
+export const hasBrand = (name: string): boolean => / (?!Atlantic|Pacific)[A-Z][a-z]/.test(name);
+
 function unsaidCostOf(word: string, isDetail: boolean, category: string): number {
-  if (word === 'raw' && (category === 'meat' || category === 'fish')) return COST.unsaidRawFlesh;
+  if (word === 'raw' && (category === 'meat' || category === 'fish')) return COST.unsaidUnready;
+  if (isDetail && UNREADY.has(word)) return COST.unsaidUnready;
   return UNSAID.has(word) ? 0 : isDetail ? COST.unsaidDetail : COST.unsaidWord;
 }
 
 /** The order of `foods` settles ties, so plain and common foods go first. */
-export function indexFoods(foods: readonly Food[], tier: Tier): FoodIndex {
+export function indexFoods(
+  foods: readonly Food[],
+  tier: Tier,
+  termsElsewhere: readonly string[] = [],
+): FoodIndex {
   const terms = new Map<string, Term>();
   const spellings = new SearchableMap<Term>();
   const seenWords = new Map<string, Term>();
@@ -77,11 +89,13 @@ export function indexFoods(foods: readonly Food[], tier: Tier): FoodIndex {
   }
 
   const names = foods.map(({ name, otherNames, category }, position) => {
-    const texts = [name, ...otherNames];
+    // USDA says of hundreds of foods whether they were salted, which does not make them a kind of salt.
+    const texts = [name.replace(/, with(out)? (added )?salt( added)?/, ''), ...otherNames];
     const kind = KIND_WORDS.get(category);
     // In brackets, it counts as a detail and not as what the food is called.
     if (kind && tier === 'everyday') texts.push(`(${kind})`);
     return texts.map((text) => indexName(text, position, category));
   });
-  return { tier, foods, names, terms, spellings };
+  const branded = foods.map(({ name }) => tier === 'further' && hasBrand(name));
+  return { tier, foods, names, branded, terms, spellings, termsElsewhere: new Set(termsElsewhere) };
 }

@@ -61,6 +61,17 @@ function respacings(words: string[], { terms }: FoodIndex): string[][] {
   return found.slice(0, 2);
 }
 
+/** Parts an unknown word after the longest word that starts it, so that the rest may hold a typo: "peanutbuter". */
+export function partedWords(words: string[], { terms }: FoodIndex): string[] {
+  return words.flatMap((word) => {
+    if (terms.has(termOf(word))) return word;
+    for (let cut = Math.min(word.length - 4, 12); cut >= 4; cut--) {
+      if (terms.has(termOf(word.slice(0, cut)))) return [word.slice(0, cut), word.slice(cut)];
+    }
+    return word;
+  });
+}
+
 export const wordsToSearch = (query: string): string[] => wordsOf(query).slice(0, MAX_WORDS);
 
 /** The query as typed, then as it may have been meant: "corn flakes" for "cornflakes", and the reverse. */

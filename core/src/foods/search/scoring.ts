@@ -10,6 +10,8 @@ export interface Match {
   /** The part of the cost that comes from typos and missing words. */
   fault: number;
   lacksWord: boolean;
+  /** One of USDA's foods that has the words only by chance: "sea salt" as a brand's flavour, or two typos away. */
+  byChance: boolean;
   /** False when the words are only a part of one of its other names, as "milk" is of "coffee with milk". */
   byName: boolean;
 }
@@ -109,6 +111,12 @@ export function scoreFoods(index: FoodIndex, lookedUp: LookedUpWord[], near: boo
 
     if (saysCooked && food.name.endsWith(', raw')) cost += COST.rawForCooked;
 
+    const firstTerm = names[0]?.termIds[0] ?? 0;
+    const inBrand =
+      index.branded[position] === true && words.every(({ byTerm }) => byTerm[firstTerm] === NO_MATCH);
+    if (index.branded[position]) cost += COST.brand;
+    const byChance = inBrand || (tier === 'further' && fault > COST.typo);
+
     let misfit = Infinity;
     let byName = false;
     names.forEach((name, at) => {
@@ -116,7 +124,7 @@ export function scoreFoods(index: FoodIndex, lookedUp: LookedUpWord[], near: boo
       byName ||= at === 0 ? nameMisfit < Infinity : nameMisfit <= COST.headNotLast;
       misfit = Math.min(misfit, nameMisfit + (at === 0 ? 0 : COST.otherName));
     });
-    matches.push({ food, tier, cost: cost + misfit, fault, lacksWord, byName });
+    matches.push({ food, tier, cost: cost + misfit, fault, lacksWord, byChance, byName });
   });
   return matches;
 }

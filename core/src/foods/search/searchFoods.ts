@@ -2,7 +2,7 @@ import type { Food } from '../../schemas/food';
 import { MAX_NAME_LENGTH } from '../../schemas/limits';
 import { COST } from './costs';
 import type { FoodIndex } from './foodIndex';
-import { readingsOf, wordsToSearch } from './query';
+import { partedWords, readingsOf, wordsToSearch } from './query';
 import { scoreFoods, type Match } from './scoring';
 import { matchesOf } from './wordMatches';
 
@@ -25,11 +25,12 @@ export interface SearchOutcome {
 
 /** A search goes on to the next attempt only when one finds nothing. */
 const ATTEMPTS = ['asTyped', 'doubting', 'near'] as const;
+type Attempt = (typeof ATTEMPTS)[number];
 
-function matchesIn(index: FoodIndex, words: string[], attempt: (typeof ATTEMPTS)[number]): Match[] {
+function matchesIn(index: FoodIndex, words: string[], attempt: Attempt): Match[] {
   // USDA's long names hold almost any first letter, and a part of almost any query.
   if (index.tier === 'further' && (attempt === 'near' || words.join('').length === 1)) return [];
-  const readings = readingsOf(words, index);
+  const readings = readingsOf(attempt === 'doubting' ? partedWords(words, index) : words, index);
   return (attempt === 'near' ? readings.slice(0, 1) : readings).flatMap((reading, at) => {
     const lookedUp = reading.map((word) => ({
       ...word,
@@ -42,9 +43,14 @@ function matchesIn(index: FoodIndex, words: string[], attempt: (typeof ATTEMPTS)
 }
 
 function firstMatches(indexes: readonly FoodIndex[], words: string[]): Match[] {
+  const tried = (attempt: Attempt): Match[] => indexes.flatMap((index) => matchesIn(index, words, attempt));
   for (const attempt of ATTEMPTS) {
-    const matches = indexes.flatMap((index) => matchesIn(index, words, attempt));
-    if (matches.length > 0) return matches;
+    const matches = tried(attempt);
+    if (matches.length === 0) continue;
+    if (!matches.every(({ byChance }) => byChance)) return matches;
+    // An everyday food that a part of the query names is the likelier meaning.
+    const lacksAll = COST.missingFood * words.length;
+    return [...tried('near'), ...matches.map((match) => ({ ...match, cost: match.cost + lacksAll }))];
   }
   return [];
 }
@@ -89,4 +95,12 @@ export function searchFoods(
 export function foodsToAdd(shown: readonly Food[], further: readonly Food[]): Food[] {
   const ids = new Set(shown.map(({ id }) => id));
   return further.filter(({ id }) => !ids.has(id));
+}
+
+/** The phone's outcome, unless it only guessed and the server has the very food: then the guesses go below. */
+export function bestOutcome(phone: SearchOutcome, server: readonly Food[]): SearchOutcome {
+  const serverHasBetter = phone.verdict === 'near' && foodsToAdd(phone.foods, server.slice(0, 1)).length > 0;
+  return serverHasBetter
+    ? { verdict: 'found', foods: [...server, ...foodsToAdd(server, phone.foods)] }
+    : phone;
 }

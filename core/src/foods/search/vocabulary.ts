@@ -14,7 +14,7 @@ export const SAME_WORDS: string[][] = `
   chickpea garbanzo, corn sweetcorn maize, ground mince minced, canned tinned, skim skimmed nonfat,
   wholewheat wholemeal, vegetable veg veggie, chocolate choc, mayonnaise mayo, decaf decaffeinated,
   roasted roast, mashed mash, iced ice, light lite, unsweetened sugarless diet zero, boiled hardboiled,
-  sandwich sarnie butty, leaf leaves, loaf loaves, half halves, raw uncooked, chicken chix`
+  sandwich sarnie butty, leaf leaves, loaf loaves, half halves, raw uncooked, dried dry, chicken chix`
   .split(',')
   .map(list);
 
@@ -53,6 +53,9 @@ export const MILD_WORDS = new Set(
 
 /** A name loses nothing when a query leaves these out: "Rice, cooked" is rice. */
 export const UNSAID = new Set(list('raw cooked boiled steamed plain fresh regular brewed'));
+
+/** Among a name's details, these say that the food is not ready to eat. */
+export const UNREADY = new Set(list('dry powder unprepared dehydrated undiluted'));
 
 /** The word that every food of a category answers to, as in "feta cheese" or "cashew nuts". */
 export const KIND_WORDS = new Map<string, string>([

@@ -50,6 +50,7 @@ function lookUp(word: QueryWord, index: FoodIndex, doubting: boolean): Map<Term,
   if (exact) matches.set(exact, 0);
 
   if (!word.needed || text.length < 3 || text.length > LONGEST_WORD) return matches;
+  if (index.termsElsewhere.has(termOf(text))) return matches;
   if (matches.size === 0) addTypos(matches, text, index, text.length > 5 ? 2 : 1);
   else if (doubting && text.length > 3) addTypos(matches, text, index, 1);
   return matches;
