@@ -27,6 +27,8 @@ describe.each([
     ['rice white', /^White rice, cooked$/],
     ['jalapeno', /^Jalapeño/],
     ['chick', /^Chicken/],
+    ['grilled tuna', /^Tuna steak/],
+    ['two percent milk', /2%$/],
     ['turky', /^Turkey breast/],
     ['peanutbuter', /^Peanut butter$/],
     ['lentils', /^Lentils, cooked$/],
@@ -48,6 +50,7 @@ test.each(['smelt', 'croaker', 'okara'])('%p, which only USDA has, is not taken 
 test.each([
   ['lamb liver', /^Lamb, liver/],
   ['rainbow trout', /^Trout, rainbow.*cooked$/],
+  ['crispy bacon', /^Bacon, cooked$/],
   ['pink salt', /^Salt$/],
   ['clotted cream', /^Heavy whipping cream$/],
 ])("for %p, the phone's guess gives way only to the very food: %p", (query, name) => {

@@ -19,7 +19,7 @@ export const COST = {
 
   // How well one of the food's names fits.
   missingMildWord: 22,
-  /** For a raw food, when the query says that it was cooked. */
+  /** For a raw or canned food, when the query says that it was cooked. */
   rawForCooked: 20,
   missingAside: 8,
   prefix: 14,

@@ -10,7 +10,7 @@ export interface Match {
   /** The part of the cost that comes from typos and missing words. */
   fault: number;
   lacksWord: boolean;
-  /** One of USDA's foods that has the words only by chance: "sea salt" as a brand's flavour, or two typos away. */
+  /** One of USDA's foods that has the words only by chance: among its details, as a sandwich has "crispy bacon", or two typos away. */
   byChance: boolean;
   /** False when the words are only a part of one of its other names, as "milk" is of "coffee with milk". */
   byName: boolean;
@@ -54,6 +54,12 @@ function isSpeltOut(name: IndexedName, words: WordCosts[], prefixesCount: boolea
 
 const holdsEveryWord = ({ termIds }: IndexedName, words: WordCosts[]): boolean =>
   words.every(({ needed, byTerm }) => !needed || termIds.some((id) => byTerm[id] !== NO_MATCH));
+
+/** Whether the query has the word that says what the food is, or else its brand. */
+const saysWhatItIs = (names: IndexedName[], words: WordCosts[], isBranded: boolean): boolean =>
+  names.some(({ headId, termIds: [firstId = headId] }) =>
+    words.some(({ byTerm }) => byTerm[isBranded ? firstId : headId] !== NO_MATCH),
+  );
 
 /** How far one name is from saying what the query says, no more and no less. */
 function misfitOf(name: IndexedName, words: WordCosts[], position: number): number {
@@ -109,13 +115,11 @@ export function scoreFoods(index: FoodIndex, lookedUp: LookedUpWord[], near: boo
       if (wordCost >= CHEAPEST_TYPO) fault += wordCost;
     }
 
-    if (saysCooked && food.name.endsWith(', raw')) cost += COST.rawForCooked;
+    if (saysCooked && /, (raw|canned)\b/.test(food.name)) cost += COST.rawForCooked;
 
-    const firstTerm = names[0]?.termIds[0] ?? 0;
-    const inBrand =
-      index.branded[position] === true && words.every(({ byTerm }) => byTerm[firstTerm] === NO_MATCH);
-    if (index.branded[position]) cost += COST.brand;
-    const byChance = inBrand || (tier === 'further' && fault > COST.typo);
+    const isBranded = index.branded[position] === true;
+    if (isBranded) cost += COST.brand;
+    const byChance = tier === 'further' && (fault > COST.typo || !saysWhatItIs(names, words, isBranded));
 
     let misfit = Infinity;
     let byName = false;

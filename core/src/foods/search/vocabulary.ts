@@ -14,7 +14,7 @@ export const SAME_WORDS: string[][] = `
   chickpea garbanzo, corn sweetcorn maize, ground mince minced, canned tinned, skim skimmed nonfat,
   wholewheat wholemeal, vegetable veg veggie, chocolate choc, mayonnaise mayo, decaf decaffeinated,
   roasted roast, mashed mash, iced ice, light lite, unsweetened sugarless diet zero, boiled hardboiled,
-  sandwich sarnie butty, leaf leaves, loaf loaves, half halves, raw uncooked, dried dry, chicken chix`
+  sandwich sarnie butty, leaf leaves, loaf loaves, half halves, raw uncooked, dried dry, slice sliced, chicken chix`
   .split(',')
   .map(list);
 
@@ -24,6 +24,8 @@ export const PHRASES: [RegExp, string][] = [
   [/\b(?:fat ?free|non fat|no fat)\b/g, 'skim'],
   [/\bsemi skim(?:med)?\b/g, 'semiskimmed'],
   [/\b(?:low|reduced) fat\b/g, 'lowfat'],
+  [/\b(?:one|1) ?percent\b/g, '1%'],
+  [/\b(?:two|2) ?percent\b/g, '2%'],
 ];
 
 /** They join the words of a name and tell nothing by themselves. */
