@@ -1,4 +1,4 @@
-// Builds what is missing or older than its sources: `bun scripts/build.ts [catalog|web]`.
+// Builds what is missing or older than its sources: `bun scripts/build.ts [catalog] [database] [web]`.
 import { statSync } from 'node:fs';
 import { join } from 'node:path';
 
@@ -19,6 +19,13 @@ const STEPS: Step[] = [
     sources: ['catalog/{src,tables}/**', 'core/src/{foods,schemas}/**'],
     command: [process.execPath, 'src/build/main.ts'],
     cwd: 'catalog',
+  },
+  {
+    name: 'database',
+    output: 'server/src/db/generated/empty-database.tgz',
+    sources: ['scripts/emptyDatabase.ts', 'package-lock.json'],
+    command: [process.execPath, 'scripts/emptyDatabase.ts'],
+    cwd: '.',
   },
   {
     name: 'web',
@@ -45,9 +52,9 @@ function isFresh({ output, sources }: Step): boolean {
   );
 }
 
-const only = process.argv[2];
+const only = process.argv.slice(2);
 for (const step of STEPS) {
-  if ((only && only !== step.name) || isFresh(step)) continue;
+  if ((only.length > 0 && !only.includes(step.name)) || isFresh(step)) continue;
   console.log(`Building the ${step.name}…`);
   const { exitCode } = Bun.spawnSync(step.command, {
     cwd: join(ROOT, step.cwd),

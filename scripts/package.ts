@@ -13,6 +13,8 @@ if (process.env.npm_package_resolved) {
     // These read files of their own, so they are installed and not bundled.
     external: Object.keys(dependencies),
   });
-  cpSync('server/src/db/migrations', 'dist/db/migrations', { recursive: true });
+  for (const folder of ['migrations', 'generated']) {
+    cpSync(`server/src/db/${folder}`, `dist/db/${folder}`, { recursive: true });
+  }
   cpSync('app/dist', 'dist/web', { recursive: true });
 }

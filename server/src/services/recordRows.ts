@@ -29,6 +29,9 @@ const ROW = sql`kind, id, change::float8, stamp::float8, device, body`;
 /** One parameter for any number of rows. */
 const asJson = (rows: object[]): SQL => sql`${JSON.stringify(rows)}::text::json`;
 
+/** The `||` keeps the planner on the index by day. Without fresh statistics it would read every year of these kinds. */
+const amongKinds = (kinds: readonly Kind[]): SQL => sql`kind || '' in ${kinds}`;
+
 const fromRow = ({ kind, id, change, stamp, device, body }: Row): StoredRecord => ({
   change,
   record: {
@@ -72,7 +75,7 @@ export async function readDays(
   kinds: readonly Kind[],
   range: DayRange,
 ): Promise<SyncRecord[]> {
-  const wanted = sql`user_id = ${userId} and kind in ${kinds} and body is not null`;
+  const wanted = sql`user_id = ${userId} and ${amongKinds(kinds)} and body is not null`;
   const rows = await rowsOf<Row>(
     db,
     sql`select ${ROW} from ${records} where ${wanted} and day between ${range.from} and ${range.to}
@@ -89,7 +92,7 @@ export async function lastDayOf(
 ): Promise<Day | undefined> {
   const [row] = await rowsOf<{ day: Day }>(
     db,
-    sql`select day from ${records} where user_id = ${userId} and kind in ${kinds} and day <= ${notAfter}
+    sql`select day from ${records} where user_id = ${userId} and ${amongKinds(kinds)} and day <= ${notAfter}
         order by day desc limit 1`,
   );
   return row?.day;
