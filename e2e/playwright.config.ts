@@ -11,7 +11,6 @@ export default defineConfig({
   reporter: 'list',
   projects: [
     { name: 'app', testMatch: '*.spec.ts' },
-    { name: 'bench', testDir: '../bench', testMatch: '*.browser.ts' },
     { name: 'install', testMatch: 'install.check.ts', timeout: 600_000 },
   ],
   use: {

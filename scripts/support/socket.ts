@@ -7,6 +7,7 @@ export interface Socket {
   next(type: ServerEvent['type']): Promise<unknown>;
   /** Resolves once the server has stored the message. A coach names the member's thread. */
   say(text: string, threadId?: string): Promise<unknown>;
+  isOpen(): boolean;
   close(): void;
 }
 
@@ -20,6 +21,7 @@ export async function openSocket(url: string, token: string): Promise<Socket> {
       socket.send({ type: 'message.send', tempId: crypto.randomUUID(), text, threadId });
       return socket.next('message.ack');
     },
+    isOpen: () => wire.readyState === WebSocket.OPEN,
     close: () => wire.close(),
   };
   wire.onopen = () => socket.send({ type: 'auth', token });
