@@ -36,6 +36,9 @@ const FEATURES: Record<Role, FeatureRoutes[]> = {
   coach: [accountRoutes, coachRoutes],
 };
 
+// From iOS 26 a swipe anywhere would go back, and so would a finger that follows a chart.
+const PAGE_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 const SHEET_OPTIONS = {
   presentation: 'transparentModal',
   animation: 'fade',
@@ -60,7 +63,7 @@ export function RoleNavigator({ role }: { role: Role }): ReactNode {
     <CrashBoundary>
       <MessengerProvider>
         <NavigationContainer ref={navigationRef} theme={theme} documentTitle={{ enabled: false }}>
-          <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Navigator screenOptions={PAGE_OPTIONS}>
             <Stack.Screen name="Tabs" component={role === 'coach' ? CoachTabs : MemberTabs} />
             {screensOf(role, 'pages')}
             <Stack.Group screenOptions={SHEET_OPTIONS}>{screensOf(role, 'sheets')}</Stack.Group>
