@@ -79,6 +79,15 @@ module.exports = defineConfig(
       ],
     },
   },
+  {
+    files: ['{core,app}/src/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { property: 'localeCompare', message: 'Slow on Hermes: use core/src/lookup/order.ts.' },
+      ],
+    },
+  },
   layer(['app/src/**'], ['axios', 'react-native-mmkv'], 'Go through services/ or lib/.'),
   layer(['app/src/{components,layouts,hooks,contexts}/**'], ['@/screens/*'], 'Shared parts know no screen.'),
   layer(

@@ -1,3 +1,4 @@
+import { compareTimes } from '../lookup/order';
 import type { Role } from '../schemas/account';
 import {
   MESSAGES_A_PAGE,
@@ -45,7 +46,7 @@ export class Courier {
     await this.store.save((logbook) =>
       logbook
         .list('thread')
-        .sort((first, second) => lastSent(second).localeCompare(lastSent(first)))
+        .sort((first, second) => compareTimes(lastSent(second), lastSent(first)))
         .map((thread, index): Change => {
           const isKept =
             this.account.role === 'coach' ? index < THREADS_KEPT : thread.id === this.account.userId;

@@ -1,3 +1,4 @@
+import { compareTimes } from '../lookup/order';
 import type { Food } from '../schemas/food';
 import type { AlertKind } from '../schemas/insight';
 import { ONLY_ID } from '../sync/kinds';
@@ -119,7 +120,7 @@ export const insightsIn = (logbook: FeedLogbook, range: DayRange, setting: Setti
   [alertInsights, mealInsights, weekInsights, weightInsights]
     .flatMap((rules) => rules(logbook, range, setting))
     .filter(({ day }) => day >= range.from && day <= range.to)
-    .sort((first, second) => second.day.localeCompare(first.day) || second.atMs - first.atMs);
+    .sort((first, second) => compareTimes(second.day, first.day) || second.atMs - first.atMs);
 
 /** The newest of the last week. A high gives way to something that the member can act on; a low does not. */
 export function latestInsight(logbook: FeedLogbook, setting: Setting): Insight | undefined {

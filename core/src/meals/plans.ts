@@ -1,3 +1,4 @@
+import { compareTimes } from '../lookup/order';
 import type { Entry } from '../sync/kinds';
 import type { Change, Logbook } from '../sync/logbook';
 import { singleDay, weekdayOf, type Day } from '../time/day';
@@ -11,7 +12,7 @@ export const mealPlans = (logbook: Logbook<'mealPlan' | 'customFood'>): Entry<'m
   logbook
     .list('mealPlan')
     .map((plan) => ({ ...plan, items: withCurrentFoods(logbook, plan.items) }))
-    .sort((first, second) => first.time.localeCompare(second.time));
+    .sort((first, second) => compareTimes(first.time, second.time));
 
 /** The day's plans that are still to eat. A meal of the same type and foods, logged by hand, settles one too. */
 export function openPlansOn(

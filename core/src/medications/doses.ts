@@ -1,3 +1,4 @@
+import { compareNames, compareTimes } from '../lookup/order';
 import type { DoseCall } from '../schemas/reminder';
 import type { Change, Logbook } from '../sync/logbook';
 import { shiftDay, singleDay, type Day } from '../time/day';
@@ -60,7 +61,7 @@ export function dosesOn(logbook: DoseBook, day: Day, nowMs: number, zone: Zone):
       });
   });
   return [...marked, ...unmarked].sort(
-    (first, second) => first.time.localeCompare(second.time) || first.name.localeCompare(second.name),
+    (first, second) => compareTimes(first.time, second.time) || compareNames(first.name, second.name),
   );
 }
 

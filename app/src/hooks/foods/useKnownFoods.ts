@@ -1,5 +1,6 @@
 import { lastPortions } from '@metabolic/core/foods/recent';
 import { foodFromCustom, foodFromSnapshot, usualGrams } from '@metabolic/core/foods/snapshot';
+import { compareNames } from '@metabolic/core/lookup/order';
 import type { Food, FoodSnapshot } from '@metabolic/core/schemas/food';
 import type { FoodPortion } from '@metabolic/core/schemas/meal';
 import { useMemo } from 'react';
@@ -30,7 +31,7 @@ export function useKnownFoods(): KnownFoods {
     const own = logbook
       .list('customFood')
       .map(foodFromCustom)
-      .sort((first, second) => first.name.localeCompare(second.name));
+      .sort((first, second) => compareNames(first.name, second.name));
     const portions = lastPortions(logbook);
 
     function find(id: string): Food | undefined {

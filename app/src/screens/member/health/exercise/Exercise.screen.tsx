@@ -1,4 +1,5 @@
 import { burnedKcalIn } from '@metabolic/core/exercise/burned';
+import { compareTimes } from '@metabolic/core/lookup/order';
 import { exerciseWeekdays } from '@metabolic/core/schedule/plans';
 import { daysEnding } from '@metabolic/core/time/day';
 import { t } from 'i18next';
@@ -47,7 +48,7 @@ function HealthAccessNote(): ReactNode {
 export function ExerciseScreen({ navigation }: ScreenProps<'Exercise'>): ReactNode {
   const today = useToday();
   const logbook = useLogbook('exercise', 'exercisePlan');
-  const plans = logbook.list('exercisePlan').sort((first, second) => first.time.localeCompare(second.time));
+  const plans = logbook.list('exercisePlan').sort((first, second) => compareTimes(first.time, second.time));
   const footer = (
     <ButtonRow>
       <PillButton

@@ -1,3 +1,4 @@
+import { compareNames } from '@metabolic/core/lookup/order';
 import { dosesOn } from '@metabolic/core/medications/doses';
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
@@ -28,7 +29,7 @@ function CurrentMedications(): ReactNode {
     .list('medication')
     .sort(
       (first, second) =>
-        Number(second.active) - Number(first.active) || first.name.localeCompare(second.name),
+        Number(second.active) - Number(first.active) || compareNames(first.name, second.name),
     );
 
   return (

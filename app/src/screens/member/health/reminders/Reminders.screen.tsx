@@ -1,3 +1,4 @@
+import { compareTimes } from '@metabolic/core/lookup/order';
 import { exerciseWeekdays, isReminderOn } from '@metabolic/core/schedule/plans';
 import { planReminders } from '@metabolic/core/schedule/reminders';
 import { REMINDER_KINDS } from '@metabolic/core/schedule/series';
@@ -30,7 +31,7 @@ function Switches({ kind, heading, rows }: SwitchesProps): ReactNode {
     <Panel>
       <Copy variant="heading">{heading}</Copy>
       {[...rows]
-        .sort((first, second) => first.times.join().localeCompare(second.times.join()))
+        .sort((first, second) => compareTimes(first.times.join(), second.times.join()))
         .map(({ refId, title, times, weekdays }) => (
           <SwitchRow
             key={refId}

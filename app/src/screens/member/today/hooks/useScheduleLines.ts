@@ -1,3 +1,4 @@
+import { compareTimes } from '@metabolic/core/lookup/order';
 import { useToday } from '@/hooks/useTime';
 import { useHealthLines } from '../../health/hooks/useHealthLines';
 import type { ScheduleLine } from '../components/ScheduleRow';
@@ -8,5 +9,5 @@ import { useMealLines } from './useMealLines';
 export function useScheduleLines(): ScheduleLine[] {
   const today = useToday();
   const sources = [useMealLines(today), useDraftLines(today), useHealthLines(today)];
-  return sources.flat().sort((first, second) => first.time.localeCompare(second.time));
+  return sources.flat().sort((first, second) => compareTimes(first.time, second.time));
 }
