@@ -4,6 +4,7 @@ import { useController, type Control, type FieldPathByValue, type FieldValues } 
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { usePalette } from '@/contexts/Palette.context';
 import { Copy } from '../Copy';
+import { afterPress } from './afterPress';
 import { FieldFrame, useFieldBox, type FieldFrameProps } from './FieldFrame';
 import { selectAll, SYSTEM_SELECTS_ON_FOCUS } from './selectAll';
 
@@ -93,7 +94,7 @@ export function FormText<Values extends FieldValues, Output>({
       ref={ref}
       value={value}
       onChangeText={onChange}
-      onBlur={onBlur}
+      onBlur={() => afterPress(onBlur)}
       error={fieldState.error?.message}
       {...props}
     />
