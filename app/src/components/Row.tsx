@@ -23,11 +23,14 @@ export function Row({ title, overline, detail, icon, onPress, end, testID }: Row
     className: 'min-h-11 flex-1 flex-row items-center gap-3',
     children: (
       <>
-        {icon && <IconDisc icon={icon} />}
-        <View className="flex-1">
-          {overline ? <Copy variant="overline">{overline}</Copy> : null}
-          <Copy variant="strong">{title}</Copy>
-          {detail ? <Copy variant="caption">{detail}</Copy> : null}
+        {/* Large text takes the whole width, under the icon. */}
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
+          {icon && <IconDisc icon={icon} />}
+          <View className="shrink grow basis-[5.5rem]">
+            {overline ? <Copy variant="overline">{overline}</Copy> : null}
+            <Copy variant="strong">{title}</Copy>
+            {detail ? <Copy variant="caption">{detail}</Copy> : null}
+          </View>
         </View>
         {onPress && !end && <Icon icon={ChevronRight} color="muted" />}
       </>

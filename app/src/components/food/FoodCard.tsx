@@ -31,7 +31,7 @@ export function FoodCard({
   testID,
 }: FoodCardProps): ReactNode {
   const body = {
-    className: 'flex-1 gap-1 py-3 pl-4 pr-2',
+    className: 'shrink grow basis-[6.5rem] gap-1 py-3 pl-4 pr-2',
     children: (
       <>
         <Copy variant="strong" className="leading-[1.25rem]">
@@ -51,7 +51,7 @@ export function FoodCard({
     ),
   };
   return (
-    <View testID={testID} className="flex-row items-center rounded-3xl bg-surface pr-3">
+    <View testID={testID} className="flex-row flex-wrap items-center justify-end rounded-3xl bg-surface pr-3">
       {onPress ? <Tap onPress={onPress} {...body} /> : <View accessible {...body} />}
       {end}
     </View>

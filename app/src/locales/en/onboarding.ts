@@ -12,7 +12,7 @@ export const welcome = {
   },
   coach: {
     title: 'Talk it over with a coach',
-    text: 'Ask a question or book a session. Your logs stay private unless you share them.',
+    text: 'Ask a question or book an appointment. Your logs stay private unless you share them.',
   },
 } as const;
 
@@ -67,14 +67,14 @@ export const onboarding = {
   contact: { title: 'What’s your name?', text: 'It is what your coach will call you.' },
   body: { title: 'Height and weight', text: 'They set your daily calorie target.' },
   goal: { title: 'What matters most?', text: 'You can change this at any time.' },
-  access: { title: 'Nearly there', text: 'Allow these now, or skip them.' },
+  access: { title: 'Nearly there', text: 'Allow these now, or later.' },
   allow: 'Allow',
   health: {
     title: 'Health data',
     allow: 'Allow health data',
     reason: 'Brings in your workouts and glucose, so you need not type them.',
     denied: 'You can still log exercise and glucose by hand.',
-    unavailable: 'There is no health store here. You can log exercise and glucose by hand.',
+    unavailable: 'This device has none to share. You can log exercise and glucose by hand.',
     hidden: 'Apple Health keeps your answer private. Whatever you allowed will come in.',
   },
   notifications: {
@@ -93,7 +93,7 @@ export const disclaimer = {
   advice:
     'Targets, insights and coaching here are for information only. They do not replace a health professional’s advice.',
   treatment:
-    'Don’t change a medicine or work out a dose from this app. If you take insulin, are pregnant or have had an eating disorder, talk to your care team before changing how you eat.',
+    'Don’t change a medication or work out a dose from this app. If you take insulin, are pregnant or have had an eating disorder, talk to your care team before changing how you eat.',
   emergency:
     'Glucose alerts are not a medical alarm, and can be late or missing. In an emergency, call your emergency number.',
   accept: 'I am 18 or older, and I accept this',
@@ -165,6 +165,7 @@ export const profile = {
     everything: { title: 'Export everything', detail: 'Profile, logs and messages, as JSON' },
     meals: { title: 'Export meals', detail: 'For a spreadsheet, as CSV' },
     glucose: { title: 'Export glucose', detail: 'For a spreadsheet, as CSV' },
+    preparing: 'Preparing your file',
     failed: 'The file could not be made. Check that your phone has free space, then try again.',
     deviceOnly: 'You are offline, so this holds what is on this device.',
   },

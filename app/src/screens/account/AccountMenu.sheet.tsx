@@ -1,3 +1,4 @@
+import { formatPhone } from '@metabolic/core/profile/phoneNumber';
 import { t } from 'i18next';
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import Info from 'lucide-react-native/icons/info';
@@ -22,7 +23,7 @@ export function AccountMenuSheet({ navigation }: ScreenProps<'AccountMenu'>): Re
         </>
       )}
       <Row icon={Info} title={t('account.about')} onPress={() => navigation.replace('About')} />
-      <Row icon={LogOut} title={t('account.signOut')} detail={account.phone} onPress={signOut} />
+      <Row icon={LogOut} title={t('account.signOut')} detail={formatPhone(account.phone)} onPress={signOut} />
     </SheetLayout>
   );
 }

@@ -50,7 +50,7 @@ export function LogTrend({
     last: text(last, units),
     to: formatDate(dayLogged(last)),
   });
-  const pattern = dayLogged(first).slice(0, 4) === dayLogged(last).slice(0, 4) ? 'd MMM' : 'MMM yyyy';
+  const pattern = daysBetween(dayLogged(first), dayLogged(last)) < 365 ? 'd MMM' : 'MMM yyyy';
 
   return (
     <Panel>
