@@ -22,7 +22,7 @@ const THREAD = [
     hoursAgo: 26,
     text: 'Sample message: my glucose climbs most after breakfast. Any ideas?',
   },
-  { from: 'coach', hoursAgo: 25, text: 'Sample coach here. Try yoghurt and berries, then open Compare.' },
+  { from: 'coach', hoursAgo: 25, text: 'Sample coach here. Try yogurt and berries, then open Compare.' },
   { from: 'member', hoursAgo: 2, text: 'Sample message: thank you. Can we look at dinners in our call?' },
 ] as const;
 

@@ -37,7 +37,7 @@ async function openMessages(page) {
 
 async function openBooking(page) {
   await openTab(page, 'Coach');
-  await button(page, 'Book a session').click();
+  await button(page, 'Book an appointment').click();
 }
 
 test('acceptance 12: a message written offline shows as sending, then is sent, and the coach sees it', async ({
@@ -199,7 +199,7 @@ test('acceptance 11: two members tap the same slot; one succeeds and the other s
   await expect(coach.getByTestId('booking')).toContainText('Cancelled by the member');
 
   await goBack(loser.page);
-  await button(loser.page, 'Book a session').click();
+  await button(loser.page, 'Book an appointment').click();
   await button(loser.page, `Book ${loser.hours}`).click();
   await button(coach, /^Cancel: Test Member/).click();
   await button(coach, 'Cancel appointment').click();
@@ -230,7 +230,7 @@ test('a session within 2 hours is booked after a warning and cannot be cancelled
   await expect(button(page, /^Cancel/)).toHaveCount(0);
   await expectAccessible(page);
   await page.context().setOffline(true);
-  await expect(button(page, 'Book a session')).toBeDisabled();
+  await expect(button(page, 'Book an appointment')).toBeDisabled();
 });
 
 test("a coach sees a sharing member's logs as the member does, until the switch is turned off", async ({

@@ -78,7 +78,7 @@ test('a browser says what it cannot connect, and sample data comes and goes', as
 }) => {
   const { page, account } = await openMember();
   await openDevices(page);
-  await expect(page.getByTestId('health-store')).toContainText('There is no health store in a browser');
+  await expect(page.getByTestId('health-store')).toContainText('A browser has no health data');
   await expect(page.getByTestId('sensor')).toContainText('Connecting a sensor needs the phone app');
 
   const count = async () => (await readingsOnServer(server, account)).length;

@@ -93,7 +93,7 @@ test("the server's foods join below, a late reply never shows, and they stay for
 
   await page.context().setOffline(true);
   await search(page, 'JALAPENOS');
-  await expect(shown(page, 'Offline. Searching the foods on this phone.')).toBeVisible();
+  await expect(shown(page, 'Offline. Searching the foods on this device.')).toBeVisible();
   await expect(results(page).first()).toContainText('Jalapeño');
   await search(page, 'quails');
   await expect(results(page).filter({ hasText: joined.at(-1) })).toBeVisible();

@@ -247,10 +247,8 @@ test('reminders show on time, open their screen, and stay quiet once done or tur
   await test.step('after a restart, the unanswered dose is still pending on Home', async () => {
     await moveClock(page, at('08:39'));
     await page.reload();
-    // This card arrives after the first paint, and moves the schedule down.
-    await expect(shown(page, /^Next step/i)).toBeVisible();
     await expect(page.getByTestId('schedule-line')).toHaveText([
-      /Early/,
+      /Next · 08:00Early/,
       /Ahead/,
       /Silent/,
       /Sleep reminder/,

@@ -211,7 +211,7 @@ test('a week of meals gives a feed, your foods and evidence in search, on a smal
   await button(page, /^Look up a food/).click();
   await page.getByRole('textbox', { name: 'Search foods' }).fill('white rice');
   const result = visible(page, 'food-result').first();
-  await expect(result).toContainText('Your meals with it: +52 mg/dL · 3 meals, +31 to +70');
+  await expect(result).toContainText('Your meals with it: +52 mg/dL 3 meals, +31 to +70');
   await result.getByRole('button').click();
   await expect(visible(page, 'food-alternative').filter({ hasText: BARLEY.name })).toContainText('+25 mg/dL');
 });

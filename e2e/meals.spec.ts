@@ -333,5 +333,5 @@ test('a plan is made in the grid or from a meal, advised by its goal, swapped an
   await expect(plans).toHaveCount(1);
   await button(page, 'Back').click();
   await openTab(page, 'Today');
-  await expect(page.getByTestId('schedule-line')).toHaveText([/Done · 07:15/, /Next · 18:30Dinner.*Log/]);
+  await expect(page.getByTestId('schedule-line')).toHaveText([/Next · 18:30Dinner.*Log/, /Done · 07:15/]);
 });

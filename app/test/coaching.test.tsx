@@ -12,7 +12,7 @@ async function write(label, text) {
 test('offline, a member queues a message and turns sharing on, and cannot book', async () => {
   const store = await renderMember();
   await goTo('Tabs', { screen: 'Coach' });
-  expect(await screen.findByRole('button', { name: 'Book a session' })).toBeDisabled();
+  expect(await screen.findByRole('button', { name: 'Book an appointment' })).toBeDisabled();
   fireEvent.press(screen.getByRole('switch', { name: /Share my logs/ }));
   await screen.findByText('Sharing starts when you are back online.');
   await waitFor(() => expect(store.logbook.get('homeZone', 'me')?.name).toBe('Europe/London'));

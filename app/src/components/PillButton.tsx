@@ -12,6 +12,7 @@ const VARIANTS = {
   primary: { fill: 'bg-accent', tone: 'onAccent', color: 'accent-foreground' },
   secondary: { fill: 'bg-default', tone: 'plain', color: 'foreground' },
   danger: { fill: 'bg-danger', tone: 'onAccent', color: 'accent-foreground' },
+  tinted: { fill: 'min-h-11 bg-accent-tint px-4', tone: 'accent', color: 'accent-text' },
   link: { fill: 'min-h-11 px-3', tone: 'accent', color: 'accent-text' },
   dangerLink: { fill: 'min-h-11 px-3', tone: 'alert', color: 'alert' },
 } as const;

@@ -30,7 +30,7 @@ export const messages = {
 
 export const appointments = {
   title: 'My appointments',
-  none: 'Nothing booked yet. A session with a coach takes 30 or 60 minutes.',
+  none: 'Nothing booked yet. An appointment with a coach takes 30 or 60 minutes.',
   status: { requested: 'Requested', confirmed: 'Confirmed', done: 'Done', cancelled: 'Cancelled' },
   cancelledBy: {
     coach: 'Cancelled by your coach',
@@ -49,7 +49,7 @@ export const appointments = {
 } as const;
 
 export const booking = {
-  title: 'Book a session',
+  title: 'Book an appointment',
   help: 'Tap a time to book it. Times are in your time zone.',
   noneThatDay: 'No open times are left on this day.',
   none: 'No open times right now',
@@ -58,7 +58,7 @@ export const booking = {
   offline: 'Offline. Booking and cancelling need a connection.',
   book: 'Book',
   bookAt: 'Book {{hours}}',
-  soonTitle: 'Book this session?',
+  soonTitle: 'Book this appointment?',
   soonMessage: '{{when}}. It starts within {{hours}} hours, so it cannot be cancelled.',
   requested: 'Requested: {{when}}',
   taken: 'Slot just taken',

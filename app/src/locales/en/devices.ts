@@ -18,7 +18,8 @@ export const devices = {
     unnamed: 'Bluetooth sensor',
     about:
       'Live readings from a standard Bluetooth CGM sensor. Made for Accu-Chek SmartGuide, but not yet tried with a real sensor.',
-    closedSensors: 'Dexcom and Libre sensors do not connect this way. Use the health store or import a file.',
+    closedSensors:
+      'Dexcom and Libre sensors do not connect this way. Use your phone’s health data, or import a file.',
     noBluetooth: 'Connecting a sensor needs the phone app. In a browser, import a file or try sample data.',
     untried: 'Not yet tried with a real sensor. Keep using your sensor’s own app for alarms.',
     newest: 'Newest reading {{age}}.',
@@ -51,18 +52,18 @@ export const devices = {
   },
 
   health: {
-    title: 'Health store',
+    title: 'Health data',
     about: 'Brings in your workouts, and the glucose that other apps share. The app only reads.',
     late: 'Glucose can arrive here hours late, and late readings raise no alert.',
-    noStore: 'There is no health store in a browser. The phone app reads Apple Health or Health Connect.',
+    noStore: 'A browser has no health data. The phone app reads Apple Health or Health Connect.',
     notInstalled:
       '{{name}} is missing or out of date on this device. You can still log exercise and glucose yourself.',
     denied: 'The app is not allowed to read {{name}}. You can still log exercise and glucose yourself.',
     answerHidden:
       'Apple Health does not tell apps what you allowed. If nothing arrives, open Health, tap your picture, then Apps.',
     failed: 'The last sync did not finish. It is tried again whenever you open the app.',
-    requestFailed: 'The health store did not answer. Please try again.',
-    disconnected: 'Health store disconnected. What it brought in is kept.',
+    requestFailed: 'Your phone’s health data could not be reached. Try again.',
+    disconnected: 'Health data disconnected. What it brought in is kept.',
   },
 
   sample: {

@@ -24,11 +24,10 @@ export const evidence = {
   sensor_other: '{{count}} meals, {{lowest}} to {{highest}}',
   meter_one: '{{count}} meal by meter',
   meter_other: '{{count}} meals by meter, {{lowest}} to {{highest}}',
-  inSearch: 'Your meals with it: {{mean}} {{unit}} · {{summary}}',
+  inSearch: 'Your meals with it: {{mean}}\u00a0{{unit}}\n{{summary}}',
 } as const;
 
 export const steps = {
-  label: 'Next step',
   dismiss: 'Dismiss this step',
   dismissed: 'Step put away',
   firstReading: {
@@ -84,12 +83,12 @@ export const steps = {
   weighIn: {
     title: 'A weigh-in, when it suits you',
     text: 'Your last was on {{day}}. One a week is enough to see the trend and keep your calorie target right.',
-    action: 'Add weight',
+    action: 'Log weight',
   },
   trySwap: {
-    title: 'A swap worth trying',
-    measured: '{{food}}: your meals with it averaged {{mean}} {{unit}} ({{summary}}).',
-    frequent: '{{food}}: a main part of {{count}} meals in the last two weeks.',
+    title: 'Worth a try: {{food}} (GI\u00a0{{gi}})',
+    measured: 'In place of {{food}}, after which you averaged {{mean}} {{unit}} ({{summary}}).',
+    frequent: 'In place of {{food}}, a main part of {{count}} meals in the last two weeks.',
     action: 'See alternatives',
   },
 } as const;
@@ -107,7 +106,7 @@ export const insights = {
   },
   addMeal: 'Add a meal',
   withMedicines:
-    'If you take insulin or another medicine that lowers glucose, ask your care team before changing what you eat.',
+    'If you take insulin or another medication that lowers glucose, ask your care team before changing what you eat.',
   sampleUnused: 'Sample data is left out here. It says nothing about you.',
   swap: 'Try next time',
   swapTo: '{{food}} · GI\u00a0{{gi}}',
@@ -189,7 +188,7 @@ export const insights = {
 
 export const yourFoods = {
   intro:
-    'The average rise after your meals with each food, in {{unit}}, over the last {{days}} days. Portions, activity and medicines count too, and one meal can be chance.',
+    'The average rise after your meals with each food, in {{unit}}, over the last {{days}} days. Portions, activity and medications count too, and one meal can be chance.',
   levels: { gentle: 'Gentle rise', moderate: 'Moderate rise', sharp: 'Sharp rise' },
   gentlestMeals: 'Gentlest meals',
   sharpestMeals: 'Sharpest meals',

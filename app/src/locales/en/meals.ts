@@ -1,6 +1,9 @@
 export const today = {
   nothingLogged: 'Nothing logged today',
-  nothingLoggedHelp: 'Start with a meal or a glucose reading.',
+  nothingLoggedHelp: {
+    glucose: 'Start with a meal or a glucose reading.',
+    weight: 'Start with a meal or a walk.',
+  },
   add: {
     meal: { label: 'Meal', spoken: 'Add a meal' },
     glucose: { label: 'Glucose', spoken: 'Add a glucose reading' },

@@ -72,6 +72,7 @@ function StepPage({ place, answers, keep, back, next }: Onboarding): ReactNode {
     >
       <Intro
         drawing={<Drawing />}
+        compact={isLast}
         title={t(`onboarding.${name}.title`)}
         text={t(`onboarding.${name}.text`)}
         onLayout={({ nativeEvent }) =>

@@ -55,12 +55,12 @@ function ChosenView(): ReactNode {
       {view === 'compare' ? (
         <>
           <MealComparison day={day} onOpenMeal={openMeal} onAddMeal={addMeal} />
-          <ConnectSensorPrompt />
+          <ConnectSensorPrompt day={day} />
         </>
       ) : hasReadings ? (
         <GlucoseDayView day={day} onChangeDay={setDay} onOpenMeal={openMeal} onOpenReading={openReading}>
           <AddReadingButtons day={day} />
-          <ConnectSensorPrompt />
+          <ConnectSensorPrompt day={day} />
         </GlucoseDayView>
       ) : (
         <FirstReadingPrompt />

@@ -6,10 +6,8 @@ import { useToday } from '@/hooks/useTime';
 import { TabLayout } from '@/layouts/Tab.layout';
 import { HomeGlucose } from '../glucose/components/HomeGlucose';
 import { CurrentAlertCard } from '../insights/components/AlertGuidance';
-import { InsightsCard } from '../insights/components/InsightsCard';
-import { NextStepCard } from '../insights/components/NextStepCard';
 import { AddButtons } from './components/AddButtons';
-import { ScheduleCard } from './components/ScheduleCard';
+import { DayAhead } from './components/DayAhead';
 
 export function TodayScreen(): ReactNode {
   const navigation = useNavigation();
@@ -23,9 +21,7 @@ export function TodayScreen(): ReactNode {
       />
       <HomeGlucose />
       <AddButtons />
-      <NextStepCard />
-      <ScheduleCard />
-      <InsightsCard />
+      <DayAhead />
     </TabLayout>
   );
 }

@@ -28,7 +28,7 @@ function explain({ topic, status }: AccessRowProps): string {
 export function AccessRow(props: AccessRowProps): ReactNode {
   const { topic, icon, status, request, openSettings } = props;
   return (
-    <Panel className="gap-1.5 py-3" testID={`access-${topic}`}>
+    <Panel className="gap-1 pt-2 pb-3" testID={`access-${topic}`}>
       <View className="min-h-11 flex-row flex-wrap items-center gap-x-3 gap-y-1">
         <IconDisc icon={icon} />
         <Copy variant="strong" className="grow">
@@ -36,8 +36,7 @@ export function AccessRow(props: AccessRowProps): ReactNode {
         </Copy>
         {status === 'unasked' ? (
           <PillButton
-            variant="link"
-            className="bg-accent-tint px-4"
+            variant="tinted"
             label={t('onboarding.allow')}
             aria-label={t(`onboarding.${topic}.allow`)}
             onPress={request}
@@ -46,7 +45,7 @@ export function AccessRow(props: AccessRowProps): ReactNode {
           <Tag label={t(`onboarding.statuses.${status}`)} tone={TONES[status]} />
         )}
       </View>
-      <Copy tone="muted" aria-live="polite" className="text-sm">
+      <Copy variant="caption" aria-live="polite">
         {explain(props)}
       </Copy>
       {status === 'denied' &&

@@ -9,6 +9,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { Panel } from '@/components/Panel';
 import { ButtonRow, PillButton } from '@/components/PillButton';
 import { Row } from '@/components/Row';
+import { useLogbook } from '@/hooks/useLogbook';
 import { useSensorLink } from '@/hooks/useSensorLink';
 import { deviceZone, momentNow } from '@/lib/clock';
 
@@ -33,9 +34,11 @@ export function AddReadingButtons({ day }: { day: Day }): ReactNode {
   );
 }
 
-export function ConnectSensorPrompt(): ReactNode {
+/** Not under a day that already has a curve, as from a file or health data. */
+export function ConnectSensorPrompt({ day }: { day: Day }): ReactNode {
   const navigation = useNavigation();
-  if (useSensorLink().isConnected) return null;
+  const hasCurve = useLogbook('sensorDay').days('sensorDay').includes(day);
+  if (useSensorLink().isConnected || hasCurve) return null;
   return (
     <Panel>
       <Row

@@ -23,7 +23,7 @@ export function MeterReminderButton({ mealId }: { mealId: string }): ReactNode {
   }
   return (
     <PillButton
-      variant={isSet ? 'secondary' : 'primary'}
+      variant={isSet ? 'secondary' : 'tinted'}
       icon={isSet ? BellRing : Bell}
       label={t(isSet ? 'steps.meterCheck.reminderSet' : 'steps.meterCheck.remind')}
       onPress={toggle}

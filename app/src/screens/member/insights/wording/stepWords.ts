@@ -81,7 +81,7 @@ export function stepWords(step: Step, { goal, glucoseUnit: unit }: Profile): Ste
     case 'trySwap': {
       const { food, grams } = step.swap.from;
       return {
-        title: t('steps.trySwap.title'),
+        title: t('steps.trySwap.title', { food: step.swap.to.name, gi: String(step.swap.to.gi) }),
         text: step.evidence
           ? t('steps.trySwap.measured', { food: food.name, ...evidenceWords(step.evidence, unit) })
           : t('steps.trySwap.frequent', { food: food.name, count: step.meals }),

@@ -63,8 +63,8 @@ export function RepeatMeals({ history, mealType, day, actions, logsAtOnce }: Rep
               <Copy variant="caption">{`${whyOffered(repeat)} · ${kcalText(parts)}`}</Copy>
             </Tap>
             <PillButton
-              variant="link"
-              className="min-w-16 bg-accent-tint"
+              variant="tinted"
+              className="min-w-16 px-3"
               label={t(`composer.repeat.${verb}`)}
               aria-label={t(`composer.repeat.${verb}Spoken`, { foods })}
               onPress={() => (logsAtOnce ? actions.saveAs(parts) : actions.add(parts))}

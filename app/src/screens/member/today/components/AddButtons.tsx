@@ -9,6 +9,7 @@ import { View } from 'react-native';
 import { Copy } from '@/components/Copy';
 import { IconDisc } from '@/components/Icon';
 import { Tap } from '@/components/Tap';
+import { useFollowsGlucose } from '../../insights/hooks/useFollowsGlucose';
 import { useNothingLogged } from '../hooks/useNothingLogged';
 
 const BUTTONS = [
@@ -23,6 +24,7 @@ const PAIRS = [BUTTONS.slice(0, 2), BUTTONS.slice(2)];
 
 export function AddButtons(): ReactNode {
   const navigation = useNavigation();
+  const followsGlucose = useFollowsGlucose();
   return (
     <>
       {useNothingLogged() && (
@@ -31,7 +33,7 @@ export function AddButtons(): ReactNode {
             {t('today.nothingLogged')}
           </Copy>
           <Copy variant="caption" className="text-center">
-            {t('today.nothingLoggedHelp')}
+            {t(`today.nothingLoggedHelp.${followsGlucose ? 'glucose' : 'weight'}`)}
           </Copy>
         </View>
       )}

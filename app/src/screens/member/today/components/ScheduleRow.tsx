@@ -12,6 +12,9 @@ import { Tag, type Tint } from '@/components/Tag';
 import { Tap } from '@/components/Tap';
 import { formatClock } from '@/lib/format/time';
 
+/** Logging moves the lines, so the second tap of a double tap can land on another line's button. */
+export const DOUBLE_TAP_MS = 400;
+
 /** One thing in the day, planned or done. */
 export interface ScheduleLine {
   /** Unique across every source. */
@@ -20,7 +23,7 @@ export interface ScheduleLine {
   icon: LucideIcon;
   title: string;
   detail?: string;
-  /** Nothing more to do: the icon becomes a tick. */
+  /** Nothing more to do: the line shrinks, and its icon becomes a tick. */
   done?: boolean;
   /** Such as "Missed". */
   status?: { label: string; tone?: Tint };
@@ -29,8 +32,35 @@ export interface ScheduleLine {
   actions?: { label: string; spoken: string; onPress: () => unknown }[];
 }
 
+function DoneRow({ line: { time, title, detail, onPress } }: { line: ScheduleLine }): ReactNode {
+  return (
+    <Tap testID="schedule-line" onPress={onPress} className="flex-row items-center gap-3">
+      <View className="mx-2 size-6 items-center justify-center rounded-full bg-good-tint">
+        <Icon icon={Check} color="good" size={14} />
+      </View>
+      <View className="flex-1">
+        {/* Reversed, so that the time is read first and stands above a title that needs the whole width. */}
+        <View className="flex-row-reverse flex-wrap items-center justify-end gap-x-2">
+          <Copy variant="caption" className="shrink">
+            {t('today.doneAt', { clock: formatClock(time) })}
+          </Copy>
+          <Copy variant="label" className="shrink grow">
+            {title}
+          </Copy>
+        </View>
+        {detail ? (
+          <Copy variant="caption" numberOfLines={1}>
+            {detail}
+          </Copy>
+        ) : null}
+      </View>
+    </Tap>
+  );
+}
+
 export function ScheduleRow({ line, isNext }: { line: ScheduleLine; isNext: boolean }): ReactNode {
   const { time, icon, title, detail, done, status, onPress, actions = [] } = line;
+  if (done) return <DoneRow line={line} />;
   const clock = formatClock(time);
   const buttons = actions.map((action, index) => (
     <PillButton
@@ -43,19 +73,13 @@ export function ScheduleRow({ line, isNext }: { line: ScheduleLine; isNext: bool
     />
   ));
   return (
-    <View testID="schedule-line" className="flex-row flex-wrap items-center justify-end gap-2">
+    <View testID="schedule-line" className="flex-row flex-wrap items-center justify-end gap-2 py-0.5">
       <Tap onPress={onPress} className="shrink grow basis-[10rem] flex-row items-center gap-3">
-        {done ? (
-          <View className="size-10 items-center justify-center rounded-full bg-good-tint">
-            <Icon icon={Check} color="good" />
-          </View>
-        ) : (
-          <IconDisc icon={icon} />
-        )}
+        <IconDisc icon={icon} />
         <View className="flex-1">
           <View className="flex-row flex-wrap items-center gap-x-2">
             <Copy variant="overline" tone={isNext ? 'accent' : 'muted'} className="shrink">
-              {done ? t('today.doneAt', { clock }) : isNext ? t('today.nextAt', { clock }) : clock}
+              {isNext ? t('today.nextAt', { clock }) : clock}
             </Copy>
             {status && <Tag {...status} />}
           </View>

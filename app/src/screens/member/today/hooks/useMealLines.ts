@@ -11,10 +11,7 @@ import { useLogbook } from '@/hooks/useLogbook';
 import { useSave } from '@/hooks/useSave';
 import { deviceZone } from '@/lib/clock';
 import { formatClock } from '@/lib/format/time';
-import type { ScheduleLine } from '../components/ScheduleRow';
-
-/** Logging moves the lines, so the second tap of a double tap can land on another plan's button. */
-const DOUBLE_TAP_MS = 400;
+import { DOUBLE_TAP_MS, type ScheduleLine } from '../components/ScheduleRow';
 
 const describe = ({
   mealType,
