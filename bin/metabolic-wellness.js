@@ -11,4 +11,7 @@ const server = spawn(bun, [main, '--web', join(main, '../../web'), ...process.ar
   stdio: 'inherit',
 });
 for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => server.kill(signal));
+// npx signals the shell that it runs this in, and Debian's shell dies without passing that on.
+const { ppid } = process;
+if (process.env.npm_lifecycle_event) setInterval(() => process.ppid !== ppid && server.kill(), 100);
 server.on('exit', (code) => process.exit(code ?? 1));

@@ -1,12 +1,13 @@
 import { rmSync } from 'node:fs';
 import { join } from 'node:path';
+import { stopWhenAsked } from '../server/src/stopWhenAsked';
 import { OperatorError } from '../server/src/config/operatorError';
 import { labelledCopyOf } from './labelledApp';
 import { DEMO_DAYS, DEMO_PHONES, startDemo } from './startDemo';
 
 const webDir = await labelledCopyOf(join(import.meta.dir, '../app/dist'));
 process.on('exit', () => rmSync(webDir, { recursive: true }));
-for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit());
+stopWhenAsked(async () => {});
 
 const { url } = await startDemo({
   zoneName: Intl.DateTimeFormat().resolvedOptions().timeZone,

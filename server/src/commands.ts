@@ -7,6 +7,7 @@ import type { Db } from './db/connection';
 import { connect } from './db/open';
 import { restoreBackup, writeBackup } from './services/backup';
 import { startServer } from './startServer';
+import { stopWhenAsked } from './stopWhenAsked';
 
 const USAGE = `Usage:
   [--web <folder>]              Run the server, with the app's web build if one is given
@@ -30,10 +31,7 @@ function readArguments(args: string[]) {
 
 async function serve(settings: Settings, webDir?: string): Promise<void> {
   const server = await startServer(settings, { webDir });
-  let stopping: Promise<void> | undefined;
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.on(signal, () => (stopping ??= server.stop().then(() => process.exit(0))));
-  }
+  stopWhenAsked(server.stop);
   console.log(`Metabolic Wellness is running at ${server.url}`);
 }
 

@@ -18,8 +18,8 @@ const DATA_DIR = newPath('with space');
 const children = [];
 afterEach(() => Promise.all(children.splice(0).map((child) => (child.kill('SIGKILL'), child.exited))));
 
-function spawn(args, env) {
-  const child = Bun.spawn([process.execPath, join(import.meta.dir, '../src/main.ts'), ...args], {
+function spawn(args, env, under = []) {
+  const child = Bun.spawn([...under, process.execPath, join(import.meta.dir, '../src/main.ts'), ...args], {
     env: { PORT: '0', DATA_DIR, ...env },
     cwd: newPath('.'),
     stderr: 'pipe',
@@ -33,8 +33,8 @@ async function run(args, env) {
   return { exitCode: await child.exited, output: (await child.stdout.text()) + (await child.stderr.text()) };
 }
 
-async function launch(env) {
-  const child = spawn([], env);
+async function launch(env, under) {
+  const child = spawn([], env, under);
   const reader = child.stdout.pipeThrough(new TextDecoderStream()).getReader();
   let output = '';
   async function printed(pattern) {
@@ -95,6 +95,15 @@ describe.skipIf(POSTGRES_URL)('the embedded database', () => {
     expect(await run(['backup', 'copy.gz'])).toMatchObject({ exitCode: 0 });
     expect(await run(['restore', 'copy.gz'], elsewhere)).toMatchObject({ exitCode: 0 });
     expect((await (await launch(elsewhere)).withToken(member.token).sync()).changes).toEqual([meal]);
+  });
+
+  test('a server that npm started stops when its shell is ended', async () => {
+    const shell = ['/bin/sh', '-c', '"$@"; true', 'sh'];
+    const server = await launch({ npm_lifecycle_event: 'start' }, shell);
+    server.child.kill('SIGTERM');
+    // The pipe closes once the server has ended too.
+    expect(await server.child.stderr.text()).toBe('');
+    await expect(server.get('/health')).rejects.toThrow();
   });
 
   test('a commit reaches fsync, and upkeep gives back the room of deleted rows', async () => {
