@@ -1,5 +1,5 @@
 import { MAX_REQUEST_BYTES } from '@metabolic/core/schemas/limits';
-import type { Hono } from 'hono';
+import type { Context, Hono } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
 import { version } from '../package.json';
 import { accessLog } from './middleware/accessLog';
@@ -15,6 +15,15 @@ import { webAppRoutes } from './routes/webApp.route';
 import type { Backend } from './services/backend';
 import { Refusal } from './services/refusal';
 import type { Switchboard } from './socket/switchboard';
+
+function noRoute({ router }: Hono<ApiEnv>, c: Context<ApiEnv>): Refusal {
+  const allowed = ['GET', 'POST', 'DELETE']
+    .filter((method) => router.match(method, c.req.path)[0].some(([[, route]]) => route.path !== '/*'))
+    .join(', ');
+  if (!allowed) return new Refusal('not_found', 'There is no such route. See /docs.');
+  c.header('Allow', allowed);
+  return new Refusal('wrong_method', `This route takes ${allowed}.`);
+}
 
 export function createApi(backend: Backend, switchboard: Switchboard, webDir?: string): Hono<ApiEnv> {
   const api = routeGroup();
@@ -41,6 +50,6 @@ export function createApi(backend: Backend, switchboard: Switchboard, webDir?: s
   api.route('/', socketRoutes(backend, switchboard));
   if (webDir) api.route('/', webAppRoutes(webDir));
 
-  api.notFound((c) => answerError(new Refusal('not_found', 'There is no such route. See /docs.'), c));
+  api.notFound((c) => answerError(noRoute(api, c), c));
   return api.onError(answerError);
 }

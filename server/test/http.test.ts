@@ -55,9 +55,17 @@ describe('bad requests', () => {
   });
 
   test('an unknown route answers in the same form as any refusal', async () => {
-    for (const answer of [await server.get('/nowhere'), await server.post('/me')]) {
+    for (const answer of [await server.get('/nowhere'), await server.post('/nowhere')]) {
       expect(answer).toMatchObject({ status: 404, body: { code: 'not_found' } });
     }
+  });
+
+  test.each([
+    ['PUT', '/me', 'GET, DELETE'],
+    ['GET', '/slots/1/book', 'POST'],
+  ])('%s %s is told which methods the route takes', async (method, path, allowed) => {
+    const { status, headers, body } = await server.request(method, path);
+    expect([status, body.code, headers.get('allow')]).toEqual([405, 'wrong_method', allowed]);
   });
 });
 

@@ -137,3 +137,19 @@ test('a token in the address is not accepted, and a plain request is told what /
   expect((await socket.say('Hello')).code).toBe('unauthorized');
   expect((await server.get('/ws')).body.message).toContain('WebSocket');
 });
+
+test('the token may come in the Authorization header, with or without a first frame', async () => {
+  const member = await accountOn(server);
+  const headers = { authorization: `Bearer ${member.token}` };
+  for (const account of [undefined, member]) {
+    const socket = await openSocket(server, account, headers);
+    expect((await socket.say('Hello')).type).toBe('message.ack');
+  }
+  expect(await (await openSocket(server, undefined, { authorization: 'Bearer made-up' })).closed).toBe(4401);
+});
+
+test('an oversize frame is refused with its cause', async () => {
+  const { socket } = await connectedMember();
+  expect((await socket.say('x'.repeat(64_000))).message).toContain('at most 64 kB');
+  expect(await socket.closed).toBe(4413);
+});

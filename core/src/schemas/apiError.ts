@@ -9,6 +9,7 @@ export const ERROR_STATUS = {
   forbidden: 403,
   not_shared: 403,
   not_found: 404,
+  wrong_method: 405,
   slot_taken: 409,
   overlap: 409,
   account_deleted: 410,

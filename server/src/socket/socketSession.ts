@@ -12,6 +12,8 @@ import type { Extension, Switchboard } from './switchboard';
 
 const AUTH_WITHIN_MS = 10 * SECOND_MS;
 const MAX_WAITING_FRAMES = 2000;
+// Room for the longest message with every character escaped.
+const MAX_FRAME_BYTES = 64_000;
 /** A close code is this plus the refusal's HTTP status. */
 const CLOSE_CODE_BASE = 4000;
 
@@ -24,9 +26,9 @@ const withTempId = z.object({ tempId: idSchema });
 
 const signInFirst = (): Refusal => new Refusal('unauthorized', 'Send {"type": "auth", "token": "…"} first.');
 
-function readJson(frame: unknown): unknown {
+function readJson(text: string): unknown {
   try {
-    return JSON.parse(String(frame));
+    return JSON.parse(text);
   } catch {
     return undefined;
   }
@@ -48,11 +50,15 @@ export class SocketSession {
   ) {}
 
   receive(frame: unknown): void {
+    const text = String(frame);
+    if (Buffer.byteLength(text) > MAX_FRAME_BYTES) {
+      return this.hangUp(new Refusal('too_large', `A frame may hold at most ${MAX_FRAME_BYTES / 1000} kB.`));
+    }
     if (++this.waiting > MAX_WAITING_FRAMES) {
       return this.hangUp(new Refusal('rate_limited', 'Too many events at once. Wait for the answers.'));
     }
     this.handling = this.handling.then(async () => {
-      const json = readJson(frame);
+      const json = readJson(text);
       if (!this.isClosed) await this.handle(json).catch((error: unknown) => this.fail(error, json));
       this.waiting--;
     });
@@ -114,6 +120,8 @@ export class SocketSession {
   private async act(caller: Caller, event: ClientEvent): Promise<void> {
     switch (event.type) {
       case 'auth':
+        // A client may send its token in the header and in a frame.
+        if (event.token === this.token) return;
         throw new Refusal('invalid_request', 'This socket is signed in already.');
       case 'ping':
         return this.send({ type: 'pong' });

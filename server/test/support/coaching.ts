@@ -13,8 +13,8 @@ export async function until(check) {
 }
 
 /** A bare socket. With an account, it resolves once the server is ready, and rejects if that is refused. */
-export async function openSocket(server, account) {
-  const wire = new WebSocket(`${server.url.replace('http', 'ws')}/ws`);
+export async function openSocket(server, account, headers) {
+  const wire = new WebSocket(`${server.url.replace('http', 'ws')}/ws`, { headers });
   const events = [];
   wire.onmessage = ({ data }) => events.push(JSON.parse(data));
   const closed = new Promise((resolve) => (wire.onclose = ({ code }) => resolve(code)));
