@@ -1,5 +1,6 @@
 import { expect, test } from 'bun:test';
 import { singleDay } from '../src/time/day';
+import { exchangeRecords } from '../src/sync/exchange';
 import { latestEntry } from '../src/sync/logbook';
 import { memoryStorage } from '../src/sync/storage';
 import { newStore, testMeal } from './support/records';
@@ -102,4 +103,35 @@ test('a store written by a later release is refused and left as it is', () => {
   const storage = memoryStorage(new Map([['format', '999']]));
   expect(() => newStore({ storage })).toThrow('newer version');
   expect(storage.keys()).toEqual(['format']);
+});
+
+test('a record that gets its whole request refused takes the blame alone', async () => {
+  const store = newStore();
+  const { ids } = await store.save(Array(9).fill(meal('2027-01-05')));
+  const stored = new Set();
+  const post = async (request) => {
+    if (request.records.some(({ id }) => id === ids[5])) throw new Error('No');
+    request.records.forEach(({ id }) => stored.add(id));
+    return accept(request);
+  };
+  await exchangeRecords(store, post, ({ message }) => message);
+  expect([...stored]).toEqual(ids.filter((id) => id !== ids[5]));
+  expect(store.listUnsent()).toEqual([{ kind: 'meal', id: ids[5], refusal: 'No' }]);
+});
+
+test('no record takes the blame for a request that is refused even when empty', async () => {
+  const store = await syncedStore();
+  await store.save([meal('2027-01-05'), meal('2027-01-06')]);
+  const refuse = () => Promise.reject(new Error('No'));
+  await expect(exchangeRecords(store, refuse, ({ message }) => message)).rejects.toThrow('No');
+  expect(store.nextRequest().records).toHaveLength(2);
+});
+
+test('a save that races the closing of the store either keeps it open or fails', async () => {
+  const [early, late] = [newStore(), newStore()];
+  const [, closed] = await Promise.all([early.save([meal('2027-01-05')]), early.closeIfAllSent()]);
+  expect(closed).toBe(false);
+  const closing = late.closeIfAllSent();
+  await expect(late.save([meal('2027-01-05')])).rejects.toThrow('closed');
+  expect(await closing).toBe(true);
 });

@@ -22,7 +22,7 @@ const sensorDay = (seconds, overrides, originId = 'sensor') =>
 
 describe('sending', () => {
   test('a record reaches a second device unchanged, once, and is not echoed to its sender', async () => {
-    const sent = [exampleRecord('meal'), exampleRecord('stress', { stamp: Number.MAX_SAFE_INTEGER })];
+    const sent = [exampleRecord('meal'), exampleRecord('stress', { stamp: Date.UTC(2099, 0) })];
     const first = await member.sync(sent);
     expect(first).toMatchObject({ verdicts: [ACCEPTED, ACCEPTED], changes: [], more: false });
     expect(await member.sync(sent, first)).toEqual(first);
@@ -34,6 +34,7 @@ describe('sending', () => {
     [exampleRecord('meal', { body: undefined }), 'expected object'],
     [exampleRecord('meal', { kind: 'constructor' }), 'Unknown kind'],
     [exampleRecord('profile', { id: 'other' }), 'The id does not match'],
+    [exampleRecord('meal', { stamp: Number.MAX_SAFE_INTEGER }), 'stamp: More than'],
     [recordOf('deviceValue', { value: 1 }), 'stay on the device'],
     [recordOf('stress', { ...exampleRecord('stress').body, note: 'a\0b' }), 'cannot be stored'],
   ])('a bad record is refused with its reason and blocks no other (%#)', async (bad, reason) => {
@@ -82,6 +83,23 @@ describe('conflicts', () => {
     const position = await member.sync([sensorDay([0, 600])]);
     const { changes } = await member.sync([sensorDay([300], { stamp: 2000 })], position);
     expect(changes).toEqual([sensorDay([0, 300, 600], { stamp: 2000 })]);
+  });
+
+  test('a joined sensor day is one that the server would accept again', async () => {
+    const everyHalfMinute = (first) => Array.from({ length: 2880 }, (_, index) => first + index * 30);
+    for (const first of [0, 15]) await member.sync([sensorDay(everyHalfMinute(first))]);
+    expect((await member.sync(await everything())).verdicts).toEqual([ACCEPTED]);
+  });
+
+  test('a record from a device whose clock is years ahead can be changed on another', async () => {
+    const ahead = new Device(server, member.phone, 'ahead', () => Date.UTC(2099, 0));
+    const right = new Device(server, member.phone, 'right', server.now);
+    for (const device of [ahead, right]) {
+      await device.signIn().then(() => device.sync());
+      await device.store.save([{ kind: 'sharing', body: { enabled: device === ahead } }]);
+      await device.sync();
+    }
+    expect(await everything()).toMatchObject([{ body: { enabled: false } }]);
   });
 
   test("an origin's deletion takes its days, and nothing brings them back", async () => {

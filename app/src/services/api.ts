@@ -34,6 +34,12 @@ export function isWorthRetrying(error: unknown): boolean {
   );
 }
 
+/** The server's reason, if it found fault with what the request held. */
+export const refusalOfContent = (error: unknown): string | undefined =>
+  error instanceof ApiFailure && ['invalid_request', 'too_large'].includes(error.code)
+    ? error.message
+    : undefined;
+
 /** A client is tied to one token, so a late retry can never go out under the next user's name. */
 export function createApi(token?: string, onFailure?: (failure: ApiFailure) => void): Api {
   const api = axios.create({
@@ -42,8 +48,12 @@ export function createApi(token?: string, onFailure?: (failure: ApiFailure) => v
     headers: token ? { Authorization: `Bearer ${token}` } : {},
   });
   api.interceptors.response.use(undefined, (error: unknown) => {
+    const response = axios.isAxiosError(error) ? error.response : undefined;
+    // A proxy with a lower limit than the server's refuses in a form of its own.
     const failure = new ApiFailure(
-      apiErrorSchema.safeParse(axios.isAxiosError(error) && error.response?.data).data,
+      response?.status === ERROR_STATUS.too_large
+        ? { code: 'too_large', message: 'Too large for the server' }
+        : apiErrorSchema.safeParse(response?.data).data,
     );
     onFailure?.(failure);
     throw failure;

@@ -1,4 +1,4 @@
-import type { SensorDay } from '../schemas/glucose';
+import { MAX_READINGS_A_DAY, type SensorDay } from '../schemas/glucose';
 
 /** Every reading of both. Where they share a second the larger wins, so the order of merging never matters. */
 export function sensorDayUnion(first: SensorDay, second: SensorDay): SensorDay {
@@ -10,7 +10,8 @@ export function sensorDayUnion(first: SensorDay, second: SensorDay): SensorDay {
       if (!kept || (reading[0] - kept[0] || reading[1] - kept[1]) > 0) readings.set(at, reading);
     });
   }
-  const inOrder = [...readings].sort(([a], [b]) => a - b);
+  // No sensor comes near the limit, but a day past it could be neither sent nor shared.
+  const inOrder = [...readings].sort(([a], [b]) => a - b).slice(0, MAX_READINGS_A_DAY);
   return {
     originId: first.originId,
     day: first.day,

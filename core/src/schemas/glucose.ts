@@ -21,7 +21,7 @@ export const glucoseOriginSchema = z.object({
   addedAt: momentSchema,
 });
 
-const MAX_READINGS_A_DAY = 2880;
+export const MAX_READINGS_A_DAY = 2880;
 
 /** One origin's readings in one UTC day, as parallel columns in time order. */
 export const sensorDaySchema = z

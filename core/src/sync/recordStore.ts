@@ -43,6 +43,7 @@ export class RecordStore {
   private readonly unsent = new Map<string, Unsent>();
   private readonly versions = new Map<string, number>();
   private readonly listeners = new Set<() => void>();
+  private isClosed = false;
   private lastWrite: Promise<unknown> = Promise.resolve();
 
   constructor(
@@ -99,6 +100,19 @@ export class RecordStore {
       }
       return result;
     });
+  }
+
+  /** Logs and messages that only this device holds. */
+  countUnsent(): number {
+    return this.unsent.size + this.logbook.list('queuedMessage').length;
+  }
+
+  /**
+   * Waits for the writes under way. If nothing is then unsent, it refuses all later ones and resolves to true:
+   * erasing the storage loses nothing.
+   */
+  closeIfAllSent(): Promise<boolean> {
+    return this.write(() => (this.isClosed = this.countUnsent() === 0));
   }
 
   /** Drops a refused record and fetches everything again, which brings back the server's version. */
@@ -195,6 +209,7 @@ export class RecordStore {
       const result = plan(staging);
       const writes = staging.writes();
       if (writes.length === 0) return result;
+      if (this.isClosed) throw new Error('The store has been closed');
       await this.storage.write([...this.shelves.leftovers, ...writes]);
       this.shelves.leftovers.length = 0;
       for (const kind of staging.commit()) this.versions.set(kind, (this.versions.get(kind) ?? 0) + 1);

@@ -3,6 +3,7 @@ import { checkRecord } from '@metabolic/core/sync/check';
 import { isKind, rulesOf } from '@metabolic/core/sync/kinds';
 import { mergeRecords, ownerOf } from '@metabolic/core/sync/merge';
 import { refKey } from '@metabolic/core/sync/staging';
+import { DAY_MS } from '@metabolic/core/time/duration';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Db } from '../db/connection';
 import { users } from '../db/schema';
@@ -18,10 +19,18 @@ type Syncer = History & Pick<Caller, 'userId'>;
 
 const NO_CHANGES: ChangeSpan = { after: 0, upTo: 0 };
 
-const checkSent = (record: SyncRecord): ReturnType<typeof checkRecord> =>
-  isKind(record.kind) && rulesOf(record.kind).deviceOnly
-    ? { reason: `Records of kind "${record.kind}" stay on the device` }
-    : checkRecord(record);
+// Every later edit needs a higher stamp. This limit moves with the clock, so there is always one to be had.
+const MAX_STAMP_LEAD_YEARS = 1000;
+
+function checkSent(record: SyncRecord, nowMs: number): ReturnType<typeof checkRecord> {
+  if (isKind(record.kind) && rulesOf(record.kind).deviceOnly) {
+    return { reason: `Records of kind "${record.kind}" stay on the device` };
+  }
+  if (record.stamp > nowMs + MAX_STAMP_LEAD_YEARS * 365 * DAY_MS) {
+    return { reason: `stamp: More than ${MAX_STAMP_LEAD_YEARS} years ahead. Count in milliseconds.` };
+  }
+  return checkRecord(record);
+}
 
 /**
  * What to write for the records sent. The sender already has those in `known`. Those in `news` lost or were
@@ -45,8 +54,8 @@ function settle(sent: SyncRecord[], stored: StoredRecord[]): { known: SyncRecord
 }
 
 /** The user's row stays locked until the commit, so that changes become visible in the order of their numbers. */
-function store(
-  { db, now }: Backend,
+export function storeRecords(
+  { db, now }: Pick<Backend, 'db' | 'now'>,
   userId: string,
   sent: SyncRecord[],
 ): Promise<History & { known: ChangeSpan }> {
@@ -93,13 +102,13 @@ export async function syncRecords(
   const isAhead = request.epoch === syncer.epoch && request.cursor > syncer.lastChange;
   const history = isAhead ? await startNewEpoch(db, syncer) : syncer;
 
-  const checked = request.records.map(checkSent);
+  const checked = request.records.map((record) => checkSent(record, backend.now()));
   const verdicts = checked.map((each): Verdict =>
     'reason' in each ? { accepted: false, reason: each.reason } : { accepted: true },
   );
   const sent = checked.flatMap((each) => ('record' in each ? [each.record] : []));
   const { epoch, lastChange, known } =
-    sent.length > 0 ? await store(backend, syncer.userId, sent) : { ...history, known: NO_CHANGES };
+    sent.length > 0 ? await storeRecords(backend, syncer.userId, sent) : { ...history, known: NO_CHANGES };
 
   const after = request.epoch === epoch ? request.cursor : 0;
   if (lastChange - after === known.upTo - known.after) {

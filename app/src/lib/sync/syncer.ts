@@ -2,7 +2,7 @@ import { exchangeRecords } from '@metabolic/core/sync/exchange';
 import type { RecordStore } from '@metabolic/core/sync/recordStore';
 import { MINUTE_MS } from '@metabolic/core/time/duration';
 import { focusManager, MutationObserver, onlineManager, type QueryClient } from '@tanstack/react-query';
-import { isWorthRetrying, type Api } from '@/services/api';
+import { isWorthRetrying, refusalOfContent, type Api } from '@/services/api';
 import { postSync } from '@/services/sync';
 import { observable, type Observable } from '../observable';
 
@@ -23,7 +23,7 @@ export function createSyncer(store: RecordStore, api: Api, queryClient: QueryCli
   function enqueue(stillWanted: () => boolean): Promise<void> {
     const exchange = running.then(async () => {
       if (!stillWanted()) return;
-      await exchangeRecords(store, (request) => postSync(api, request));
+      await exchangeRecords(store, (request) => postSync(api, request), refusalOfContent);
       failing.set(false);
     });
     running = exchange.catch(() => failing.set(true));
