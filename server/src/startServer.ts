@@ -1,4 +1,5 @@
 import { websocket } from '@hono/bun';
+import { MAX_REQUEST_BYTES } from '@metabolic/core/schemas/limits';
 import { MINUTE_MS, SECOND_MS } from '@metabolic/core/time/duration';
 import type { Server } from 'bun';
 import type { DestinationStream } from 'pino';
@@ -10,6 +11,7 @@ import type { Connection } from './db/connection';
 import { openDatabase } from './db/open';
 import { CHANNEL } from './services/announcements';
 import type { Backend } from './services/backend';
+import { withdrawUnattendedSlots } from './services/slots';
 import { smsSenderFor, type SmsSender } from './services/sms';
 import { removeExpired } from './services/upkeep';
 import { Switchboard } from './socket/switchboard';
@@ -18,8 +20,6 @@ const UPKEEP_EVERY_MS = 10 * MINUTE_MS;
 const SHUTDOWN_GRACE_MS = 5 * SECOND_MS;
 // Longer than the minute for which proxies commonly keep a connection, so that none reuses a closed one.
 const IDLE_TIMEOUT_SEC = 75;
-// Room for the longest message with every character escaped.
-const MAX_FRAME_BYTES = 64_000;
 
 export interface ServerOverrides {
   sms?: SmsSender;
@@ -50,7 +50,7 @@ function listen(backend: Backend, switchboard: Switchboard, webDir?: string): Se
       websocket: {
         ...websocket,
         idleTimeout: IDLE_TIMEOUT_SEC,
-        maxPayloadLength: MAX_FRAME_BYTES,
+        maxPayloadLength: MAX_REQUEST_BYTES,
         // A client that has fallen behind would otherwise miss events without knowing.
         closeOnBackpressureLimit: true,
       },
@@ -92,6 +92,7 @@ export async function startServer(
   let upkeep = Promise.resolve();
   const upkeepTimer = setInterval(() => {
     upkeep = removeExpired(backend)
+      .then(() => withdrawUnattendedSlots(backend))
       .then(connection.upkeep)
       .catch((error: unknown) => log.error({ error }, 'Upkeep failed'));
   }, UPKEEP_EVERY_MS);

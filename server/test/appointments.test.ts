@@ -1,8 +1,9 @@
 import { beforeEach, expect, test } from 'bun:test';
 import { HOUR_MS, MINUTE_MS } from '@metabolic/core/time/duration';
 import { appointments, slots } from '../src/db/schema';
+import { withdrawUnattendedSlots } from '../src/services/slots';
 import { accountOn, crowdOf, inHours, memberNamed, openSocket, raceFor, slotIn } from './support/coaching';
-import { COACH_PHONE, serverForFile } from './support/server';
+import { COACH_PHONE, serverForFile, startTestServer } from './support/server';
 
 const SECOND_COACH = '+13125550101';
 const server = serverForFile({ COACH_PHONES: `${COACH_PHONE},${SECOND_COACH}` });
@@ -154,4 +155,25 @@ test("a deleted coach's bookings show as cancelled, and their replies stay", asy
   expect(await listOf(member)).toMatchObject([{ status: 'cancelled', cancelledBy: 'coach' }]);
   expect(await openIds()).toEqual([]);
   expect((await member.get(`/members/${member.userId}/messages`)).body).toHaveLength(1);
+});
+
+test("a removed coach's bookings show as cancelled, and stand again if the coach is back in time", async () => {
+  for (const hours of [24, 48]) await act(coach, 'confirm', await booked(hours));
+  const without = await startTestServer(
+    server.connection,
+    { COACH_PHONES: SECOND_COACH },
+    { now: server.now },
+  );
+  const cancelled = { status: 'cancelled', cancelledBy: 'coach' };
+  expect(await listOf(without.withToken(member.token))).toMatchObject([cancelled, cancelled]);
+  const instead = await slotIn(server, await accountOn(server, SECOND_COACH), 24);
+  expect((await book(without.withToken(member.token), instead)).status).toBe(200);
+
+  server.advance(24 * HOUR_MS + MINUTE_MS);
+  await withdrawUnattendedSlots(without.backend);
+  await without.stop();
+  expect(await listOf(coach)).toMatchObject([cancelled, { status: 'confirmed' }]);
+  expect(await listOf(member)).toContainEqual(
+    expect.objectContaining({ slotId: instead.id, status: 'requested' }),
+  );
 });

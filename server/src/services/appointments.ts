@@ -10,7 +10,7 @@ import type { Backend } from './backend';
 import { lockUser } from './members';
 import { Refusal } from './refusal';
 import type { Caller } from './sessions';
-import { isOffered, NOT_CANCELLED, overlapping, timeOf, withdrawSlots } from './slots';
+import { hasCoach, isOffered, NOT_CANCELLED, overlapping, timeOf, withdrawSlots } from './slots';
 
 const COACH_PAST_DAYS = 30;
 
@@ -18,30 +18,34 @@ const belongsTo = ({ userId, role }: Caller): SQL =>
   eq(role === 'coach' ? slots.coachId : appointments.memberId, userId);
 
 async function readAppointments(
+  backend: Backend,
   db: Db,
-  nowMs: number,
   ...conditions: (SQL | undefined)[]
 ): Promise<Appointment[]> {
   const rows = await db
-    .select({ row: appointments, slot: slots, memberName: users.name })
+    .select({ row: appointments, slot: slots, memberName: users.name, isStaffed: hasCoach(backend) })
     .from(appointments)
     .innerJoin(slots, eq(slots.id, appointments.slotId))
     .innerJoin(users, eq(users.id, appointments.memberId))
     .where(and(...conditions))
     .orderBy(slots.startAt, appointments.createdAt);
-  return rows.map(({ row, slot, memberName }) => {
+  return rows.map(({ row, slot, memberName, isStaffed }) => {
     const stored = { ...row, ...timeOf(slot), memberName, createdAt: row.createdAt.toISOString() };
-    return { ...stored, status: statusAt(stored, nowMs) };
+    if (!isStaffed && isStanding(stored, backend.now()))
+      return { ...stored, status: 'cancelled', cancelledBy: 'coach' };
+    return { ...stored, status: statusAt(stored, backend.now()) };
   });
 }
 
 /** In order of their start. A member gets every one, since their export is made from this. */
-export const listAppointments = ({ db, now }: Backend, caller: Caller): Promise<Appointment[]> =>
+export const listAppointments = (backend: Backend, caller: Caller): Promise<Appointment[]> =>
   readAppointments(
-    db,
-    now(),
+    backend,
+    backend.db,
     belongsTo(caller),
-    caller.role === 'coach' ? gt(slots.startAt, new Date(now() - COACH_PAST_DAYS * DAY_MS)) : undefined,
+    caller.role === 'coach'
+      ? gt(slots.startAt, new Date(backend.now() - COACH_PAST_DAYS * DAY_MS))
+      : undefined,
   );
 
 /** Booking one's own slot again gives the same appointment, so a lost answer is safe to retry. */
@@ -56,15 +60,16 @@ export function bookSlot(backend: Backend, member: Caller, slotId: string): Prom
       .for('no key update');
     if (!slot) throw new Refusal('not_found', 'This slot is not on offer.');
 
-    const [holder] = await readAppointments(tx, nowMs, eq(slots.id, slotId), NOT_CANCELLED);
+    const [holder] = await readAppointments(backend, tx, eq(slots.id, slotId), NOT_CANCELLED);
     if (holder?.memberId === member.userId) return holder;
     if (holder) throw new Refusal('slot_taken', 'Slot just taken');
     if (slot.startAt.getTime() <= nowMs) throw new Refusal('too_late', 'This slot has already started.');
     const clashes = await readAppointments(
+      backend,
       tx,
-      nowMs,
       belongsTo(member),
       NOT_CANCELLED,
+      hasCoach(backend),
       overlapping(timeOf(slot)),
     );
     if (clashes.length > 0) throw new Refusal('overlap', 'You have another appointment at that time.');
@@ -86,14 +91,14 @@ export function bookSlot(backend: Backend, member: Caller, slotId: string): Prom
 /** Runs `change` on one of the caller's standing appointments, unless it has `status` already. */
 function moveTo(
   status: Appointment['status'],
-  { db, now }: Backend,
+  backend: Backend,
   caller: Caller,
   id: string,
   change: (tx: Db, appointment: Appointment) => Promise<unknown>,
 ): Promise<Appointment> {
-  return db.transaction(async (tx) => {
+  return backend.db.transaction(async (tx) => {
     const read = async (): Promise<Appointment> => {
-      const [found] = await readAppointments(tx, now(), eq(appointments.id, id), belongsTo(caller));
+      const [found] = await readAppointments(backend, tx, eq(appointments.id, id), belongsTo(caller));
       if (!found) throw new Refusal('not_found', 'You have no such appointment.');
       return found;
     };
@@ -104,7 +109,7 @@ function moveTo(
       .for('no key update');
     const appointment = await read();
     if (appointment.status === status) return appointment;
-    if (!isStanding(appointment, now()))
+    if (!isStanding(appointment, backend.now()))
       throw new Refusal('too_late', `This appointment is ${appointment.status}.`);
     await change(tx, appointment);
     await announce(tx, { type: 'appointment', memberId: appointment.memberId });

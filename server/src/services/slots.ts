@@ -2,7 +2,7 @@ import { endOf, MAX_DAYS_AHEAD } from '@metabolic/core/coaching/booking';
 import type { NewSlot, Slot, SlotTime } from '@metabolic/core/schemas/coaching';
 import { DAY_MS } from '@metabolic/core/time/duration';
 import { instantOf } from '@metabolic/core/time/moment';
-import { and, eq, gt, inArray, isNull, lt, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNull, lt, not, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../db/connection';
 import { appointments, slots, users } from '../db/schema';
 import { announce } from './announcements';
@@ -27,15 +27,15 @@ export const endsAfter = (ms: number): SQL =>
 export const overlapping = (time: SlotTime): SQL | undefined =>
   and(lt(slots.startAt, new Date(endOf(time))), endsAfter(instantOf(time.startAt)));
 
-/** A slot is no longer on offer once its coach is no longer one. */
-export const isOffered = ({ db, settings }: Backend): SQL | undefined =>
-  and(
-    eq(slots.cancelled, false),
-    inArray(
-      slots.coachId,
-      db.select({ id: users.id }).from(users).where(inArray(users.phone, settings.COACH_PHONES)),
-    ),
+/** Whether a slot's coach still is one. */
+export const hasCoach = ({ db, settings }: Backend): SQL =>
+  inArray(
+    slots.coachId,
+    db.select({ id: users.id }).from(users).where(inArray(users.phone, settings.COACH_PHONES)),
   );
+
+export const isOffered = (backend: Backend): SQL | undefined =>
+  and(eq(slots.cancelled, false), hasCoach(backend));
 
 /** Soonest first: the whole team's for a member, and their own for a coach. */
 export async function listOpenSlots(backend: Backend, { userId, role }: Caller): Promise<Slot[]> {
@@ -90,6 +90,18 @@ export async function withdrawSlots(tx: Db, which: SQL | undefined): Promise<voi
 
 export const withdrawSlotsOf = (tx: Db, coachId: string, nowMs: number): Promise<void> =>
   withdrawSlots(tx, and(eq(slots.coachId, coachId), endsAfter(nowMs)));
+
+/**
+ * Until its time comes, a removed coach's booking only reads as cancelled, so that one start with a wrong
+ * COACH_PHONES ends none for good. Call more often than the shortest slot lasts.
+ */
+export const withdrawUnattendedSlots = (backend: Backend): Promise<void> =>
+  backend.db.transaction((tx) =>
+    withdrawSlots(
+      tx,
+      and(not(hasCoach(backend)), lt(slots.startAt, new Date(backend.now())), endsAfter(backend.now())),
+    ),
+  );
 
 /** Refuses a slot that was booked meanwhile, so that no booking is cancelled unseen. */
 export function removeOpenSlot({ db }: Backend, coachId: string, slotId: string): Promise<void> {
