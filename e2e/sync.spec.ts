@@ -109,14 +109,43 @@ test('a log that the server refuses stays visible until it is discarded', async 
   await page.unrouteAll({ behavior: 'wait' });
 });
 
-test('a second tab takes the store over, so that neither overwrites the other', async ({
+test('a second tab takes the store over, and can erase it while the first is open', async ({
   openMember,
   server,
 }) => {
-  const { page } = await openMember();
+  const { page, account } = await openMember();
   await logFood(page, RICE, 100);
   const newer = await page.context().newPage();
   await newer.goto(server.url);
   await expect(kcalEaten(newer)).toHaveText('130');
   await expectTitle(page, 'Open in another tab');
+
+  await expect.poll(() => gramsOnServer(server, account)).toEqual([100]);
+  await expect(shown(newer, 'waiting to send')).toBeHidden();
+  await button(newer, 'Your account').click();
+  await button(newer, /^Sign out/).click();
+  const kept = async () => [await indexedDB.databases(), localStorage.getItem('session')];
+  await expect.poll(() => newer.evaluate(kept)).toEqual([[], null]);
+});
+
+test('an account that the server has lost gets its logs back from the device', async ({
+  openApp,
+  server,
+}) => {
+  // The device works under a number and an id that the server does not know, until its borrowed token ends.
+  const lost = {
+    ...(await server.signIn(server.newPhone())),
+    phone: server.newPhone(),
+    userId: crypto.randomUUID(),
+  };
+  await server.sync(lost, onboardedChanges());
+  const { page } = await openApp({ account: lost });
+  await logFood(page, RICE, 100);
+  await expect.poll(() => gramsOnServer(server, lost)).toEqual([100]);
+  await server.call('POST', '/auth/sign-out', undefined, lost.token);
+
+  await signInByPhone(page, server, lost.phone);
+  await expect(kcalEaten(page)).toHaveText('130');
+  const elsewhere = await server.signIn(lost.phone);
+  await expect.poll(() => gramsOnServer(server, elsewhere)).toEqual([100]);
 });

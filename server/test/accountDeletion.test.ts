@@ -27,7 +27,7 @@ test('nothing of a deleted member stays in any table, and nothing of another mem
   expect(JSON.stringify(after)).toContain(other.userId);
   expect(JSON.stringify(after)).not.toContain(member.userId);
   expect(JSON.stringify(after)).not.toContain(member.phone);
-  expect(after.deleted_tokens).toEqual([expect.stringMatching(/^{"token_hash":"\w{64}"}$/)]);
+  expect(after.deleted_tokens).toEqual(Array(2).fill(expect.stringMatching(/^{"token_hash":"\w{64}"}$/)));
 });
 
 test('every device of a deleted account is told so, also after its number signs up again', async () => {

@@ -3,10 +3,12 @@ import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { users } from '../src/db/schema';
 import { restoreBackup, writeBackup } from '../src/services/backup';
+import { accountOn, sharing } from './support/coaching';
+import { Device } from './support/device';
 import { memberInEveryTable, readEveryTable } from './support/everyTable';
 import { scratchPaths } from './support/folders';
 import { exampleRecord } from './support/records';
-import { serverForFile } from './support/server';
+import { COACH_PHONE, serverForFile } from './support/server';
 
 const server = serverForFile();
 const newPath = scratchPaths();
@@ -54,6 +56,49 @@ test('an account deleted since the backup stays deleted', async () => {
   await member.delete('/me');
   expect(await restore(backup)).toBe(0);
   expect((await member.get('/me')).status).toBe(410);
+});
+
+test('so does one that was deleted from a session that the backup lacks', async () => {
+  await member.post('/auth/sign-out');
+  await (await server.signIn(member.phone)).delete('/me');
+  expect(await restore(backup)).toBe(0);
+});
+
+test('sharing that was turned off since the backup stays off', async () => {
+  await member.sync([sharing(false, 2000)]);
+  await restore(backup);
+  const coach = await accountOn(server, COACH_PHONE);
+  expect((await coach.get(`/members/${member.userId}/logs`)).body.code).toBe('not_shared');
+  expect((await coach.get(`/members/${member.userId}`)).body.sharesLogs).toBe(false);
+});
+
+test('an account made since the backup takes its id again, and its device brings back its logs', async () => {
+  const later = await server.signIn();
+  const device = new Device(server, later.phone, 'phone');
+  device.session = later;
+  await device.store.save([{ kind: 'meal', body: exampleRecord('meal').body }]);
+  await device.sync();
+  await restore(backup);
+  expect((await later.get('/me')).status).toBe(401);
+
+  device.session = await server.signIn(later.phone, later.userId);
+  await device.sync();
+  expect(device.session.userId).toBe(later.userId);
+  expect((await device.session.sync()).changes).toMatchObject([{ kind: 'meal' }]);
+});
+
+test("neither a deleted account's id nor another member's can be taken", async () => {
+  const deleted = await server.signIn();
+  await deleted.delete('/me');
+  await restore(backup);
+  for (const [phone, userId] of [
+    [deleted.phone, deleted.userId],
+    [undefined, member.userId],
+  ]) {
+    const account = await server.signIn(phone, userId);
+    expect(account.userId).not.toBe(userId);
+    expect((await account.sync()).changes).toEqual([]);
+  }
 });
 
 test("a backup is its owner's alone, holds no key, and never replaces a file", async () => {

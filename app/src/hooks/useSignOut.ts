@@ -7,9 +7,8 @@ import { revokeToken } from '@/services/account';
 /** Leaves nothing on the device, except logs and messages that the server has not got: those wait for the same user. */
 export function useSignOut(): () => Promise<void> {
   const { account, api, store } = useWorkspace();
-  const countUnsent = (): number => store.listUnsent().length + store.logbook.list('queuedMessage').length;
   return async () => {
-    const count = countUnsent();
+    const count = store.countUnsent();
     const confirmed =
       count === 0 ||
       (await askToConfirm({
@@ -18,7 +17,7 @@ export function useSignOut(): () => Promise<void> {
         confirmLabel: t('account.signOutAnyway'),
       }));
     if (!confirmed) return;
-    await endSession(account, 'signedOut', countUnsent() === 0);
+    await endSession(account, 'signedOut', true);
     // Offline, the token is simply forgotten.
     revokeToken(api).catch(() => {});
   };

@@ -5,6 +5,7 @@ import {
   signedInSchema,
   type Account,
   type SignedIn,
+  type VerifyRequest,
 } from '@metabolic/core/schemas/account';
 import type { Message } from '@metabolic/core/schemas/coaching';
 import { ApiFailure, createApi, type Api } from './api';
@@ -13,8 +14,8 @@ import { fetchAppointments, fetchMessages } from './coaching';
 export const requestCode = async (phone: string): Promise<{ expiresInSec: number }> =>
   codeSentSchema.parse((await createApi().post('/auth/code', { phone })).data);
 
-export const verifyCode = async (phone: string, code: string): Promise<SignedIn> =>
-  signedInSchema.parse((await createApi().post('/auth/verify', { phone, code })).data);
+export const verifyCode = async (request: VerifyRequest): Promise<SignedIn> =>
+  signedInSchema.parse((await createApi().post('/auth/verify', request)).data);
 
 export const fetchAccount = async (api: Api): Promise<Account> =>
   accountSchema.parse((await api.get('/me')).data);

@@ -16,7 +16,11 @@ export const codeSentSchema = z.object({ expiresInSec: z.int() });
 export const verifyRequestSchema = z.object({
   phone: phoneSchema,
   code: z.string().regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), `Must be ${CODE_LENGTH} digits`),
+  /** The id that this number had on this device. An account that a restore has lost takes it again. */
+  formerUserId: z.uuid().toLowerCase().optional(),
 });
+
+export type VerifyRequest = z.infer<typeof verifyRequestSchema>;
 
 export const accountSchema = z.object({
   userId: z.string(),

@@ -46,7 +46,10 @@ export const sessions = pgTable(
   (table) => [index('sessions_by_user').on(table.userId)],
 );
 
-/** All that is left of a deleted account. It tells the account's other devices to wipe themselves. */
+/**
+ * All that is left of a deleted account: the hashes of its tokens, which tell its other devices to wipe
+ * themselves, and one of its id, which keeps a backup or a device from bringing it back.
+ */
 export const deletedTokens = pgTable('deleted_tokens', { tokenHash: text('token_hash').primaryKey() });
 
 export const signIns = pgTable('sign_ins', {

@@ -47,8 +47,7 @@ export const signInRoutes = routeGroup()
     return c.json(await sendCode(c.var.backend, c.req.valid('json').phone, clientAddress(c)), 200);
   })
   .openapi(enterCode, async (c) => {
-    const { phone, code } = c.req.valid('json');
-    const token = await verifyCode(c.var.backend, phone, code);
+    const token = await verifyCode(c.var.backend, c.req.valid('json'));
     return c.json({ token, ...accountSchema.parse(await identify(c.var.backend, token)) }, 200);
   })
   .openapi(endSession, async (c) => {

@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import type { Db } from '../db/connection';
 import { deletedTokens, sessions, threads, users } from '../db/schema';
 import { announce } from './announcements';
+import { deletionMark } from './hashing';
 import { forgetNumber } from './signIn';
 import { withdrawSlotsOf } from './slots';
 
@@ -18,6 +19,10 @@ export async function deleteAccount(
     await tx
       .insert(deletedTokens)
       .select(tx.select({ tokenHash: sessions.tokenHash }).from(sessions).where(eq(sessions.userId, userId)))
+      .onConflictDoNothing();
+    await tx
+      .insert(deletedTokens)
+      .values({ tokenHash: deletionMark(userId) })
       .onConflictDoNothing();
     await withdrawSlotsOf(tx, userId, nowMs);
     // First, or the cascade could clear the sender of a message whose thread is already gone.

@@ -3,14 +3,18 @@ import { rename, rm } from 'node:fs/promises';
 import { createInterface } from 'node:readline';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip, createGzip } from 'node:zlib';
-import { eq, sql } from 'drizzle-orm';
+import type { SyncRecord } from '@metabolic/core/schemas/sync';
+import { isNotNull, isNull, sql } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import { OperatorError } from '../config/operatorError';
 import type { Db } from '../db/connection';
 import { ALL_TABLES, dumpLines, loadDump } from '../db/dump';
 import { migrate } from '../db/migrate';
-import { deletedTokens, rateLimits, secrets, sessions, signIns, users } from '../db/schema';
+import { deletedTokens, rateLimits, secrets, signIns, users } from '../db/schema';
 import { deleteAccount } from './accountDeletion';
+import { deletionMark } from './hashing';
+import { readKind } from './recordRows';
+import { storeRecords } from './sync';
 
 // They matter for minutes, and without them a backup holds nothing that helps anyone to sign in.
 const SHORT_LIVED: PgTable[] = [signIns, rateLimits, secrets];
@@ -50,15 +54,30 @@ async function* linesOf(file: string): AsyncGenerator<string> {
   }
 }
 
-/** An account deleted since the backup is known by its tokens, and must not come back. */
+/** An account deleted since the backup must not come back. */
 async function repeatDeletions(tx: Db): Promise<void> {
   await tx.execute(sql`insert into ${deletedTokens} select * from deleted_before on conflict do nothing`);
-  const returned = await tx
-    .selectDistinct({ userId: users.id, phone: users.phone })
-    .from(users)
-    .innerJoin(sessions, eq(sessions.userId, users.id))
-    .innerJoin(deletedTokens, eq(deletedTokens.tokenHash, sessions.tokenHash));
-  for (const account of returned) await deleteAccount(tx, account, Date.now());
+  const deleted = new Set((await tx.select().from(deletedTokens)).map(({ tokenHash }) => tokenHash));
+  for (const account of await tx.select({ userId: users.id, phone: users.phone }).from(users)) {
+    if (deleted.has(deletionMark(account.userId))) await deleteAccount(tx, account, Date.now());
+  }
+}
+
+/** The sharing switch of each member who does not share, by user id. */
+async function readSwitchesOff(tx: Db): Promise<Map<string, SyncRecord[]>> {
+  const switches = new Map<string, SyncRecord[]>();
+  for (const { id } of await tx.select({ id: users.id }).from(users).where(isNull(users.digest))) {
+    switches.set(id, await readKind(tx, id, 'sharing'));
+  }
+  return switches;
+}
+
+/** Sharing that has ended since the backup must not start again. */
+async function repeatSwitchesOff(tx: Db, switches: Map<string, SyncRecord[]>): Promise<void> {
+  for (const { id } of await tx.select({ id: users.id }).from(users).where(isNotNull(users.digest))) {
+    const off = switches.get(id);
+    if (off?.length) await storeRecords({ db: tx, now: Date.now }, id, off);
+  }
 }
 
 /** All or nothing. Returns the number of accounts restored. */
@@ -69,8 +88,10 @@ export function restoreBackup(db: Db, file: string, { replace = false } = {}): P
       throw new OperatorError('This database has accounts. Add --replace to overwrite them with the backup.');
     }
     await tx.execute(sql`create temp table deleted_before on commit drop as table ${deletedTokens}`);
+    const switchesOff = await readSwitchesOff(tx);
     await loadDump(tx, linesOf(file));
     await repeatDeletions(tx);
+    await repeatSwitchesOff(tx, switchesOff);
     // Devices hold records that the backup lacks; a new epoch makes them send everything again.
     await tx.update(users).set({ epoch: sql`default` });
     return tx.$count(users);

@@ -5,6 +5,9 @@ import { secrets } from '../db/schema';
 
 export const sha256 = (text: string): string => hash('sha256', text);
 
+/** Stands for an account among the deleted tokens. */
+export const deletionMark = (userId: string): string => sha256(`account ${userId}`);
+
 export const newSecret = (): string => randomBytes(32).toString('base64url');
 
 /** An HMAC under the named key, which is made at its first use. */

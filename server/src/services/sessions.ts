@@ -5,7 +5,7 @@ import type { Db } from '../db/connection';
 import { deletedTokens, records, sessions, users } from '../db/schema';
 import { announce } from './announcements';
 import type { Backend } from './backend';
-import { newSecret, sha256 } from './hashing';
+import { deletionMark, newSecret, sha256 } from './hashing';
 import { accountDeleted, Refusal } from './refusal';
 
 /** Who sent a request. It carries the sync position, so that a sync with nothing new needs no second query. */
@@ -15,10 +15,22 @@ export interface Caller extends Account {
   lastChange: number;
 }
 
+const wasDeleted = async (db: Db, hash: string): Promise<boolean> =>
+  (await db.$count(deletedTokens, eq(deletedTokens.tokenHash, hash))) > 0;
+
 /** Makes the account too, at its first sign-in. Returns the token, of which only a hash is stored. */
-export async function openSession(tx: Db, phone: string, nowMs: number): Promise<string> {
+export async function openSession(
+  tx: Db,
+  phone: string,
+  nowMs: number,
+  formerUserId?: string,
+): Promise<string> {
   const createdAt = new Date(nowMs);
   const token = newSecret();
+  // A device keeps records by user id, so under its old id a lost account gets them back. An id in use conflicts.
+  if (formerUserId && !(await wasDeleted(tx, deletionMark(formerUserId)))) {
+    await tx.insert(users).values({ id: formerUserId, phone, createdAt }).onConflictDoNothing();
+  }
   await tx.insert(users).values({ phone, createdAt }).onConflictDoNothing();
   const userId = sql`(select id from ${users} where phone = ${phone})`;
   await tx.insert(sessions).values({ tokenHash: sha256(token), userId, createdAt });
@@ -65,6 +77,6 @@ export async function identify({ db, settings }: Backend, token: string): Promis
   const tokenHash = sha256(token);
   const [user] = await lookups.getOrInsertComputed(db, prepareLookup).execute({ tokenHash });
   if (user) return { ...user, tokenHash, role: roleOf(settings, user.phone) };
-  if (await db.$count(deletedTokens, eq(deletedTokens.tokenHash, tokenHash))) throw accountDeleted();
+  if (await wasDeleted(db, tokenHash)) throw accountDeleted();
   throw new Refusal('unauthorized', 'Sign in, and send the token as "Authorization: Bearer <token>".');
 }

@@ -1,5 +1,5 @@
 import { randomInt, timingSafeEqual } from 'node:crypto';
-import { CODE_LENGTH } from '@metabolic/core/schemas/account';
+import { CODE_LENGTH, type VerifyRequest } from '@metabolic/core/schemas/account';
 import { MINUTE_MS, SECOND_MS } from '@metabolic/core/time/duration';
 import { eq } from 'drizzle-orm';
 import type { Db } from '../db/connection';
@@ -70,7 +70,10 @@ export async function sendCode(
 }
 
 /** Returns the token of a new session. */
-export async function verifyCode({ db, now }: Backend, phone: string, code: string): Promise<string> {
+export async function verifyCode(
+  { db, now }: Backend,
+  { phone, code, formerUserId }: VerifyRequest,
+): Promise<string> {
   const guessHash = await hashCode(db, phone, code);
   // A wrong guess is returned, not thrown, so that its count is committed.
   const outcome = await db.transaction(async (tx) => {
@@ -82,7 +85,7 @@ export async function verifyCode({ db, now }: Backend, phone: string, code: stri
     }
     if (timingSafeEqual(Buffer.from(guessHash), Buffer.from(signIn.codeHash))) {
       await tx.delete(signIns).where(eq(signIns.phone, phone));
-      return openSession(tx, phone, now());
+      return openSession(tx, phone, now(), formerUserId);
     }
     const wrongCodes = signIn.wrongCodes + 1;
     const lock = wrongCodes >= MAX_WRONG_CODES && { codeHash: null, lockedUntil: new Date(now() + LOCK_MS) };

@@ -37,10 +37,10 @@ export function clientOf(url, codeFor) {
   }
 
   /** Resolves to the account, with `get`, `post`, `delete` and `sync` that send its token. */
-  async function signIn(phone = newPhone()) {
+  async function signIn(phone = newPhone(), formerUserId = undefined) {
     await request('POST', '/auth/code', { body: { phone } });
     const { status, body } = await request('POST', '/auth/verify', {
-      body: { phone, code: await codeFor(phone) },
+      body: { phone, code: await codeFor(phone), formerUserId },
     });
     if (status !== 200) throw new Error(`Cannot sign in: ${body.message}`);
     return { ...body, ...withToken(body.token) };

@@ -2,7 +2,7 @@ import { signedInSchema, type SignedIn } from '@metabolic/core/schemas/account';
 import { observable } from '../observable';
 import { secrets } from '../secrets';
 import { hasDeviceStorage } from '../store/deviceStorage';
-import { eraseUserStore } from '../store/userStores';
+import { eraseUserStore, openUserStore } from '../store/userStores';
 
 const SESSION_KEY = 'session';
 
@@ -21,9 +21,18 @@ export function saveSession(signedIn: SignedIn): void {
   session.set(signedIn);
 }
 
-/** Without `erase`, the records stay on the device for the same user's next sign-in, and for nobody else's. */
+const formerIdKey = (phone: string): string => `formerUserId.${phone.slice(1)}`;
+
+/** The id under which this device has kept the records of a number that is no longer signed in. */
+export const formerUserIdOf = (phone: string): string | undefined =>
+  secrets.get(formerIdKey(phone)) ?? undefined;
+
+/**
+ * Without `erase`, the records stay on the device for the same user's next sign-in, and for nobody else's. They
+ * also stay while any is unsent, unless the account was deleted.
+ */
 export async function endSession(
-  { token, userId }: SignedIn,
+  { token, userId, phone }: SignedIn,
   reason: SessionEnd,
   erase: boolean,
 ): Promise<void> {
@@ -31,6 +40,11 @@ export async function endSession(
   lastSessionEnd.set(reason);
   session.set(undefined);
   // The token goes last: if the app dies before that, the server's answer to it starts the erasing again.
-  if (erase) await eraseUserStore(userId);
+  if (erase && (reason === 'deleted' || (await (await openUserStore(userId)).closeIfAllSent()))) {
+    await eraseUserStore(userId);
+    await secrets.remove(formerIdKey(phone));
+  } else {
+    secrets.set(formerIdKey(phone), userId);
+  }
   if (!session.get()) await secrets.remove(SESSION_KEY);
 }

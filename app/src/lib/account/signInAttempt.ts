@@ -4,7 +4,7 @@ import { requestCode, verifyCode } from '@/services/account';
 import { ApiFailure } from '@/services/api';
 import { observable } from '../observable';
 import { secrets } from '../secrets';
-import { saveSession } from './session';
+import { formerUserIdOf, saveSession } from './session';
 
 const ATTEMPT_KEY = 'signInAttempt';
 const RESEND_WAIT_MS = 30 * SECOND_MS;
@@ -52,7 +52,7 @@ export async function startSignIn(phone: string): Promise<void> {
 
 export async function finishSignIn(phone: string, code: string): Promise<void> {
   try {
-    saveSession(await verifyCode(phone, code));
+    saveSession(await verifyCode({ phone, code, formerUserId: formerUserIdOf(phone) }));
     signInAttempt.set(undefined);
     await secrets.remove(ATTEMPT_KEY);
   } catch (error) {

@@ -21,6 +21,8 @@ export async function openDeviceStorage(userId: string, onTakenOver: () => void)
   });
 
   const table = createStore(name, 'values');
+  // An open connection, in this tab or a stale one, would hold up the database's deletion for good.
+  await table('readonly', ({ transaction: { db } }) => void (db.onversionchange = () => db.close()));
   const copy = memoryStorage(new Map(await entries<string, string>(table)));
 
   return {
@@ -38,7 +40,6 @@ export async function openDeviceStorage(userId: string, onTakenOver: () => void)
     },
     destroy: async () => {
       writable = false;
-      await table('readonly', (values) => values.transaction.db.close());
       await promisifyRequest(indexedDB.deleteDatabase(name));
     },
   };
