@@ -139,7 +139,7 @@ test('an account that the server has lost gets its logs back from the device', a
     userId: crypto.randomUUID(),
   };
   await server.sync(lost, onboardedChanges());
-  const { page } = await openApp({ account: lost });
+  const page = await openApp({ account: lost });
   await logFood(page, RICE, 100);
   await expect.poll(() => gramsOnServer(server, lost)).toEqual([100]);
   await server.call('POST', '/auth/sign-out', undefined, lost.token);
