@@ -222,6 +222,35 @@ test('the day shows gaps as gaps, a value under the finger and a marker for each
   await expect(latest.getByRole('img', { name: 'steady' })).toHaveCount(0);
 });
 
+test('a High makes figures a lower limit, and a meal is edited and deleted from its page', async ({
+  openMember,
+}) => {
+  const readings = hill(at('13:00'), 100, 400, 100).map((reading) =>
+    reading.mgdl === 400 ? { ...reading, beyondRange: 'high' } : reading,
+  );
+  const { page } = await openMember({
+    now: at('23:30'),
+    records: [meal('lunch', at('13:00')), ...sensor(readings)],
+  });
+  await openCompare(page);
+  await choose(page, '7-day average');
+  await expect(within(page, 'compare-lunch')).toContainText('Rise+300 or morePeak400 or more');
+  await choose(page, 'This day');
+  await within(page, 'compare-lunch').click();
+  await expect(within(page, 'score-working')).toContainText('A rise of 300 mg/dL or more');
+
+  await button(page, 'Edit').click();
+  await choose(page, 'Dinner');
+  await button(page, /^Save/).click();
+  await expect(page.getByRole('heading', { name: 'Dinner' })).toBeVisible();
+
+  await button(page, 'Edit').click();
+  await button(page, /^Delete/).click();
+  await expect(within(page, 'compare-dinner')).toContainText('Not logged');
+  await button(page, 'Undo').last().click();
+  await expect(within(page, 'compare-dinner')).toContainText('PeakHigh');
+});
+
 test('sample readings are labelled wherever they show', async ({ openMember }) => {
   const { page } = await openMember({
     now: at('12:00'),

@@ -123,7 +123,7 @@ export const devices = {
     partlyHeld: 'You already have {{figure}} of these, which will not be added again.',
     allHeld: 'You already have every reading in this file.',
     shifted:
-      'You imported these readings before at other times, from {{name}}: the one at {{here}} is saved at {{there}}. Check the time zone and dates here, or remove the earlier import first.',
+      'You imported these readings before at other times: the one at {{here}} is saved at {{there}}. Check the time zone and dates here, or remove the earlier import first.',
     removeEarlier: 'Remove earlier import',
     confirm: 'Import {{readings}}',
     confirmAnyway: 'Import anyway',

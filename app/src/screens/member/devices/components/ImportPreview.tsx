@@ -117,7 +117,6 @@ export function ImportPreview({
         <Banner
           tone="caution"
           text={t('devices.import.shifted', {
-            name: shifted.origin.label,
             here: timeOf(shifted.fileMs),
             there: timeOf(shifted.storedMs),
           })}

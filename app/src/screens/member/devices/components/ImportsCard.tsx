@@ -25,24 +25,23 @@ function StoredOrigin({ origin }: { origin: Entry<'glucoseOrigin'> }): ReactNode
   const zone = useZone();
   const remove = useRemoveOrigin();
   return (
-    <View className="flex-row items-center gap-3 border-border border-t pt-3">
-      <View className="flex-1">
-        <Copy variant="label" numberOfLines={2}>
-          {label}
-        </Copy>
+    <View className="border-border border-t pt-3">
+      <Copy variant="label">{label}</Copy>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         {extent && (
-          <Copy variant="caption">
-            {readingCount(extent.count)} · {period(dayAt(extent.fromMs, zone), dayAt(extent.toMs, zone))}
-          </Copy>
+          <View className="shrink">
+            <Copy variant="caption">{readingCount(extent.count)}</Copy>
+            <Copy variant="caption">{period(dayAt(extent.fromMs, zone), dayAt(extent.toMs, zone))}</Copy>
+          </View>
         )}
+        <PillButton
+          variant="dangerLink"
+          className="-mr-3 ml-auto"
+          label={t('devices.stored.remove')}
+          aria-label={t('devices.stored.removeNamed', { name: label })}
+          onPress={() => remove(origin)}
+        />
       </View>
-      <PillButton
-        variant="dangerLink"
-        className="-mr-3"
-        label={t('devices.stored.remove')}
-        aria-label={t('devices.stored.removeNamed', { name: label })}
-        onPress={() => remove(origin)}
-      />
     </View>
   );
 }
