@@ -3,6 +3,7 @@ import { singleDay } from '../src/time/day';
 import { exchangeRecords } from '../src/sync/exchange';
 import { latestEntry } from '../src/sync/logbook';
 import { memoryStorage } from '../src/sync/storage';
+import { guardedUndo } from '../src/sync/undo';
 import { newStore, testMeal } from './support/records';
 
 const meal = (day, grams) => ({ kind: 'meal', body: testMeal(`${day}T12:00:00+00:00`, grams) });
@@ -72,6 +73,21 @@ test('undo brings back an edited, moved or deleted record', async () => {
   await store.save(deleted.undo);
   await store.save(moved.undo);
   expect(store.logbook.list('sleep')).toEqual(before);
+});
+
+test('undo never throws away a later edit, or a newer draft', async () => {
+  const store = newStore();
+  const lunch = (grams) => ({ ...meal('2027-01-05', grams), id: 'lunch' });
+  const draft = (value) => ({ kind: 'deviceValue', id: 'draft', body: { value } });
+  const undoOf = async (changes) => guardedUndo(store.logbook, (await store.save(changes)).undo);
+
+  const first = await undoOf([lunch(100)]);
+  const second = await undoOf([lunch(200), draft('old')]);
+  await store.save([draft('new')]);
+  expect(first()).toEqual([]);
+  await store.save(second);
+  expect(store.logbook.get('meal', 'lunch').items).toMatchObject([{ grams: 100 }]);
+  expect(store.logbook.get('deviceValue', 'draft').value).toBe('new');
 });
 
 test('an edit made while its record is being sent still waits afterwards', async () => {

@@ -1,4 +1,5 @@
 import type { RecordStore } from '@metabolic/core/sync/recordStore';
+import { guardedUndo } from '@metabolic/core/sync/undo';
 import { t } from 'i18next';
 import { useCallback } from 'react';
 import { showNotice } from '@/components/Notice';
@@ -22,7 +23,14 @@ export function useSave(): Save {
         const { ids, undo } = await store.save(changes);
         if (done) {
           confirmByTouch();
-          showNotice(done, { action: { label: t('common.undo'), onPress: () => void save(undo) } });
+          const stillUndoing = guardedUndo(store.logbook, undo);
+          const onPress = (): void =>
+            void save(() => {
+              const undoing = stillUndoing();
+              if (undoing.length === 0) showNotice(t('common.undoOvertaken'), { failure: true });
+              return undoing;
+            });
+          showNotice(done, { action: undo.length > 0 ? { label: t('common.undo'), onPress } : undefined });
         }
         return ids;
       } catch {

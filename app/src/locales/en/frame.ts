@@ -9,6 +9,7 @@ export const common = {
   delete: 'Delete',
   done: 'Done',
   undo: 'Undo',
+  undoOvertaken: 'That has changed again since, so it was left as it is.',
   retry: 'Try again',
   loading: 'Loading',
   saveFailed: 'That could not be saved. Check that your phone has free space, then try again.',
@@ -96,6 +97,8 @@ export const account = {
   unsentTitle_other: '{{count}} changes or messages have not been sent yet',
   unsentMessage:
     'Unsent changes stay on this device, and are sent when you sign in here again with the same number.',
+  draftTitle: 'You have an unfinished meal',
+  draftMessage: 'Signing out discards it. Add a meal to finish it first.',
   restoringTitle: 'Fetching your logs',
   restoringMessage: 'This takes a moment on a new device.',
   restoringOffline: 'Your logs will arrive as soon as you are back online.',
