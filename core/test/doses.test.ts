@@ -1,5 +1,5 @@
 import { expect, test } from 'bun:test';
-import { doseHistory, dosesCalledFor, dosesOn, markDose } from '../src/medications/doses';
+import { currentDoses, doseHistory, dosesCalledFor, dosesOn, markDose } from '../src/medications/doses';
 import { revisedMedication } from '../src/medications/regimen';
 import { momentAt } from '../src/time/moment';
 import { namedZone } from '../src/time/zone';
@@ -92,6 +92,25 @@ test.each([
     expect(shown('01-05', '01-04T12:05')).toEqual(next.map((time) => `${time} 500 pending`));
   },
 );
+
+test.each([
+  ['a new amount', '09:59', { dose: 250 }, ['08:00 250 missed']],
+  ['a new amount', '10:00', { dose: 250 }, ['08:00 500 missed']],
+  ['a pause', '09:59', { active: false }, []],
+  ['a pause', '10:00', { active: false }, ['08:00 500 missed']],
+])('only a dose that is still pending follows %s: at %s', async (_, time, input, expected) => {
+  const { shown, edit } = await member();
+  await edit(`01-04T${time}`, input);
+  expect(shown('01-04', '01-04T12:00')).toEqual(expected);
+});
+
+test('a late dose stays current past midnight, apart from the next night’s', async () => {
+  const { store } = await member({ times: ['08:00', '23:00'] });
+  const current = (now) =>
+    currentDoses(store.logbook, ms(now), LONDON).map(({ day, time }) => `${day.slice(8)} ${time}`);
+  expect(current('01-05T00:59')).toEqual(['04 23:00', '05 08:00', '05 23:00']);
+  expect(current('01-05T01:00')).toEqual(['05 08:00', '05 23:00']);
+});
 
 test('saving an untouched medication changes nothing', async () => {
   const { store, edit } = await member();

@@ -1,6 +1,7 @@
 import { expect, test } from 'bun:test';
 import { burnedKcalOn, countedExercise } from '../src/exercise/burned';
 import { exerciseFrom, plannedSession } from '../src/exercise/session';
+import { idOfPlanDone, openExercisePlansOn } from '../src/schedule/plans';
 import { singleDay } from '../src/time/day';
 import { fixedZone } from '../src/time/zone';
 import { logbookWith } from './support/records';
@@ -78,4 +79,46 @@ test.each([
     startedAt: at(start),
     planId: 'plan',
   });
+});
+
+const planAt = (time) => ({
+  kind: 'exercisePlan',
+  id: time,
+  body: { activity: 'Test run', met: 8, minutes: 30, time, repeat: 'daily', weekdays: [0, 1, 2, 3, 4, 5, 6] },
+});
+const done = (source, time, overrides) => {
+  const { kind, body } = entry(source, at(time), 30, 300);
+  return { kind, body: { ...body, ...overrides } };
+};
+
+test.each([
+  ['the same activity by hand settles the nearer', [done('manual', '17:00')], ['07:00']],
+  ['an import at its time settles one', [done('health', '07:10', { activity: 'Other' })], ['18:00']],
+  [
+    'an import at another time settles none',
+    [done('health', '07:30', { activity: 'Other' })],
+    ['07:00', '18:00'],
+  ],
+  [
+    'another activity by hand settles none',
+    [done('manual', '07:00', { activity: 'Other' })],
+    ['07:00', '18:00'],
+  ],
+  ['a run typed and imported settles one', [done('manual', '07:00'), done('health', '07:01')], ['18:00']],
+  [
+    'a run ticked off and imported settles one',
+    [done('manual', '07:00', { planId: '07:00' }), done('health', '07:01')],
+    ['18:00'],
+  ],
+])('of two planned sessions, %s', async (_, entries, open) => {
+  const logbook = await logbookWith([planAt('07:00'), planAt('18:00'), ...entries]);
+  expect(openExercisePlansOn(logbook, DAY).map(({ time }) => time)).toEqual(open);
+});
+
+test('a session ticked off on two devices burns its energy once', async () => {
+  const tickedOff = async () => ({
+    ...done('manual', '07:00', { planId: 'plan' }),
+    id: idOfPlanDone(await logbookWith([]), 'exercise', 'plan', DAY),
+  });
+  expect(burnedKcalOn(await logbookWith([await tickedOff(), await tickedOff()]), DAY)).toBe(300);
 });

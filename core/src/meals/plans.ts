@@ -1,4 +1,5 @@
 import { compareTimes } from '../lookup/order';
+import { idOfPlanDone } from '../schedule/plans';
 import type { Entry } from '../sync/kinds';
 import type { Change, Logbook } from '../sync/logbook';
 import { singleDay, weekdayOf, type Day } from '../time/day';
@@ -41,8 +42,6 @@ export function planEaten(
 ): Extract<Change, { kind: 'meal'; body: object }> {
   const day = dayAt(nowMs, zone);
   const eatenAt = momentAt(Math.min(nowMs, instantOn(day, time, zone)), zone);
-  // Two devices that log the same plan make one meal; but one since moved to another day is not overwritten.
-  const id = `${planId}/${day}`;
-  const moved = logbook.get('meal', id)?.eatenAt.startsWith(day) === false;
-  return { kind: 'meal', id: moved ? undefined : id, body: { mealType, items, eatenAt, planId } };
+  const id = idOfPlanDone(logbook, 'meal', planId, day);
+  return { kind: 'meal', id, body: { mealType, items, eatenAt, planId } };
 }

@@ -2,12 +2,11 @@ import { compareNames, compareTimes } from '../lookup/order';
 import type { DoseCall } from '../schemas/reminder';
 import type { Change, Logbook } from '../sync/logbook';
 import { shiftDay, singleDay, type Day } from '../time/day';
-import { DAY_MS, HOUR_MS } from '../time/duration';
+import { DAY_MS } from '../time/duration';
 import { dayAt, instantOf, instantOn, momentOn, type ClockTime, type Moment } from '../time/moment';
 import type { Zone } from '../time/zone';
-import { doseTimesOn, firstDayOf } from './regimen';
+import { doseTimesOn, firstDayOf, MISSED_AFTER_MS } from './regimen';
 
-const MISSED_AFTER_MS = 2 * HOUR_MS;
 const EDITABLE_FOR_MS = DAY_MS;
 
 export type DoseBook = Logbook<'medication' | 'dose'>;
@@ -63,6 +62,15 @@ export function dosesOn(logbook: DoseBook, day: Day, nowMs: number, zone: Zone):
   return [...marked, ...unmarked].sort(
     (first, second) => compareTimes(first.time, second.time) || compareNames(first.name, second.name),
   );
+}
+
+/** Today's doses, after those of last night whose two hours run past midnight. */
+export function currentDoses(logbook: DoseBook, nowMs: number, zone: Zone): ScheduledDose[] {
+  const today = dayAt(nowMs, zone);
+  const lastNights = dosesOn(logbook, shiftDay(today, -1), nowMs, zone).filter(
+    ({ scheduledAt }) => nowMs - instantOf(scheduledAt) < MISSED_AFTER_MS,
+  );
+  return [...lastNights, ...dosesOn(logbook, today, nowMs, zone)];
 }
 
 /** The days that have doses, from today back. Each is worked out only when the loop reaches it. */

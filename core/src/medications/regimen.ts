@@ -1,6 +1,9 @@
 import { MAX_EARLIER_REGIMENS, type Medication, type Regimen } from '../schemas/medication';
 import { weekdayOf, type Day } from '../time/day';
+import { HOUR_MS, MINUTE_MS } from '../time/duration';
 import { clockOf, dayOf, minuteOfDay, type ClockTime, type Moment } from '../time/moment';
+
+export const MISSED_AFTER_MS = 2 * HOUR_MS;
 
 export type MedicationInput = Omit<Medication, 'since' | 'earlier'>;
 
@@ -62,6 +65,9 @@ function movedTimes(dropped: ClockTime[], added: ClockTime[]): Map<ClockTime, Cl
 /** A dose whose time is moved stays one dose on the day of the edit: never asked for twice, and never lost. */
 function afterEdit(before: DoseTime[], regimen: Regimen, day: Day, marked: readonly ClockTime[]): DoseTime[] {
   const isAhead = (time: ClockTime): boolean => time >= clockOf(regimen.since);
+  // A dose that is due but not yet taken follows the edit, or a stopped medicine would still be asked for.
+  const isPending = (time: ClockTime): boolean =>
+    (minuteOfDay(clockOf(regimen.since)) - minuteOfDay(time)) * MINUTE_MS < MISSED_AFTER_MS;
   const oldTimes = before.map(({ time }) => time);
   const newTimes = timesUnder(regimen, day);
   const added = newTimes.filter((time) => !oldTimes.includes(time));
@@ -71,9 +77,9 @@ function afterEdit(before: DoseTime[], regimen: Regimen, day: Day, marked: reado
   const carried = before.flatMap((held): DoseTime[] => {
     if (marked.includes(held.time)) return [held];
     const newTime = newTimes.includes(held.time) ? held.time : moves.get(held.time);
-    if (newTime === undefined) return isAhead(held.time) ? [] : [held];
+    if (newTime === undefined) return isPending(held.time) ? [] : [held];
     if (isAhead(newTime) || marked.includes(newTime)) return [{ time: newTime, regimen }];
-    return [isAhead(held.time) ? { ...held, regimen } : held];
+    return [isPending(held.time) ? { ...held, regimen } : held];
   });
   const fresh = added.filter((time) => isAhead(time) && ![...moves.values()].includes(time));
   return [...carried, ...fresh.map((time) => ({ time, regimen }))];

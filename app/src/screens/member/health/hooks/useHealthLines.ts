@@ -1,7 +1,12 @@
 import { countedExercise } from '@metabolic/core/exercise/burned';
 import { exerciseFrom, plannedSession } from '@metabolic/core/exercise/session';
-import { dosesOn } from '@metabolic/core/medications/doses';
-import { openExercisePlansOn, isBedtime, sleepReminderTime } from '@metabolic/core/schedule/plans';
+import { currentDoses } from '@metabolic/core/medications/doses';
+import {
+  idOfPlanDone,
+  isBedtime,
+  openExercisePlansOn,
+  sleepReminderTime,
+} from '@metabolic/core/schedule/plans';
 import type { Entry } from '@metabolic/core/sync/kinds';
 import { singleDay, type Day } from '@metabolic/core/time/day';
 import { clockOf } from '@metabolic/core/time/moment';
@@ -26,7 +31,8 @@ function useExerciseLines(today: Day): ScheduleLine[] {
 
   async function logPlan(plan: Entry<'exercisePlan'>): Promise<void> {
     const body = exerciseFrom(logbook, plannedSession(plan, nowMs, zone));
-    if (body) await save([{ kind: 'exercise', body }], t('exercise.logged', { activity: plan.activity }));
+    const id = idOfPlanDone(logbook, 'exercise', plan.id, today);
+    if (body) await save([{ kind: 'exercise', id, body }], t('exercise.logged', { activity: plan.activity }));
     else navigation.navigate('ExerciseEntry', { planId: plan.id });
   }
 
@@ -86,6 +92,6 @@ function useSleepLines(today: Day): ScheduleLine[] {
 
 /** Today's doses, exercise and sleep reminder. */
 export function useHealthLines(today: Day): ScheduleLine[] {
-  const doses = dosesOn(useLogbook('medication', 'dose'), today, useNow(), useZone()).map(useDoseLine());
+  const doses = currentDoses(useLogbook('medication', 'dose'), useNow(), useZone()).map(useDoseLine());
   return [...doses, ...useExerciseLines(today), ...useSleepLines(today)];
 }

@@ -1,5 +1,5 @@
 import { compareNames } from '@metabolic/core/lookup/order';
-import { dosesOn } from '@metabolic/core/medications/doses';
+import { currentDoses } from '@metabolic/core/medications/doses';
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import Pill from 'lucide-react-native/icons/pill';
@@ -12,7 +12,7 @@ import { Panel } from '@/components/Panel';
 import { PillButton } from '@/components/PillButton';
 import { Row } from '@/components/Row';
 import { useLogbook } from '@/hooks/useLogbook';
-import { useNow, useToday, useZone } from '@/hooks/useTime';
+import { useNow, useZone } from '@/hooks/useTime';
 import { PageLayout } from '@/layouts/Page.layout';
 import { formatDose, formatSchedule } from '@/lib/format/schedule';
 import type { ScreenProps } from '@/navigation/params';
@@ -23,7 +23,7 @@ import { useDoseLine } from './useDoseLine';
 function CurrentMedications(): ReactNode {
   const navigation = useNavigation();
   const logbook = useLogbook('medication', 'dose');
-  const lines = dosesOn(logbook, useToday(), useNow(), useZone()).map(useDoseLine());
+  const lines = currentDoses(logbook, useNow(), useZone()).map(useDoseLine());
   const next = lines.find(({ actions }) => actions);
   const medications = logbook
     .list('medication')

@@ -6,7 +6,7 @@ import { t } from 'i18next';
 import Pill from 'lucide-react-native/icons/pill';
 import type { Tint } from '@/components/Tag';
 import { useSave } from '@/hooks/useSave';
-import { useNow } from '@/hooks/useTime';
+import { useNow, useToday } from '@/hooks/useTime';
 import { momentNow } from '@/lib/clock';
 import { formatDose } from '@/lib/format/schedule';
 import { formatClock } from '@/lib/format/time';
@@ -24,6 +24,7 @@ export function useDoseLine(): (dose: ScheduledDose) => ScheduleLine {
   const navigation = useNavigation();
   const save = useSave();
   const nowMs = useNow();
+  const today = useToday();
   return (dose) => {
     const { medicationId, name, day, time, status, marking } = dose;
     const named = { name, clock: formatClock(time) };
@@ -51,8 +52,9 @@ export function useDoseLine(): (dose: ScheduledDose) => ScheduleLine {
             },
           ];
     return {
-      key: `dose ${medicationId} ${time}`,
+      key: `dose ${medicationId} ${day} ${time}`,
       time,
+      isYesterdays: day < today,
       icon: Pill,
       title: name,
       detail: [formatDose(dose), takenAt].filter(Boolean).join(' · '),

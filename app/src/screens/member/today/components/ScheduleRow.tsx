@@ -20,6 +20,8 @@ export interface ScheduleLine {
   /** Unique across every source. */
   key: string;
   time: ClockTime;
+  /** Still current after midnight. */
+  isYesterdays?: boolean;
   icon: LucideIcon;
   title: string;
   detail?: string;
@@ -32,7 +34,11 @@ export interface ScheduleLine {
   actions?: { label: string; spoken: string; onPress: () => unknown }[];
 }
 
-function DoneRow({ line: { time, title, detail, onPress } }: { line: ScheduleLine }): ReactNode {
+const clockText = ({ time, isYesterdays }: ScheduleLine): string =>
+  isYesterdays ? `${t('time.yesterday')}, ${formatClock(time)}` : formatClock(time);
+
+function DoneRow({ line }: { line: ScheduleLine }): ReactNode {
+  const { title, detail, onPress } = line;
   return (
     <Tap testID="schedule-line" onPress={onPress} className="flex-row items-center gap-3">
       <View className="mx-2 size-6 items-center justify-center rounded-full bg-good-tint">
@@ -42,7 +48,7 @@ function DoneRow({ line: { time, title, detail, onPress } }: { line: ScheduleLin
         {/* Reversed, so that the time is read first and stands above a title that needs the whole width. */}
         <View className="flex-row-reverse flex-wrap items-center justify-end gap-x-2">
           <Copy variant="caption" className="shrink">
-            {t('today.doneAt', { clock: formatClock(time) })}
+            {t('today.doneAt', { clock: clockText(line) })}
           </Copy>
           <Copy variant="label" className="shrink grow">
             {title}
@@ -59,9 +65,9 @@ function DoneRow({ line: { time, title, detail, onPress } }: { line: ScheduleLin
 }
 
 export function ScheduleRow({ line, isNext }: { line: ScheduleLine; isNext: boolean }): ReactNode {
-  const { time, icon, title, detail, done, status, onPress, actions = [] } = line;
+  const { icon, title, detail, done, status, onPress, actions = [] } = line;
   if (done) return <DoneRow line={line} />;
-  const clock = formatClock(time);
+  const clock = clockText(line);
   const buttons = actions.map((action, index) => (
     <PillButton
       key={action.label}

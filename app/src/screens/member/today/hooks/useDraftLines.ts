@@ -1,4 +1,4 @@
-import type { Day } from '@metabolic/core/time/day';
+import { shiftDay, type Day } from '@metabolic/core/time/day';
 import { clockOf, dayOf } from '@metabolic/core/time/moment';
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
@@ -11,10 +11,11 @@ import type { ScheduleLine } from '../components/ScheduleRow';
 export function useDraftLines(today: Day): ScheduleLine[] {
   const navigation = useNavigation();
   return useMealDrafts()
-    .filter(({ eatenAt }) => dayOf(eatenAt) === today)
+    .filter(({ eatenAt }) => dayOf(eatenAt) === today || dayOf(eatenAt) === shiftDay(today, -1))
     .map(({ id, mealType, eatenAt, items }) => ({
       key: `mealDraft ${id}`,
       time: clockOf(eatenAt),
+      isYesterdays: dayOf(eatenAt) < today,
       icon: MEAL_ICONS[mealType],
       title: t(`mealTypes.${mealType}`),
       detail: partNames(items),

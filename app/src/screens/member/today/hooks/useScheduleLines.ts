@@ -9,5 +9,8 @@ import { useMealLines } from './useMealLines';
 export function useScheduleLines(): ScheduleLine[] {
   const today = useToday();
   const sources = [useMealLines(today), useDraftLines(today), useHealthLines(today)];
-  return sources.flat().sort((first, second) => compareTimes(first.time, second.time));
+  const dayRank = ({ isYesterdays }: ScheduleLine): number => (isYesterdays ? 0 : 1);
+  return sources
+    .flat()
+    .sort((first, second) => dayRank(first) - dayRank(second) || compareTimes(first.time, second.time));
 }
