@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'bun:test';
 import { foodFromSnapshot } from '../src/foods/snapshot';
 import { draftToResume } from '../src/meals/drafts';
+import { mealEdited } from '../src/meals/edits';
 import { guessMealType, latestMeals, usualMealTime } from '../src/meals/habits';
 import { mealPlans, openPlansOn, planEaten } from '../src/meals/plans';
 import { bestSwap } from '../src/meals/planSwap';
@@ -192,10 +193,13 @@ describe('a planned meal', () => {
     expect(logbook.list('meal').map(({ eatenAt }) => eatenAt)).toEqual([at('12:45')]);
   });
 
-  test('does not overwrite its earlier meal that was moved to another day', async () => {
+  test.each([
+    ['to another day', 1],
+    ['away and back', 0],
+  ])('does not overwrite its earlier meal that was moved %s', async (_, daysAgo) => {
     const { store, logbook, log } = await planned();
     const [id] = (await log('13:00')).ids;
-    await store.save([{ kind: 'meal', id, body: eaten('lunch', '12:45', 1) }]);
+    await store.save([{ kind: 'meal', id, body: eaten('lunch', '12:45', daysAgo) }]);
     await log('13:05');
     expect(logbook.list('meal')).toHaveLength(2);
   });
@@ -220,5 +224,37 @@ describe('a planned meal', () => {
       to: { food: { id: 'barley' }, grams: 200 },
     });
     expect(bestSwap([portion('pasta', 200, { gi: 50 })], catalogue)).toBeUndefined();
+  });
+});
+
+describe('an edit of a logged meal', () => {
+  async function editing(elsewhere, here) {
+    const store = newStore();
+    const body = testMeal(at('12:00'), 150, { planId: 'plan' });
+    await store.save([{ kind: 'meal', id: 'lunch', body }]);
+    const opened = store.logbook.get('meal', 'lunch');
+    await store.save([{ kind: 'meal', id: 'lunch', body: elsewhere && { ...body, ...elsewhere } }]);
+    await store.save((logbook) => [mealEdited(logbook, opened, { ...opened, ...here })]);
+    return store.logbook.get('meal', 'lunch');
+  }
+
+  test('keeps what another device changed meanwhile', async () => {
+    const items = [portion('rice', 80)];
+    expect(await editing({ items }, { eatenAt: at('12:30') })).toMatchObject({
+      items,
+      eatenAt: at('12:30'),
+      planId: 'plan',
+    });
+  });
+
+  test('is not lost to a deletion elsewhere', async () => {
+    expect(await editing(null, { mealType: 'dinner' })).toMatchObject({
+      mealType: 'dinner',
+      items: [{ grams: 150 }],
+    });
+  });
+
+  test('leaves its plan when moved to another day', async () => {
+    expect((await editing({}, { eatenAt: at('12:00', 1) })).planId).toBeUndefined();
   });
 });

@@ -88,7 +88,7 @@ export const mealWeek = {
     title: 'Calories',
     amount: '{{amount}} kcal',
     aDay: 'kcal a day on average',
-    target: 'Dashed line: your target, {{amount}} kcal',
+    target: 'Dashed line: your target, {{amount}} kcal before exercise',
   },
   carbs: {
     title: 'Carbs',

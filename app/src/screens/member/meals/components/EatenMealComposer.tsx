@@ -1,6 +1,6 @@
+import { mealEdited } from '@metabolic/core/meals/edits';
 import type { Meal } from '@metabolic/core/schemas/meal';
 import type { Entry } from '@metabolic/core/sync/kinds';
-import { dayOf } from '@metabolic/core/time/moment';
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import { useState, type ReactNode } from 'react';
@@ -15,8 +15,6 @@ export function EatenMealComposer({ logged: { id, ...logged } }: { logged: Entry
   const [meal, setMeal] = useState<Meal>(logged);
   const change = (changed: Partial<Meal>): void => setMeal((held) => ({ ...held, ...changed }));
   const { mealType, eatenAt, items } = meal;
-  // Moved to another day, it is no longer that plan's meal.
-  const planId = dayOf(eatenAt) === dayOf(logged.eatenAt) ? logged.planId : undefined;
 
   async function remove(): Promise<boolean> {
     const done = t('meals.deleted', { meal: t(`mealTypes.${logged.mealType}`) });
@@ -45,7 +43,7 @@ export function EatenMealComposer({ logged: { id, ...logged } }: { logged: Entry
       saveLabel={t('composer.saveChanges')}
       onSave={() =>
         save(
-          [{ kind: 'meal', id, body: { ...meal, planId } }],
+          (logbook) => [mealEdited(logbook, { id, ...logged }, meal)],
           t('meals.updated', { meal: t(`mealTypes.${mealType}`) }),
         )
       }
