@@ -75,14 +75,16 @@ test('sample readings alone export no rows', async () => {
   expect(rowsOf(glucoseCsv(logbook, fixedZone(0)))).toEqual([]);
 });
 
-test('the JSON holds every synced kind, with sensor days unpacked', async () => {
+test('the JSON holds every synced kind, with sensor days unpacked and no sample data', async () => {
   const logbook = await logbookWith([
     ...onboardedChanges(),
     ...origin('file', 'file', [reading('23:00', 126)]),
+    ...origin('sample', 'sample', [reading('10:00', 99)]),
   ]);
   const { records, ...rest } = JSON.parse(everythingJson(logbook, FACTS));
   expect(ALL_KINDS.filter((kind) => !rulesOf(kind).deviceOnly && !(kind in records))).toEqual(['sensorDay']);
   expect(records.sensorReading).toEqual([{ originId: 'file', at: '2027-01-05T23:00:00.000Z', mgdl: 126 }]);
+  expect(records.glucoseOrigin).toMatchObject([{ id: 'file' }]);
   expect(records.profile).toMatchObject([{ name: 'Test Member' }]);
   expect(rest).toMatchObject({ ...FACTS, fromDeviceOnly: true, appointments: null });
 });
