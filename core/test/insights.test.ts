@@ -2,6 +2,7 @@ import { describe, expect, test } from 'bun:test';
 import { dueAlerts } from '../src/insights/alerts';
 import { yourFoods } from '../src/insights/evidence';
 import { earlierFeedDay, insightsIn, latestInsight } from '../src/insights/feed';
+import { profileChanges } from '../src/profile/calorieTarget';
 import { daysIn, singleDay } from '../src/time/day';
 import {
   BARLEY,
@@ -235,8 +236,9 @@ describe('the weekly recap', () => {
 });
 
 describe('weight against target', () => {
-  async function weighed(weights, profile = {}) {
+  async function weighed(weights, profile = {}, editOn20th = {}) {
     const store = await member(profile);
+    await store.save(profileChanges({ ...store.logbook.get('profile', 'me'), ...editOn20th }, '2027-01-20'));
     await store.save(
       Object.entries(weights).map(([day, weightKg]) => ({
         kind: 'weight',
@@ -266,6 +268,20 @@ describe('weight against target', () => {
     ]);
     expect(told[1].changeKg).toBeCloseTo(-1.2);
     expect(told[1].toGoKg).toBeCloseTo(0.8);
+  });
+
+  test('a new target or goal leaves earlier insights as they were', async () => {
+    const weights = { 4: 80, 11: 79, 25: 78 };
+    expect(await weighed(weights, {}, { targetWeightKg: 70 })).toMatchObject([
+      { targetKg: 74, toGoKg: 5 },
+      { targetKg: 70, toGoKg: 8 },
+    ]);
+    expect(await weighed(weights, {}, { goal: 'glucose' })).toMatchObject([{ day: '2027-01-11' }]);
+  });
+
+  test('going on well past the target is not holding it', async () => {
+    const told = await weighed({ 4: 75.5, 11: 74, 18: 73, 25: 72.5 });
+    expect(told.map(({ course }) => course)).toEqual(['reached', 'holding', 'below']);
   });
 
   test('a target above the first weight is not reached by staying under it', async () => {

@@ -45,6 +45,15 @@ describe('a new member', () => {
   });
 });
 
+test('deleting the only weight brings a step to add one, whatever the goal', async () => {
+  const store = await withLogs({ goal: 'glucose' }, [
+    typedAt(jan('4 07:00'), 105),
+    mealOf(jan('4 09:00'), [RICE]),
+  ]);
+  await store.save(store.logbook.list('weight').map(({ id }) => ({ kind: 'weight', id, body: null })));
+  expect(stepAt(store, '4 18:00').rule).toBe('noWeight');
+});
+
 describe('the usual meal', () => {
   const breakfasts = ['4 07:40', '5 08:02', '6 10:30'].map((at) => mealOf(jan(at), [LEAVES], 'breakfast'));
   const regular = () => withLogs({ goal: 'weight' }, [weighed('6 07:00'), ...breakfasts]);

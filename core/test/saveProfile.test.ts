@@ -1,4 +1,5 @@
 import { expect, test } from 'bun:test';
+import { calorieTargetOn } from '../src/profile/calorieTarget';
 import { onboardingChanges, profileEditChanges } from '../src/profile/saveProfile';
 import { logbookWith, newStore, onboardedChanges } from './support/records';
 
@@ -35,4 +36,13 @@ test('a new weight joins the history', async () => {
   expect(profileEditChanges(logbook, opened, { profile, weightKg: 79 }, NOW)).toEqual([
     { kind: 'weight', body: { at: NOW, weightKg: 79 } },
   ]);
+});
+
+test('the later of two edits holds from then on, although a flight west dates it a day earlier', async () => {
+  const store = newStore();
+  await store.save(onboardedChanges());
+  const steady = { ...opened, profile: { ...profile, goal: 'glucose' } };
+  await store.save((logbook) => profileEditChanges(logbook, opened, steady, '2027-01-07T08:00:00+09:00'));
+  await store.save((logbook) => profileEditChanges(logbook, steady, opened, '2027-01-06T22:00:00-10:00'));
+  expect(calorieTargetOn(store.logbook, '2027-01-08').deficitKcal).toBe(500);
 });

@@ -1,7 +1,7 @@
 import { compareTimes } from '../lookup/order';
+import { targetBasisOn } from '../profile/calorieTarget';
 import type { Food } from '../schemas/food';
 import type { AlertKind } from '../schemas/insight';
-import { ONLY_ID } from '../sync/kinds';
 import type { Logbook } from '../sync/logbook';
 import { daysEnding, daysIn, shiftDay, type Day, type DayRange } from '../time/day';
 import { MINUTE_MS } from '../time/duration';
@@ -101,9 +101,9 @@ function weekInsights(logbook: FeedLogbook, range: DayRange, { nowMs, zone }: Se
 }
 
 function weightInsights(logbook: FeedLogbook, range: DayRange): Insight[] {
-  const profile = logbook.get('profile', ONLY_ID);
   return logbook.list('weight', range).flatMap((entry): Insight | [] => {
-    const finding = profile && weightFinding(logbook, entry, profile);
+    const basis = targetBasisOn(logbook, dayOf(entry.at));
+    const finding = basis && weightFinding(logbook, entry, basis);
     if (!finding) return [];
     return {
       ...finding,

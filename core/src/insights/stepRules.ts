@@ -36,6 +36,7 @@ export type Step = { subject: string } & (
   | { rule: 'firstMeal' }
   | { rule: 'usualMeal'; mealType: MealType; usualAt: Moment }
   | { rule: 'weighIn'; lastDay: Day }
+  | { rule: 'noWeight' }
   | { rule: 'meterPair' }
   | { rule: 'trySwap'; swap: SwapIdea; meals: number; evidence?: Evidence }
 );
@@ -118,7 +119,8 @@ const usualMeal: StepRule = ({ logbook, today, nowMs, zone }) => {
 
 const weighIn: StepRule = ({ logbook, profile, today }) => {
   const lastDay = logbook.days('weight').at(-1);
-  if (profile.goal === 'glucose' || !lastDay || daysBetween(lastDay, today) < WEIGH_IN_DAYS) return undefined;
+  if (!lastDay) return { rule: 'noWeight', subject: mondayOf(today) };
+  if (profile.goal === 'glucose' || daysBetween(lastDay, today) < WEIGH_IN_DAYS) return undefined;
   return { rule: 'weighIn', subject: mondayOf(today), lastDay };
 };
 

@@ -1,5 +1,5 @@
 import { UNDERWEIGHT_BMI, bmiOf } from '../profile/calorieTarget';
-import type { Profile } from '../schemas/profile';
+import type { TargetBasis } from '../schemas/profile';
 import type { Entry } from '../sync/kinds';
 import type { Logbook } from '../sync/logbook';
 import { daysBetween, daysEnding } from '../time/day';
@@ -22,7 +22,7 @@ export interface WeightFinding {
   entry: Entry<'weight'>;
   since: Entry<'weight'>;
   changeKg: number;
-  course: 'reached' | 'holding' | 'closer' | 'steady' | 'further';
+  course: 'reached' | 'holding' | 'below' | 'closer' | 'steady' | 'further';
   targetKg: number;
   toGoKg: number;
   caution?: 'underweight' | 'fast';
@@ -32,7 +32,7 @@ export interface WeightFinding {
 export function weightFinding(
   logbook: Logbook<'weight'>,
   entry: Entry<'weight'>,
-  { goal, targetWeightKg: targetKg, heightCm }: Profile,
+  { goal, targetWeightKg: targetKg, heightCm }: TargetBasis,
 ): WeightFinding | undefined {
   if (goal === 'glucose' || targetKg === undefined) return undefined;
   const day = dayOf(entry.at);
@@ -60,6 +60,7 @@ export function weightFinding(
   const changeKg = entry.weightKg - since.weightKg;
   const moving =
     Math.abs(changeKg) < STEADY_KG ? 'steady' : distance(entry) < distance(since) ? 'closer' : 'further';
+  const staying = distance(entry) > NEAR_TARGET_KG ? 'below' : 'holding';
   const isFast = age(since) >= MIN_DAYS_FOR_PACE && (-changeKg * 7) / age(since) > FAST_KG_A_WEEK;
   const isUnderweight = bmiOf(entry.weightKg, heightCm) < UNDERWEIGHT_BMI;
   return {
@@ -67,7 +68,7 @@ export function weightFinding(
     entry,
     since,
     changeKg,
-    course: reached ? 'reached' : isThere(entry) ? 'holding' : moving,
+    course: reached ? 'reached' : isThere(entry) ? staying : moving,
     targetKg,
     toGoKg: distance(entry),
     caution: isUnderweight ? 'underweight' : isFast ? 'fast' : undefined,

@@ -57,21 +57,24 @@ function inForceOn<K extends 'targetBasis' | 'weight'>(
 export const weightKgOn = (logbook: Logbook<'weight'>, day: Day): number | undefined =>
   inForceOn(logbook, 'weight', day)?.weightKg;
 
+export const targetBasisOn = (logbook: Logbook<'targetBasis'>, day: Day): TargetBasis | undefined =>
+  inForceOn(logbook, 'targetBasis', day);
+
 /** Follows the latest weight and profile, while past days keep theirs. Undefined with no weight on record. */
 export function calorieTargetOn(
   logbook: Logbook<'targetBasis' | 'weight'>,
   day: Day,
 ): CalorieTarget | undefined {
-  const basis = inForceOn(logbook, 'targetBasis', day);
+  const basis = targetBasisOn(logbook, day);
   const weightKg = weightKgOn(logbook, day);
   return basis && weightKg !== undefined ? calorieTarget(basis, weightKg, day) : undefined;
 }
 
 /** Saves a profile together with what its target rests on from `today`. */
 export function profileChanges(profile: Profile, today: Day): Change[] {
-  const { heightCm, goal, sex, birthYear } = profile;
+  const { heightCm, goal, sex, birthYear, targetWeightKg } = profile;
   return [
-    { kind: 'targetBasis', body: { heightCm, goal, sex, birthYear, day: today } },
+    { kind: 'targetBasis', body: { heightCm, goal, sex, birthYear, targetWeightKg, day: today } },
     { kind: 'profile', body: profile },
   ];
 }

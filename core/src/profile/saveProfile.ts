@@ -27,7 +27,7 @@ export function onboardingChanges(
 
 /** Applies only what differs from `opened`, so that what arrived from another device during the edit stays. */
 export function profileEditChanges(
-  logbook: Logbook<'profile' | 'weight'>,
+  logbook: Logbook<'profile' | 'targetBasis' | 'weight'>,
   opened: { profile: Profile; weightKg?: number },
   { profile, weightKg }: ProfileAndWeight,
   now: Moment,
@@ -38,7 +38,12 @@ export function profileEditChanges(
     ...(logbook.get('profile', ONLY_ID) ?? profile),
     ...Object.fromEntries(edits.map((field) => [field, profile[field]])),
   };
-  const changes = edits.length > 0 ? profileChanges(edited, dayOf(now)) : [];
+  // After a flight west, an earlier edit can be dated tomorrow, and would then take over again.
+  const superseded = logbook
+    .days('targetBasis')
+    .filter((day) => day > dayOf(now))
+    .map((id): Change => ({ kind: 'targetBasis', id, body: null }));
+  const changes = edits.length > 0 ? [...superseded, ...profileChanges(edited, dayOf(now))] : [];
   const isNewWeight = weightKg !== opened.weightKg && weightKg !== weightKgOn(logbook, dayOf(now));
   return isNewWeight ? [...changes, { kind: 'weight', body: { at: now, weightKg } }] : changes;
 }

@@ -30,8 +30,12 @@ export const profileSchema = z.object({
 });
 export type Profile = z.infer<typeof profileSchema>;
 
-/** The profile's target inputs as they stood from `day` on, so that past days keep their target. */
-export const targetBasisSchema = z.object({ ...targetInputs, day: daySchema });
+/** The profile's target inputs and target weight as they stood from `day` on, so that past days keep theirs. */
+export const targetBasisSchema = z.object({
+  ...targetInputs,
+  targetWeightKg: profileSchema.shape.targetWeightKg,
+  day: daySchema,
+});
 export type TargetBasis = z.infer<typeof targetBasisSchema>;
 
 /** Apart from the profile, so that a profile edit on a stale device cannot turn sharing back on. */

@@ -7,10 +7,11 @@ export const alerts = {
     veryLow:
       'This needs attention now. Follow your care plan: commonly 15 g of fast-acting carbohydrate, such as juice or glucose tablets, and a recheck in 15 minutes.',
     low: 'Follow your care plan: commonly 15 g of fast-acting carbohydrate, such as juice or glucose tablets, and a recheck in 15 minutes.',
-    veryHigh: 'Follow your care plan, and check again later. If it stays this high, contact your care team.',
+    veryHigh:
+      'Follow your care plan, which may include water and a ketone test, and check again later. If it stays this high, contact your care team.',
   },
   emergency: {
-    low: 'Call emergency services if you are confused, very drowsy or unable to swallow, or if it does not come up.',
+    low: 'Call emergency services if you are confused, very drowsy or unable to swallow, or if it does not come up. Take nothing by mouth if swallowing is hard, and do not drive while low.',
     high: 'Call emergency services if you are vomiting, confused, very drowsy or short of breath.',
   },
   notAnAlarm: 'This is not a medical alarm.',
@@ -84,6 +85,11 @@ export const steps = {
     title: 'A weigh-in, when it suits you',
     text: 'Your last was on {{day}}. One a week is enough to see the trend and keep your calorie target right.',
     action: 'Log weight',
+  },
+  noWeight: {
+    title: 'Add your weight',
+    text: 'None is on record, and your calorie target and exercise calories are worked out from it.',
+    action: 'Add weight',
   },
   trySwap: {
     title: 'Worth a try: {{food}} (GI\u00a0{{gi}})',
@@ -174,10 +180,12 @@ export const insights = {
     steady: 'Steady since {{day}}',
     reached: 'You reached your target',
     holding: 'Holding your target',
+    below: 'Below your target',
     toGo: 'You weighed {{weight}}, {{toGo}} from your target of {{target}}.',
     there: 'You weighed {{weight}}, and your target is {{target}}.',
     further: 'Weight moves from day to day, so the trend over weeks says more.',
-    newGoal: 'If you want to stay here, Profile lets you change your goal.',
+    newGoal:
+      'Your calorie target is still set for losing weight. To stay here, choose the Glucose goal in Profile.',
     cautions: {
       underweight:
         'That is under the healthy range for your height, and worth raising with a health professional.',

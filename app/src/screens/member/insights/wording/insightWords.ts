@@ -81,7 +81,7 @@ function weightWords(finding: WeightFinding, units: UnitSystem): InsightWords {
   const { entry, since, changeKg, course, targetKg, toGoKg, caution } = finding;
   const shown = (kg: number): string => formatWeight(kg, units);
   const moved = course === 'closer' || course === 'further';
-  const isThere = course === 'reached' || course === 'holding';
+  const isThere = course === 'reached' || course === 'holding' || course === 'below';
   return {
     title: t(`insights.weight.${moved ? (changeKg < 0 ? 'down' : 'up') : course}`, {
       change: shown(Math.abs(changeKg)),
@@ -95,7 +95,7 @@ function weightWords(finding: WeightFinding, units: UnitSystem): InsightWords {
       }),
       caution && t(`insights.weight.cautions.${caution}`),
       !caution && course === 'further' && t('insights.weight.further'),
-      course === 'reached' && t('insights.weight.newGoal'),
+      isThere && caution !== 'underweight' && t('insights.weight.newGoal'),
     ),
     opens: { name: 'Vitals', params: { kind: 'weight' } },
   };

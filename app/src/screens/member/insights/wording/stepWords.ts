@@ -78,6 +78,11 @@ export function stepWords(step: Step, { goal, glucoseUnit: unit }: Profile): Ste
         ...t('steps.weighIn', { day: shortDate(step.lastDay), returnObjects: true }),
         opens: { name: 'WellbeingEntry', params: { kind: 'weight' } },
       };
+    case 'noWeight':
+      return {
+        ...t('steps.noWeight', { returnObjects: true }),
+        opens: { name: 'WellbeingEntry', params: { kind: 'weight' } },
+      };
     case 'trySwap': {
       const { food, grams } = step.swap.from;
       return {
