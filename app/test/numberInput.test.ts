@@ -26,3 +26,9 @@ test('a figure in the thousands is never taken as a small decimal where the fiel
   expect(grams.schema.parse('2,5')).toBe(2.5);
   expect(numberInput(weightRule('metric')).schema.parse('82,500')).toBe(82.5);
 });
+
+test('a thousand minutes are never taken as one', () => {
+  const minutes = numberInput({ bounds: { min: 1, max: 600 }, unit: 'min', whole: true });
+  expect(problem(minutes, '1,000')).toMatch(/two ways/);
+  expect(problem(minutes, '1.500')).toBe('Enter 1 to 600 min.');
+});

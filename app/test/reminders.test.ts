@@ -37,7 +37,7 @@ async function phoneWith(medication) {
     centre: library.centre,
     refresh,
     isIos: require('react-native').Platform.OS === 'ios',
-    signOut: () => sessions.endSession(account, 'signedOut', false),
+    signOut: (reason = 'signedOut') => sessions.endSession(account, reason, false),
     triggers: () => [...library.centre.scheduled.values()].map(({ trigger }) => trigger),
   };
 }
@@ -129,4 +129,15 @@ test('signing out cancels everything, also what was being placed', async () => {
   await Promise.resolve();
   await Promise.all([signOut(), placing, refresh()]);
   expect(centre.scheduled.size).toBe(0);
+});
+
+test.each([
+  ['expired', ['Your reminders have stopped']],
+  ['signedOut', []],
+])('only a session that the server ends says that reminders have stopped: %s', async (reason, titles) => {
+  const { centre, refresh, signOut } = await phoneWith();
+  require('@/lib/notifier/answers');
+  await signOut(reason);
+  await refresh();
+  expect([...centre.shown.values()].map(({ request }) => request.content.title)).toEqual(titles);
 });

@@ -34,8 +34,10 @@ export function numberInput(rule: NumberRule, stored?: number): NumberInput {
   const text = stored === undefined ? '' : formatForInput(toShown(stored), decimals);
   const fits = (shown: number): boolean => toStored(shown) >= bounds.min && toStored(shown) <= bounds.max;
   // Where figures run to thousands, `2,500` is more likely too much than two and a half.
+  // In a field for whole numbers, so is `1,000`, which must not pass as 1.
   const mayBeMeant = (shown: number): boolean =>
-    (fits(shown) && (!whole || Number.isInteger(shown))) || Math.min(shown, toShown(bounds.max)) >= 1000;
+    (fits(shown) && (!whole || Number.isInteger(shown))) ||
+    Math.min(shown, whole ? Infinity : toShown(bounds.max)) >= 1000;
 
   function read(typed: string, context: z.RefinementCtx): number {
     const refuse = (message: string): never => {

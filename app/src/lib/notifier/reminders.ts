@@ -2,7 +2,8 @@ import { dosesCalledFor, type DoseBook, type ScheduledDose } from '@metabolic/co
 import { planReminders } from '@metabolic/core/schedule/reminders';
 import { nextFiringMs, type Trigger } from '@metabolic/core/schedule/trigger';
 import { doseCallSchema } from '@metabolic/core/schemas/reminder';
-import { session } from '../account/session';
+import { t } from 'i18next';
+import { lastSessionEnd, session } from '../account/session';
 import type { Workspace } from '../account/workspace';
 import { deviceZone } from '../clock';
 import { notifier } from './notifier';
@@ -61,8 +62,20 @@ export const refreshReminders = ({ token, store }: Pick<Workspace, 'token' | 'st
     );
   });
 
+/** The server can end a session while the app is closed, and someone who counts on a reminder must hear of that. */
 export const clearNotifications = (): Promise<void> =>
-  inTurn(() => {
+  inTurn(async () => {
+    const isUnexpected =
+      lastSessionEnd.get() === 'expired' &&
+      (await notifier.scheduledIds()).some((id) => id.startsWith(PREFIX));
     placed.clear();
-    return notifier.clear();
+    await notifier.clear();
+    if (!isUnexpected) return;
+    await notifier.deliver({
+      id: 'reminders-stopped',
+      channel: 'reminders',
+      title: t('notifications.stopped'),
+      body: t('notifications.stoppedBody'),
+      opens: { name: 'Reminders' },
+    });
   });

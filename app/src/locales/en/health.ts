@@ -194,6 +194,8 @@ export const notifications = {
   dose: 'Time for your {{clock}} medication',
   mealBody: 'It’s on your plan. Log it with one tap on Today.',
   exercise: 'Time to move',
+  stopped: 'Your reminders have stopped',
+  stoppedBody: 'You were signed out. Sign in again to get them back.',
   bedtime: 'Time to wind down',
   bedtimeBody: 'You can rate your night in the morning.',
   morningBody: 'Rate last night: good, normal or not good.',
