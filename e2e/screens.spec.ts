@@ -28,7 +28,7 @@ const write = (text) => async (page) => {
 const openFirstResult = (page) => page.getByTestId('food-result').getByRole('button').first().click();
 
 /** Each is a route, its params, and further views of it by name. An empty account has no such meal or dose. */
-const memberStops = ({ mealId = 'none' }) => [
+const mainStops = ({ mealId = 'none' }) => [
   ['Today'],
   ['Meals', {}, { week: pick('Week') }],
   ['Glucose', {}, { compare: pick('Compare meals') }],
@@ -47,6 +47,9 @@ const memberStops = ({ mealId = 'none' }) => [
   ['GlucoseImport'],
   ['Insights', {}, { foods: pick('Your foods') }],
   ['LowGuidance'],
+];
+
+const otherStops = () => [
   ['MoreLogs'],
   ['Exercise'],
   ['ExerciseEntry'],
@@ -97,7 +100,7 @@ async function seed(server, isFull) {
 }
 
 test('the tour stops at every tab and route', () => {
-  const stops = [...memberStops({}), ...coachStops({})].map(([route]) => route);
+  const stops = [...mainStops({}), ...otherStops(), ...coachStops({})].map(([route]) => route);
   expect(stops.sort()).toEqual(declaredRoutes().sort());
 });
 
@@ -108,16 +111,17 @@ for (const look of LOOKS.split(/, */)) {
   const inspectorFor = (page, who) =>
     inspector(page, { folder: `${look} ${who}`.replaceAll(' ', '-'), doubleText });
 
-  for (const [role, stopsFor, firstTitle] of [
-    ['member', memberStops, 'Today'],
-    ['coach', coachStops, 'Inbox'],
+  for (const [part, role, stopsFor] of [
+    ['meals and glucose', 'member', mainStops],
+    ['health and account', 'member', otherStops],
+    ['coach', 'coach', coachStops],
   ]) {
-    test(`a ${role}’s screens are whole and accessible: ${look}`, async ({ server, openApp }) => {
+    test(`the ${part} screens are whole and accessible: ${look}`, async ({ server, openApp }) => {
       test.slow();
       const seeded = await seed(server, fill === 'full');
       const page = await openApp({ account: seeded[role], now: NOW, ...options });
-      await expectTitle(page, firstTitle);
-      const inspect = await inspectorFor(page, role);
+      await expectTitle(page, role === 'coach' ? 'Inbox' : 'Today');
+      const inspect = await inspectorFor(page, part);
       for (const [route, params, views = {}] of stopsFor(seeded)) {
         await openRoute(page, route, params);
         await inspect(route);

@@ -5,7 +5,7 @@ import { en as english } from '../../app/src/locales/en';
 import { doubleTextSize, expectAccessible } from './fixtures';
 import { brokenWords, expectNothingCutOff } from './layout';
 
-const { SCREENSHOT_DIR } = process.env;
+const SCREENSHOT_DIR = process.env.SCREENSHOT_DIR;
 const PARAMS_FILE = join(__dirname, '../../app/src/navigation/params.ts');
 const UNTRANSLATED = new RegExp(`\\b(${Object.keys(english).join('|')})\\.[a-zA-Z]+|\\{\\{|undefined|NaN`);
 
