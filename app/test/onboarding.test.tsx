@@ -45,7 +45,7 @@ test('a typed number and code reach the server clean, and each refusal has its w
   }
   await press('Send code');
   await type('Sign-in code', '123 456');
-  expect(verifyCode.mock.calls).toEqual([['+447700900900', '123456']]);
+  expect(verifyCode.mock.calls).toEqual([[{ phone: '+447700900900', code: '123456' }]]);
   await expectTitle('Sign-in is locked');
 });
 
