@@ -24,7 +24,11 @@ jest.mock('react-native-mmkv', () => ({
     return {
       getAllKeys: () => [...values.keys()],
       getString: (name) => values.get(name),
-      set: (name, value) => values.set(name, value),
+      set: (name, value) => {
+        if (value === 'too much') throw new Error('Disk full');
+        values.set(name, value);
+      },
+      remove: (name) => values.delete(name),
       clearAll: () => values.clear(),
     };
   },
@@ -76,6 +80,17 @@ test('a keychain that cannot be read yet costs no record', async () => {
   await expect(open()).rejects.toThrow('not allowed');
   mockPhone.locked = false;
   expect((await open()).get('meal')).toBe('rice');
+});
+
+test('a write that fails part-way leaves all as it was', async () => {
+  const storage = await open();
+  const writes = [
+    ['moved', 'rice'],
+    ['meal', undefined],
+    ['next', 'too much'],
+  ];
+  await expect(storage.write(writes)).rejects.toThrow('Disk full');
+  expect([storage.keys(), storage.get('meal')]).toEqual([['meal'], 'rice']);
 });
 
 test('a sign-in outlives a restart, but not the removal of the app', () => {

@@ -5,7 +5,7 @@ export type StorageWrite = [key: string, value: string | undefined];
 export interface KeyValueStorage {
   keys(): string[];
   get(key: string): string | undefined;
-  /** Applies the writes in order and resolves once they are safe. A crash may keep only the first few. */
+  /** Applies the writes in order and resolves once they are safe. A failure keeps none, a crash the first few. */
   write(writes: StorageWrite[]): Promise<void>;
 }
 

@@ -1,5 +1,6 @@
+import type { StorageWrite } from '@metabolic/core/sync/storage';
 import { getRandomBytes } from 'expo-crypto';
-import { createMMKV, deleteMMKV, existsMMKV } from 'react-native-mmkv';
+import { createMMKV, deleteMMKV, existsMMKV, type MMKV } from 'react-native-mmkv';
 import { secrets } from '../secrets';
 import type { DeviceStorage } from './deviceStorage.types';
 
@@ -27,13 +28,30 @@ function keyFor(id: string): string {
   return key;
 }
 
+/** MMKV has no transactions. On a full disk, half of a save that was shown as failed would return at a restart. */
+function writeAllOrNone(mmkv: MMKV, writes: StorageWrite[]): void {
+  const apply = ([key, value]: StorageWrite): unknown =>
+    value === undefined ? mmkv.remove(key) : mmkv.set(key, value);
+  const undo: StorageWrite[] = [];
+  try {
+    for (const write of writes) {
+      const before = mmkv.getString(write[0]);
+      apply(write);
+      undo.push([write[0], before]);
+    }
+  } catch (error) {
+    undo.reverse().forEach(apply);
+    throw error;
+  }
+}
+
 /** False after the app has been removed and installed again, which an iPhone's keychain outlives. */
 export const hasDeviceStorage = (userId: string): boolean => existsMMKV(storageId(userId));
 
 /** One encrypted MMKV instance per user. */
 export async function openDeviceStorage(userId: string, _onTakenOver: () => void): Promise<DeviceStorage> {
   const id = storageId(userId);
-  let mmkv: ReturnType<typeof createMMKV> | undefined = createMMKV({
+  let mmkv: MMKV | undefined = createMMKV({
     id,
     encryptionKey: keyFor(id),
     encryptionType: 'AES-256',
@@ -46,10 +64,7 @@ export async function openDeviceStorage(userId: string, _onTakenOver: () => void
     get: (key) => mmkv?.getString(key),
     write: async (writes) => {
       if (!mmkv) throw new Error('The store has been erased');
-      for (const [key, value] of writes) {
-        if (value === undefined) mmkv.remove(key);
-        else mmkv.set(key, value);
-      }
+      writeAllOrNone(mmkv, writes);
     },
     destroy: async () => {
       // Deleting an open file crashes the app at its next return to the front (react-native-mmkv issue 1082).
