@@ -3,6 +3,7 @@ import type { Logbook } from '../sync/logbook';
 import { shiftDay, singleDay, type Day, type DayRange } from '../time/day';
 import { MINUTE_MS } from '../time/duration';
 import { dayOf, instantOf } from '../time/moment';
+import { sumOf } from '../units/arithmetic';
 
 export const kcalBurned = (met: number, weightKg: number, minutes: number): number =>
   (met * weightKg * minutes) / 60;
@@ -59,7 +60,7 @@ export function countedExercise(logbook: Logbook<'exercise'>, { from, to }: DayR
 }
 
 export const burnedKcalIn = (logbook: Logbook<'exercise'>, range: DayRange): number =>
-  countedExercise(logbook, range).reduce((sum, { countedKcal }) => sum + countedKcal, 0);
+  sumOf(countedExercise(logbook, range).map(({ countedKcal }) => countedKcal));
 
 export const burnedKcalOn = (logbook: Logbook<'exercise'>, day: Day): number =>
   burnedKcalIn(logbook, singleDay(day));

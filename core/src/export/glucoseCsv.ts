@@ -1,4 +1,4 @@
-import { readingsBetween, type SensorReading } from '../glucose/readings';
+import { realSensorReadings, type SensorReading } from '../glucose/readings';
 import { byTime } from '../glucose/sensorReading';
 import type { Logbook } from '../sync/logbook';
 import { DAY_MS } from '../time/duration';
@@ -20,15 +20,11 @@ const valueCells = (at: Moment, mgdl: number): Cell[] => [
   roundTo(glucoseIn(mgdl, 'mmol/L'), 1),
 ];
 
-function realSensorReadings(logbook: GlucoseLogbook): SensorReading[] {
+function everySensorReading(logbook: GlucoseLogbook): SensorReading[] {
   const days = logbook.days('sensorDay');
   const [first, last] = [days[0], days.at(-1)];
   if (!first || !last) return [];
-  const { readings, isSample } = readingsBetween(logbook, {
-    fromMs: Date.parse(first),
-    toMs: Date.parse(last) + DAY_MS,
-  });
-  return isSample ? [] : readings;
+  return realSensorReadings(logbook, { fromMs: Date.parse(first), toMs: Date.parse(last) + DAY_MS });
 }
 
 const flagOf = ({ beyondRange, needsCalibration }: SensorReading): Cell =>
@@ -40,7 +36,7 @@ export function glucoseCsv(logbook: GlucoseLogbook, zone: Zone): string {
     atMs: instantOf(at),
     cells: [...valueCells(at, mgdl), 'typed', tag, null, null],
   }));
-  const sensed = realSensorReadings(logbook).map((reading) => ({
+  const sensed = everySensorReading(logbook).map((reading) => ({
     atMs: reading.atMs,
     cells: [
       ...valueCells(momentAt(reading.atMs, zone), reading.mgdl),

@@ -1,7 +1,8 @@
 import { giLevel, type Level } from '../nutrition/levels';
-import { glycemicLoad, totalsOf } from '../nutrition/totals';
+import { knownLoad, totalsOf } from '../nutrition/totals';
 import type { Food, FoodSnapshot } from '../schemas/food';
 import { BOUNDS } from '../schemas/limits';
+import { clamp } from '../units/arithmetic';
 import { giStatus } from './giStatus';
 import { usualGrams } from './snapshot';
 import { kindOf, standInRuleFor, standsIn, type StandInRule } from './standIns';
@@ -45,7 +46,6 @@ export interface Alternatives {
 /** A food as the catalogue or a meal has it. */
 export type Swappable = FoodSnapshot & Partial<Pick<Food, 'servings' | 'sugarG'>>;
 
-const loadOf = (food: FoodSnapshot, grams: number): number => glycemicLoad(food, grams) ?? 0;
 const kcalOf = (food: FoodSnapshot, grams: number): number => totalsOf([{ food, grams }]).kcal;
 const fatShareOf = ({ fatG, kcalPer100g }: FoodSnapshot): number => (9 * fatG) / (kcalPer100g || 1);
 
@@ -71,7 +71,7 @@ function isRicher(food: Swappable, other: Food, ratio: number): boolean {
 
 /** What the swap saves, less what makes it a harder change: more energy, another form, a rarer food. */
 function usefulness(food: Swappable, other: Food, ratio: number, rarity: number): number {
-  const loadSaved = 1 - loadOf(other, ratio) / (loadOf(food, 1) || 1);
+  const loadSaved = 1 - knownLoad(other, ratio) / (knownLoad(food, 1) || 1);
   const giSaved = 1 - (other.gi ?? 0) / (food.gi ?? 1);
   const kcalAdded = Math.max(0, kcalOf(other, ratio) / (kcalOf(food, 1) || 1) - 1);
   const closeness = (kindOf(food) === kindOf(other) ? 0.08 : 0) - (ratio === 1 ? 0 : 0.2);
@@ -104,7 +104,9 @@ export function lowerGiAlternatives(
     .filter(({ gi, name }) => status.gi - (gi ?? 0) >= LEAST_GI_GAP && !NEVER_OFFERED.test(name))
     .filter((other) => standsIn(food, other))
     .map((other) => ({ other, ratio: likeness(food, other) }))
-    .filter(({ other, ratio }) => loadOf(other, ratio) <= loadOf(food, 1) && !isRicher(food, other, ratio))
+    .filter(
+      ({ other, ratio }) => knownLoad(other, ratio) <= knownLoad(food, 1) && !isRicher(food, other, ratio),
+    )
     .map((each) => ({
       ...each,
       worth: usefulness(food, each.other, each.ratio, peers.indexOf(each.other) / peers.length),
@@ -112,13 +114,13 @@ export function lowerGiAlternatives(
     .sort((first, second) => second.worth - first.worth)
     .slice(0, MAX_ALTERNATIVES)
     .map(({ other, ratio }): Alternative => {
-      const likeGrams = ratio === 1 ? grams : Math.min(max, Math.max(min, Math.floor(grams * ratio)));
-      const load = loadOf(other, likeGrams);
+      const likeGrams = ratio === 1 ? grams : clamp(Math.floor(grams * ratio), min, max);
+      const load = knownLoad(other, likeGrams);
       return {
         food: other,
         grams: likeGrams,
         load,
-        loadChange: load - loadOf(food, grams),
+        loadChange: load - knownLoad(food, grams),
         kcalChange: kcalOf(other, likeGrams) - kcalOf(food, grams),
       };
     });

@@ -1,8 +1,8 @@
 import type { Entry } from '../sync/kinds';
 import { daysEnding, daysIn, singleDay, type Day } from '../time/day';
+import { meanOf } from '../units/arithmetic';
 import { mealReports, type MealReport } from './mealReport';
 import { BASELINE_MINUTES, pointAt, type CurvePoint } from './mealResponse';
-import { meanOf } from './statistics';
 import type { GlucoseLogbook } from './summary';
 
 export const COMPARED_MEALS = ['breakfast', 'lunch', 'dinner'] as const;

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '../time/duration';
+import { clamp, meanOf } from '../units/arithmetic';
 import { GAP_MS, type SensorReading } from './sensorReading';
-import { meanOf } from './statistics';
 
 export const BASELINE_MINUTES = 30;
 export const WINDOW_MINUTES = 120;
@@ -85,7 +85,7 @@ export function mealResponse(curve: readonly CurvePoint[]): MealResponse | undef
   const minutesToBaseline = riseMgdl <= TOLERANCE ? 0 : back ? Math.ceil(back.minutes) : null;
   // A curve that never comes back is the slowest of all.
   const penalty = (minutesToBaseline ?? Infinity) > WINDOW_MINUTES ? SLOW_RETURN_PENALTY : 0;
-  const score = Math.min(100, Math.max(0, 100 - POINTS_PER_MGDL * riseMgdl - penalty));
+  const score = clamp(100 - POINTS_PER_MGDL * riseMgdl - penalty, 0, 100);
 
   const edge = (minutes: number): CurvePoint | CurvePoint[] => pointAt(curve, minutes) ?? [];
   return {

@@ -1,6 +1,7 @@
 import type { BodyOf, Entry } from '../sync/kinds';
 import type { Change, Logbook } from '../sync/logbook';
 import { SECOND_MS } from '../time/duration';
+import { sumOf } from '../units/arithmetic';
 import { newReadingChanges, type SensorLogbook, type SensorReading, type TimeSpan } from './readings';
 
 type Origin = BodyOf<'glucoseOrigin'>;
@@ -34,7 +35,7 @@ export function originExtent(
   const [first, last] = [days[0], days.at(-1)];
   if (!first || !last) return undefined;
   return {
-    count: days.reduce((sum, { seconds }) => sum + seconds.length, 0),
+    count: sumOf(days.map(({ seconds }) => seconds.length)),
     fromMs: Date.parse(first.day) + (first.seconds[0] ?? 0) * SECOND_MS,
     toMs: Date.parse(last.day) + (last.seconds.at(-1) ?? 0) * SECOND_MS,
   };

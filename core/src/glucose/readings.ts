@@ -139,6 +139,12 @@ export function readingsBetween(logbook: SensorLogbook, span: TimeSpan): SensorT
   return sample.length > 0 ? { readings: sample, isSample: true } : { readings: real, isSample: false };
 }
 
+/** Never generated ones. */
+export function realSensorReadings(logbook: SensorLogbook, span: TimeSpan): SensorReading[] {
+  const { readings, isSample } = readingsBetween(logbook, span);
+  return isSample ? [] : readings;
+}
+
 /** An origin's newest reading, which is where its backfill resumes and what its staleness follows. */
 export function newestReadingOf(logbook: SensorLogbook, originId: string): SensorReading | undefined {
   const days = logbook.days('sensorDay');

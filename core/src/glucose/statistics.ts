@@ -1,3 +1,4 @@
+import { meanOf } from '../units/arithmetic';
 import { BANDS, bandOf, type Band } from './bands';
 import type { SensorReading } from './sensorReading';
 
@@ -11,9 +12,6 @@ export interface GlucoseStatistics {
   lowest: SensorReading;
   percentIn: Record<Band, number>;
 }
-
-export const meanOf = (values: readonly number[]): number =>
-  values.reduce((sum, value) => sum + value, 0) / values.length;
 
 export function glucoseStatistics(readings: readonly SensorReading[]): GlucoseStatistics | undefined {
   let [highest] = readings;

@@ -5,11 +5,11 @@ import type { Logbook } from '../sync/logbook';
 import { utcDay } from '../time/day';
 import { DAY_MS } from '../time/duration';
 import { instantOf } from '../time/moment';
+import { clamp, meanOf } from '../units/arithmetic';
 import { mgdlFrom, type GlucoseUnit } from '../units/glucose';
 import { readTypedNumber, type NumberProblem } from '../units/typedNumber';
 import type { TimeSpan } from './readings';
 import { byTime } from './sensorReading';
-import { meanOf } from './statistics';
 
 export type TypedReading = Entry<'typedReading'> & { atMs: number };
 
@@ -20,7 +20,7 @@ export const otherGlucoseUnit = (unit: GlucoseUnit): GlucoseUnit => (unit === 'm
 const { min, max } = BOUNDS.typedMgdl;
 
 /** A meter's lowest reading, 1.1 mmol/L, is a little under 20 mg/dL. */
-export const withinTypedBounds = (mgdl: number): number => Math.min(max, Math.max(min, mgdl));
+export const withinTypedBounds = (mgdl: number): number => clamp(mgdl, min, max);
 
 function fitsUnit(value: number, unit: GlucoseUnit): boolean {
   const whole = Math.round(mgdlFrom(value, unit));

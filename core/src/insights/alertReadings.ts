@@ -1,6 +1,6 @@
 import { bandOf } from '../glucose/bands';
 import { CLOCK_SLACK_MS } from '../glucose/latest';
-import { readingsBetween, type SensorReading, type TimeSpan } from '../glucose/readings';
+import { realSensorReadings, type SensorReading, type TimeSpan } from '../glucose/readings';
 import { byTime } from '../glucose/sensorReading';
 import { typedReadingsBetween } from '../glucose/typedReading';
 import type { AlertKind } from '../schemas/insight';
@@ -19,12 +19,6 @@ export interface RealReading extends SensorReading {
 
 export interface AlertReading extends RealReading {
   kind: AlertKind;
-}
-
-/** Never generated ones. */
-export function realSensorReadings(logbook: ReadingLogbook, span: TimeSpan): SensorReading[] {
-  const { readings, isSample } = readingsBetween(logbook, span);
-  return isSample ? [] : readings;
 }
 
 /** Typed and sensor readings together, in time order. */

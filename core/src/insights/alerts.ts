@@ -1,4 +1,5 @@
 import type { TimeSpan } from '../glucose/readings';
+import { realSensorReadings } from '../glucose/readings';
 import { SAME_READING_MS, byTime } from '../glucose/sensorReading';
 import { withInstant } from '../glucose/typedReading';
 import type { Entry } from '../sync/kinds';
@@ -13,7 +14,6 @@ import {
   alerting,
   isLow,
   realReadings,
-  realSensorReadings,
   standingReadings,
   type AlertReading,
 } from './alertReadings';

@@ -1,9 +1,9 @@
-import { meanOf } from '../glucose/statistics';
 import type { GlucoseLogbook } from '../glucose/summary';
 import { isFoodPortion, totalsOf } from '../nutrition/totals';
 import type { FoodPortion } from '../schemas/meal';
 import type { Entry } from '../sync/kinds';
 import { daysEnding, type Day } from '../time/day';
+import { meanOf } from '../units/arithmetic';
 import { mealOutcomes, type MealOutcome, type Measure } from './outcomes';
 
 export const EVIDENCE_DAYS = 60;

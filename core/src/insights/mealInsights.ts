@@ -1,5 +1,5 @@
 import { bandOf } from '../glucose/bands';
-import { glycemicLoad, totalsOf } from '../nutrition/totals';
+import { highestLoadFirst, totalsOf } from '../nutrition/totals';
 import type { Food, FoodSnapshot } from '../schemas/food';
 import { DAY_MS } from '../time/duration';
 import { EVIDENCE_DAYS, MIN_MEALS, evidenceByFood, evidenceFrom, riseLevel, type Evidence } from './evidence';
@@ -41,8 +41,6 @@ const within = (days: number, { eatenMs }: MealOutcome, earlier: MealOutcome[]):
 const has = ({ mainFoods }: MealOutcome, { id }: FoodSnapshot): boolean =>
   mainFoods.some(({ food }) => food.id === id);
 
-const loadOf = ({ from }: SwapIdea): number => glycemicLoad(from.food, from.grams) ?? 0;
-
 const isSharp = ({ riseMgdl, reachedMgdl }: MealOutcome): boolean =>
   riseLevel(riseMgdl) === 'sharp' && Math.round(reachedMgdl) >= NOTABLE_PEAK_MGDL;
 
@@ -61,7 +59,7 @@ const sharpMeal: MealRule = (outcome, earlier, catalogue) => {
   const known = evidenceByFood(earlier);
   const [swap] = outcome.mainFoods
     .flatMap((portion) => swapIdea(portion, catalogue, known) ?? [])
-    .sort((first, second) => loadOf(second) - loadOf(first));
+    .sort((first, second) => highestLoadFirst(first.from, second.from));
   return { rule: 'sharpMeal', outcome, ...(swap ? { swap } : { tip: 'portion' }) };
 };
 

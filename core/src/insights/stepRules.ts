@@ -1,13 +1,13 @@
+import { realSensorReadings } from '../glucose/readings';
 import { usualMealTime } from '../meals/habits';
 import { loadLevel } from '../nutrition/levels';
-import { glycemicLoad } from '../nutrition/totals';
+import { knownLoad } from '../nutrition/totals';
 import type { FoodPortion, Meal, MealType } from '../schemas/meal';
 import type { Profile } from '../schemas/profile';
 import type { Logbook } from '../sync/logbook';
 import { daysBetween, daysEnding, shiftDay, singleDay, weekdayOf, type Day } from '../time/day';
 import { DAY_MS, HOUR_MS } from '../time/duration';
 import { clockOf, dayOf, instantOf, momentAt, momentOn, type Moment } from '../time/moment';
-import { realSensorReadings } from './alertReadings';
 import { MIN_MEALS, riseLevel, yourFoods, type Evidence } from './evidence';
 import { FEED_KINDS, latestInsight, type Setting } from './feed';
 import { openMeterCheck, type MeterCheck } from './meterCheck';
@@ -144,7 +144,7 @@ const trySwap: StepRule = (context) => {
   const eaten = new Map<string, { portion: FoodPortion; meals: number; load: number }>();
   for (const portion of logbook.list('meal', daysEnding(today, HABIT_DAYS)).flatMap(mainFoodsOf)) {
     const { meals = 0, load = 0 } = eaten.get(portion.food.id) ?? {};
-    const added = glycemicLoad(portion.food, portion.grams) ?? 0;
+    const added = knownLoad(portion.food, portion.grams);
     eaten.set(portion.food.id, { portion, meals: meals + 1, load: load + added });
   }
   const foods = [...eaten.values()].sort((first, second) => second.load - first.load);

@@ -1,4 +1,5 @@
 import { TARGET_MGDL } from '../glucose/bands';
+import { realSensorReadings } from '../glucose/readings';
 import { splitAtGaps, type SensorReading } from '../glucose/sensorReading';
 import type { GlucoseLogbook } from '../glucose/summary';
 import type { Logbook } from '../sync/logbook';
@@ -6,7 +7,6 @@ import { utcDay } from '../time/day';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/duration';
 import { clockOf, instantOf, momentAt } from '../time/moment';
 import type { Zone } from '../time/zone';
-import { realSensorReadings } from './alertReadings';
 
 const RISE_MGDL = 40;
 const CLIMB_MS = HOUR_MS;
@@ -61,12 +61,10 @@ export function unexplainedRise(
       .list('meal', days)
       .map(({ eatenAt }) => ({ atMs: instantOf(eatenAt), lastsMs: MEAL_EFFECT_MS })),
     // Hard exercise raises glucose, and so does the end of a low, treated or not.
-    ...logbook
-      .list('exercise', days)
-      .map(({ startedAt, minutes }) => ({
-        atMs: instantOf(startedAt),
-        lastsMs: minutes * MINUTE_MS + HOUR_MS,
-      })),
+    ...logbook.list('exercise', days).map(({ startedAt, minutes }) => ({
+      atMs: instantOf(startedAt),
+      lastsMs: minutes * MINUTE_MS + HOUR_MS,
+    })),
     ...readings
       .filter(({ mgdl }) => Math.round(mgdl) < TARGET_MGDL.low)
       .map(({ atMs }) => ({ atMs, lastsMs: HOUR_MS })),

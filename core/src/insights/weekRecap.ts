@@ -1,5 +1,6 @@
+import { realSensorReadings } from '../glucose/readings';
 import { wornMs } from '../glucose/sensorReading';
-import { glucoseStatistics, meanOf, wholePercentages } from '../glucose/statistics';
+import { glucoseStatistics, wholePercentages } from '../glucose/statistics';
 import { MIN_WEAR_PERCENT, type GlucoseLogbook } from '../glucose/summary';
 import { meterAverages, type MeterAverage } from '../glucose/typedReading';
 import { totalsOf } from '../nutrition/totals';
@@ -10,7 +11,7 @@ import { daysEnding, daysIn, shiftDay, singleDay, weekdayOf, type Day, type DayR
 import { DAY_MS } from '../time/duration';
 import { dayBounds } from '../time/moment';
 import type { Zone } from '../time/zone';
-import { realSensorReadings } from './alertReadings';
+import { meanOf } from '../units/arithmetic';
 import { MIN_MEALS, evidenceFrom, riseLevel, type Evidence } from './evidence';
 import { mealOutcomes } from './outcomes';
 

@@ -1,8 +1,8 @@
 import type { Meal, MealType } from '../schemas/meal';
 import type { Entry } from '../sync/kinds';
-import type { Logbook } from '../sync/logbook';
+import { latestEntries, type Logbook } from '../sync/logbook';
 import type { Day } from '../time/day';
-import { MINUTE_MS } from '../time/duration';
+import { MINUTE_MS, DAY_MINUTES } from '../time/duration';
 import {
   clockOf,
   clockTime,
@@ -13,9 +13,8 @@ import {
   type Moment,
 } from '../time/moment';
 
-/** About a month of meals; years of logs then cost no more than weeks. */
+/** About a month of meals. */
 const MEALS_READ = 100;
-const DAY_MINUTES = 24 * 60;
 /** A meal before 04:00 is the end of an evening, not the start of a morning. */
 const WAKING_MINUTE = 4 * 60;
 const NEARBY_MINUTES = 75;
@@ -36,13 +35,8 @@ const COMMON_HOURS: { type: MealType; from: ClockTime; until: ClockTime }[] = [
 ];
 
 /** What habits are read from: the latest meals up to the end of `day`, newest first. */
-export function latestMeals(logbook: Logbook<'meal'>, day: Day): Entry<'meal'>[] {
-  const meals: Entry<'meal'>[] = [];
-  for (const meal of logbook.newestFirst('meal', day)) {
-    if (meals.push(meal) === MEALS_READ) break;
-  }
-  return meals;
-}
+export const latestMeals = (logbook: Logbook<'meal'>, day: Day): Entry<'meal'>[] =>
+  latestEntries(logbook, 'meal', MEALS_READ, day);
 
 const minutesAwake = (time: ClockTime): number =>
   (minuteOfDay(time) - WAKING_MINUTE + DAY_MINUTES) % DAY_MINUTES;

@@ -41,6 +41,12 @@ export function availableCarbsOf(parts: readonly MealPart[]): number {
 export const glycemicLoad = (food: FoodSnapshot, grams: number): number | null =>
   food.gi === null ? null : (food.gi * availableCarbsOf([{ food, grams }])) / 100;
 
+/** For ranking and comparing portions, where a food with no GI counts as none. */
+export const knownLoad = (food: FoodSnapshot, grams: number): number => glycemicLoad(food, grams) ?? 0;
+
+export const highestLoadFirst = (first: FoodPortion, second: FoodPortion): number =>
+  knownLoad(second.food, second.grams) - knownLoad(first.food, first.grams);
+
 /** The grams to show for a meal. Quick entries alone leave all but carbohydrate unknown, which is not zero. */
 export function knownGramsOf(
   parts: readonly MealPart[],

@@ -1,6 +1,7 @@
 import { calorieTargetOn } from '../profile/calorieTarget';
 import type { Logbook } from '../sync/logbook';
 import { daysEnding, daysIn, singleDay, type Day } from '../time/day';
+import { meanOf } from '../units/arithmetic';
 import { totalsOn } from './dayTotals';
 import { guideAmounts } from './guideAmounts';
 import type { NutrientTotals } from './totals';
@@ -20,10 +21,9 @@ export interface WeekIntake {
   averageTarget?: NutrientTotals;
 }
 
-function meanOf(days: NutrientTotals[]): NutrientTotals | undefined {
+function meanTotals(days: NutrientTotals[]): NutrientTotals | undefined {
   if (days.length === 0) return undefined;
-  const mean = (name: keyof NutrientTotals): number =>
-    days.reduce((sum, totals) => sum + totals[name], 0) / days.length;
+  const mean = (name: keyof NutrientTotals): number => meanOf(days.map((totals) => totals[name]));
   return {
     kcal: mean('kcal'),
     carbs: mean('carbs'),
@@ -47,7 +47,7 @@ export function weekIntake(logbook: Logbook<'meal' | 'targetBasis' | 'weight'>, 
   return {
     days,
     loggedDays: logged.length,
-    average: meanOf(logged.flatMap(({ totals }) => totals ?? [])),
-    averageTarget: meanOf(logged.flatMap(({ target }) => target ?? [])),
+    average: meanTotals(logged.flatMap(({ totals }) => totals ?? [])),
+    averageTarget: meanTotals(logged.flatMap(({ target }) => target ?? [])),
   };
 }

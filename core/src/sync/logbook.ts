@@ -22,3 +22,17 @@ export function latestEntry<K extends Kind>(logbook: Logbook<K>, kind: K, day?: 
   const [entry] = logbook.newestFirst(kind, day);
   return entry;
 }
+
+/** Newest first. Older days are never read, so years of logs cost no more than weeks. */
+export function latestEntries<K extends Kind>(
+  logbook: Logbook<K>,
+  kind: K,
+  most: number,
+  day?: Day,
+): Entry<K>[] {
+  const entries: Entry<K>[] = [];
+  for (const entry of logbook.newestFirst(kind, day)) {
+    if (entries.push(entry) === most) break;
+  }
+  return entries;
+}

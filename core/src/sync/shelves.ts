@@ -25,8 +25,18 @@ const keyOf = ({ kind, id }: RecordRef, shelf: string): string => `${PREFIX}${ki
 const whenOf = (kind: string, body: unknown): string | undefined =>
   isKind(kind) ? rulesOf(kind).when?.(body) : undefined;
 
-const shelfFor = (record: SyncRecord): string =>
-  record.deleted ? DELETED : (whenOf(record.kind, record.body)?.slice(0, 10) ?? UNDATED);
+/** The day that a record is filed under, on a device and on the server. Undated and deleted ones have none. */
+export const filingDay = ({
+  kind,
+  body,
+  deleted,
+}: {
+  kind: string;
+  body?: unknown;
+  deleted?: boolean;
+}): Day | undefined => (deleted ? undefined : whenOf(kind, body)?.slice(0, 10));
+
+const shelfFor = (record: SyncRecord): string => (record.deleted ? DELETED : (filingDay(record) ?? UNDATED));
 
 /** The number of days that sort before `day`, or with `orEqual` up to it. */
 function countBefore(days: readonly Day[], day: Day, orEqual: boolean): number {

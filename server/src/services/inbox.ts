@@ -1,5 +1,6 @@
 import { byUrgency, concernsOf, type LogDigest } from '@metabolic/core/coaching/concerns';
 import type { CoachedMember, Inbox, InboxEntry, Message } from '@metabolic/core/schemas/coaching';
+import { sumOf } from '@metabolic/core/units/arithmetic';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import { rowsOf, type Db } from '../db/connection';
 import { messages, threads, users } from '../db/schema';
@@ -92,6 +93,6 @@ export async function readInbox(
   return {
     threads: listOf(found),
     attention: listOf(worrying),
-    unread: rows.reduce((sum, { unread }) => sum + unread, 0),
+    unread: sumOf(rows.map(({ unread }) => unread)),
   };
 }

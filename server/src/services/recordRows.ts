@@ -1,8 +1,8 @@
 // Every query of the records table. Each takes a user's id, which keeps members apart.
 import { MAX_SYNC_RECORDS, type SyncRecord } from '@metabolic/core/schemas/sync';
-import { isKind, kindsOwnedBy, rulesOf, type Kind } from '@metabolic/core/sync/kinds';
+import { isKind, kindsOwnedBy, type Kind } from '@metabolic/core/sync/kinds';
 import { ownerOf } from '@metabolic/core/sync/merge';
-import type { RecordRef } from '@metabolic/core/sync/shelves';
+import { filingDay, type RecordRef } from '@metabolic/core/sync/shelves';
 import type { Day, DayRange } from '@metabolic/core/time/day';
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { rowsOf, type Db } from '../db/connection';
@@ -43,9 +43,6 @@ const fromRow = ({ kind, id, change, stamp, device, body }: Row): StoredRecord =
     ...(body !== null && { body: JSON.parse(body) }),
   },
 });
-
-const dayOf = ({ kind, deleted, body }: SyncRecord): string | undefined =>
-  isKind(kind) && !deleted ? rulesOf(kind).when?.(body).slice(0, 10) : undefined;
 
 export async function readRecords(db: Db, userId: string, refs: RecordRef[]): Promise<StoredRecord[]> {
   // `limit 1` holds the planner to one index lookup for each record, however many the member has.
@@ -112,7 +109,7 @@ export async function writeRecords(
     change: lastChange + index + 1,
     stamp: record.stamp,
     device: record.device,
-    day: dayOf(record),
+    day: filingDay(record),
     owner_id: ownerOf(record)?.id,
     body: JSON.stringify(record.body),
   }));

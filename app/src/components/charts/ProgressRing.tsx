@@ -1,3 +1,4 @@
+import { clamp } from '@metabolic/core/units/arithmetic';
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedProps, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -25,10 +26,7 @@ interface ProgressRingProps {
 export function ProgressRing({ share, size, children }: ProgressRingProps): ReactNode {
   const palette = usePalette();
   const filled = useSharedValue(0);
-  useEffect(
-    () => filled.set(withTiming(Math.min(1, Math.max(0, share)), { duration: 500 })),
-    [filled, share],
-  );
+  useEffect(() => filled.set(withTiming(clamp(share, 0, 1), { duration: 500 })), [filled, share]);
   const animatedProps = useAnimatedProps(() => ({ strokeDashoffset: LENGTH * (1 - filled.get()) }));
   const arc = { d: ARC, fill: 'none', strokeWidth: STROKE, strokeLinecap: 'round' } as const;
 

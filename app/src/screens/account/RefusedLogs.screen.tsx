@@ -1,4 +1,5 @@
-import { isKind, rulesOf } from '@metabolic/core/sync/kinds';
+import { isKind } from '@metabolic/core/sync/kinds';
+import { filingDay } from '@metabolic/core/sync/shelves';
 import type { Unsent } from '@metabolic/core/sync/staging';
 import { t } from 'i18next';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -20,7 +21,7 @@ function RefusedLog({ log }: { log: Unsent }): ReactNode {
   const today = useToday();
   const { kind, id, refusal } = log;
   const entry = isKind(kind) && store.logbook.get(kind, id);
-  const day = entry ? rulesOf(kind).when?.(entry).slice(0, 10) : undefined;
+  const day = entry ? filingDay({ kind, body: entry }) : undefined;
 
   async function discard(): Promise<void> {
     const question = {

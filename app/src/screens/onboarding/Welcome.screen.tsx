@@ -1,3 +1,4 @@
+import { clamp } from '@metabolic/core/units/arithmetic';
 import { t } from 'i18next';
 import { useRef, useState, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
@@ -64,9 +65,7 @@ export function WelcomeScreen({ onDone }: { onDone: () => void }): ReactNode {
           scrollEventThrottle={32}
           onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
           onScroll={({ nativeEvent }) =>
-            setPlace(
-              Math.min(PANELS.length - 1, Math.max(0, Math.round(nativeEvent.contentOffset.x / width))),
-            )
+            setPlace(clamp(Math.round(nativeEvent.contentOffset.x / width), 0, PANELS.length - 1))
           }
         >
           {PANELS.map(({ name, Drawing }, panel) => (

@@ -1,4 +1,5 @@
 import { SKIP_REASONS, type SkippedRows } from '@metabolic/core/glucose/import/parsedExport';
+import { sumOf } from '@metabolic/core/units/arithmetic';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -11,7 +12,7 @@ const ROUTINE = ['errorCode', 'repeat', 'otherDevice', 'scan', 'notAReading'];
 
 export function SkippedCard({ skipped }: { skipped: SkippedRows }): ReactNode {
   const lines = SKIP_REASONS.flatMap((reason) => (skipped[reason] ? [{ reason, ...skipped[reason] }] : []));
-  const total = lines.reduce((sum, { count }) => sum + count, 0);
+  const total = sumOf(lines.map(({ count }) => count));
   if (total === 0) return null;
   return (
     <Panel testID="skipped-rows">

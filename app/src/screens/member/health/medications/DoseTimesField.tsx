@@ -1,4 +1,5 @@
 import { MAX_DOSE_TIMES } from '@metabolic/core/schemas/medication';
+import { DAY_MINUTES } from '@metabolic/core/time/duration';
 import { clockTime, minuteOfDay, type ClockTime } from '@metabolic/core/time/moment';
 import { t } from 'i18next';
 import Plus from 'lucide-react-native/icons/plus';
@@ -15,7 +16,7 @@ import type { MedicationValues } from './medicationForm';
 /** A second dose starts half a day after the first, and later ones an hour after the last. */
 function nextTime(times: ClockTime[]): ClockTime {
   const hoursLater = times.length === 1 ? 12 : 1;
-  return clockTime((minuteOfDay(times.at(-1) ?? '00:00') + hoursLater * 60) % (24 * 60));
+  return clockTime((minuteOfDay(times.at(-1) ?? '00:00') + hoursLater * 60) % DAY_MINUTES);
 }
 
 export function DoseTimesField<Output>({
