@@ -13,6 +13,7 @@ import { NoticeHost } from '@/components/Notice';
 import { PaletteProvider } from '@/contexts/Palette.context';
 import { useObservable } from '@/hooks/useObservable';
 import { session } from '@/lib/account/session';
+import { currentWorkspace } from '@/lib/account/workspace';
 import { runScreenClock } from '@/lib/clock';
 import { watchConnectivity } from '@/lib/connectivity';
 import { storeTakenOver } from '@/lib/store/userStores';
@@ -38,6 +39,8 @@ function SessionGate(): ReactNode {
 
 export function App(): ReactNode {
   const [fontsLoaded, fontError] = useFonts(FONTS);
+  // The store opens while the fonts load. A failure shows when the account's screens ask for it again.
+  useEffect(() => void currentWorkspace().catch(() => {}), []);
   useEffect(() => watchConnectivity(), []);
   useEffect(() => runScreenClock(), []);
 

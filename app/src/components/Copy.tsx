@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { tv, type VariantProps } from 'tailwind-variants';
 
@@ -29,7 +29,12 @@ const copy = tv({
 export type CopyProps = TextProps & VariantProps<typeof copy>;
 
 /** All text in the app. Titles and headings are announced as headings; captions and overlines are muted. */
-export function Copy({ variant = 'body', tone, className, ...props }: CopyProps): ReactNode {
+export const Copy = memo(function Copy({
+  variant = 'body',
+  tone,
+  className,
+  ...props
+}: CopyProps): ReactNode {
   const quiet = variant === 'caption' || variant === 'overline';
   return (
     <Text
@@ -38,4 +43,4 @@ export function Copy({ variant = 'body', tone, className, ...props }: CopyProps)
       {...props}
     />
   );
-}
+});

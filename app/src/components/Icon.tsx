@@ -1,6 +1,6 @@
 import { cn } from 'heroui-native/utils';
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { usePalette, type ColorName } from '@/contexts/Palette.context';
 import { Tap } from './Tap';
@@ -11,22 +11,32 @@ interface IconProps {
   size?: number;
 }
 
-export function Icon({ icon: Glyph, color = 'foreground', size = 20 }: IconProps): ReactNode {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  color = 'foreground',
+  size = 20,
+}: IconProps): ReactNode {
   return (
     <View aria-hidden>
       <Glyph color={usePalette()[color]} size={size} />
     </View>
   );
-}
+});
 
 /** An icon on a tinted disc, to lead a row or a card. */
-export function IconDisc({ icon, className }: { icon: LucideIcon; className?: string }): ReactNode {
+export const IconDisc = memo(function IconDisc({
+  icon,
+  className,
+}: {
+  icon: LucideIcon;
+  className?: string;
+}): ReactNode {
   return (
     <View className={cn('size-10 items-center justify-center rounded-full bg-accent-tint', className)}>
       <Icon icon={icon} color="accent-text" />
     </View>
   );
-}
+});
 
 interface IconButtonProps extends IconProps {
   label: string;

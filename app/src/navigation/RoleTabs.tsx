@@ -1,5 +1,5 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useWorkspace } from '@/contexts/Workspace.context';
 import { useThread } from '@/hooks/useThread';
 import { useInbox } from '@/screens/coach/inbox/hooks/useInbox';
@@ -11,12 +11,16 @@ import { HealthScreen } from '@/screens/member/health/Health.screen';
 import { MealsScreen } from '@/screens/member/meals/Meals.screen';
 import { TodayScreen } from '@/screens/member/today/Today.screen';
 import type { TabParams } from './params';
+import { TabScene } from './TabScene';
 import { TabSlab } from './TabSlab';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
 const FRAME = {
   tabBar: (props: BottomTabBarProps): ReactNode => <TabSlab {...props} />,
+  screenLayout: ({ route, children }: { route: { name: string }; children: ReactNode }): ReactElement => (
+    <TabScene name={route.name}>{children}</TabScene>
+  ),
   screenOptions: { headerShown: false, freezeOnBlur: true },
 };
 

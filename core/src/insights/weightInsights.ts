@@ -54,7 +54,8 @@ export function weightFinding(
       ? weight.weightKg < targetKg + ROUNDING_KG
       : weight.weightKg > targetKg - ROUNDING_KG && distance(weight) <= NEAR_TARGET_KG;
   const reached = isThere(entry) && !earlier.some(isThere) && distance(start) > NEAR_TARGET_KG;
-  const isWeeksFirst = !earlier.some(({ at }) => dayOf(at) >= mondayOf(day));
+  const monday = mondayOf(day);
+  const isWeeksFirst = !earlier.some(({ at }) => dayOf(at) >= monday);
   if (!reached && !isWeeksFirst) return undefined;
 
   const changeKg = entry.weightKg - since.weightKg;

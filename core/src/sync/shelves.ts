@@ -1,6 +1,6 @@
 import type { SyncRecord } from '../schemas/sync';
 import type { Day, DayRange } from '../time/day';
-import { isKind, rulesOf, type Entry, type Kind } from './kinds';
+import { isKind, kindsOwnedBy, rulesOf, type Entry, type Kind } from './kinds';
 import type { Logbook } from './logbook';
 import { mergeRecords, ownerOf } from './merge';
 import { memoryStorage, type KeyValueStorage, type StorageWrite } from './storage';
@@ -60,8 +60,10 @@ export class Shelves {
   constructor(private readonly storage: KeyValueStorage) {
     for (const key of storage.keys()) {
       if (!key.startsWith(PREFIX)) continue;
-      const [, kind = '', shelf = '', ...idParts] = key.split('|');
-      this.adopt({ kind, id: idParts.join('|') }, shelf);
+      const shelfAt = key.indexOf('|', PREFIX.length) + 1;
+      const idAt = key.indexOf('|', shelfAt) + 1;
+      const ref = { kind: key.slice(PREFIX.length, shelfAt - 1), id: key.slice(idAt) };
+      this.adopt(ref, key.slice(shelfAt, idAt - 1));
     }
     this.dropOrphans();
   }
@@ -114,7 +116,9 @@ export class Shelves {
 
   /** Finishes an owner's deletion that a crash cut short. */
   private dropOrphans(): void {
-    const ownedKinds = [...this.indexes.keys()].filter((kind) => isKind(kind) && rulesOf(kind).ownedBy);
+    const ownedKinds = [...this.indexes].flatMap(([kind, { idsOn }]) =>
+      isKind(kind) && idsOn.has(DELETED) ? kindsOwnedBy(kind) : [],
+    );
     for (const ref of this.refs(ownedKinds)) {
       const owner = ownerOf(ref);
       if (!owner || !this.logbook.wasDeleted(owner.kind, owner.id)) continue;

@@ -88,7 +88,8 @@ export function FoodFinder({ onOpen, onAdd, autoFocus, children }: FoodFinderPro
         contentContainerClassName="gap-2 px-4 pb-4"
         {...LIST_SCROLLING}
         initialNumToRender={8}
-        windowSize={7}
+        maxToRenderPerBatch={4}
+        windowSize={5}
         data={lines}
         keyExtractor={keyOf}
         renderItem={({ item }) =>

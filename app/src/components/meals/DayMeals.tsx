@@ -60,5 +60,6 @@ export function DayMeals({
 }: MealHandlers & { day: Day; emptyHelp?: string }): ReactNode {
   const meals = useLogbook('meal').list('meal', singleDay(day));
   if (meals.length === 0) return <EmptyState icon={Utensils} title={t('meals.none')} message={emptyHelp} />;
-  return meals.map((meal) => <LoggedMeal key={meal.id} meal={meal} {...handlers} />);
+  // Keyed by place, so that another day refills the cards instead of building new ones.
+  return meals.map((meal, place) => <LoggedMeal key={place} meal={meal} {...handlers} />);
 }

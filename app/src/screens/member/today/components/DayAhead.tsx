@@ -1,7 +1,7 @@
 import { nextStep } from '@metabolic/core/insights/nextStep';
 import { STEP_KINDS } from '@metabolic/core/insights/stepRules';
 import { clockOf, minuteOfDay, momentAt } from '@metabolic/core/time/moment';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useLogbook } from '@/hooks/useLogbook';
 import { useMinute, useZone } from '@/hooks/useTime';
 import { InsightsCard } from '../../insights/components/InsightsCard';
@@ -15,7 +15,8 @@ const STILL_NEXT_MINUTES = 90;
 
 /** What is due next, the coaching step, the rest of the schedule and the latest insight. */
 export function DayAhead(): ReactNode {
-  const lines = useScheduleLines();
+  // The schedule is the longest card, so after a save the ring above it does not wait for it.
+  const lines = useDeferredValue(useScheduleLines());
   const minute = minuteOfDay(clockOf(momentAt(useMinute(), useZone())));
   const next = lines.find(
     ({ done, status, time }) => !done && !status && minuteOfDay(time) >= minute - STILL_NEXT_MINUTES,

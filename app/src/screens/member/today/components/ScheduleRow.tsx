@@ -3,7 +3,7 @@ import { cn } from 'heroui-native/utils';
 import { t } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Copy } from '@/components/Copy';
 import { Icon, IconDisc } from '@/components/Icon';
@@ -64,7 +64,13 @@ function DoneRow({ line }: { line: ScheduleLine }): ReactNode {
   );
 }
 
-export function ScheduleRow({ line, isNext }: { line: ScheduleLine; isNext: boolean }): ReactNode {
+export const ScheduleRow = memo(function ScheduleRow({
+  line,
+  isNext,
+}: {
+  line: ScheduleLine;
+  isNext: boolean;
+}): ReactNode {
   const { icon, title, detail, done, status, onPress, actions = [] } = line;
   if (done) return <DoneRow line={line} />;
   const clock = clockText(line);
@@ -105,4 +111,4 @@ export function ScheduleRow({ line, isNext }: { line: ScheduleLine; isNext: bool
       )}
     </View>
   );
-}
+});
