@@ -1,7 +1,8 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Text, type TextProps } from 'react-native-svg';
 import { usePalette } from '@/contexts/Palette.context';
+import { useWidth } from './useWidth';
 
 interface ChartCanvasProps {
   height: number;
@@ -12,16 +13,9 @@ interface ChartCanvasProps {
 
 /** An SVG as wide as its place. */
 export function ChartCanvas({ height, summary, children }: ChartCanvasProps): ReactNode {
-  const [width, setWidth] = useState(0);
+  const [width, measuring] = useWidth();
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={summary}
-      style={{ height }}
-      // A hidden screen measures 0 in a browser; keeping the width saves drawing the chart again on return.
-      onLayout={({ nativeEvent }) => setWidth((known) => nativeEvent.layout.width || known)}
-    >
+    <View accessible role="img" aria-label={summary} style={{ height }} {...measuring}>
       {width > 0 && (
         <Svg width={width} height={height}>
           {children(width)}

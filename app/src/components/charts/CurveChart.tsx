@@ -5,6 +5,7 @@ import { usePalette, type ColorName } from '@/contexts/Palette.context';
 import { Copy } from '../Copy';
 import { INSET, xScale, yScale, type Plot } from './plot';
 import { PlotDrawing } from './PlotDrawing';
+import { useWidth } from './useWidth';
 
 /** Long enough to lift the finger and read. */
 const LINGER_MS = 4000;
@@ -33,7 +34,7 @@ interface CurveChartProps {
 /** Curves with a crosshair that follows a finger. Its read-out takes the title's place, where no finger hides it. */
 export function CurveChart({ title, unit, summary, plot, height, probe, above }: CurveChartProps): ReactNode {
   const palette = usePalette();
-  const [width, setWidth] = useState(0);
+  const [width, measuring] = useWidth();
   const [touch, setTouch] = useState<{ x: number; lifted?: boolean }>();
   useEffect(() => {
     if (!touch?.lifted) return undefined;
@@ -48,10 +49,7 @@ export function CurveChart({ title, unit, summary, plot, height, probe, above }:
     setTouch({ x: x.invert(nativeEvent.locationX) });
 
   return (
-    <View
-      className="gap-2"
-      onLayout={({ nativeEvent }) => setWidth((known) => nativeEvent.layout.width || known)}
-    >
+    <View className="gap-2" {...measuring}>
       <View className="flex-row items-baseline gap-3">
         {/* The title keeps its room, so that the chart does not jump under the finger. */}
         <Copy variant="strong" className={cn('flex-1', found && 'opacity-0')}>
