@@ -10,7 +10,7 @@ import { useThread } from '@/hooks/useThread';
 import { ScrollColumn } from '@/layouts/Column.layout';
 import { PageLayout } from '@/layouts/Page.layout';
 import { Banner } from '../Banner';
-import { Composer } from './Composer';
+import { MessageBox } from './MessageBox';
 import { MessageList, type Line } from './MessageList';
 
 const subscribeToForeground = (listener: () => void): (() => void) => focusManager.subscribe(listener);
@@ -41,7 +41,7 @@ export function Conversation({ threadId, title, composerLabel, top, empty }: Con
   const footer = (
     <>
       {isOffline && <Banner icon={CloudOff} text={t(isWaiting ? 'messages.willSend' : 'messages.offline')} />}
-      <Composer
+      <MessageBox
         threadId={threadId}
         label={composerLabel}
         onSent={() => list.current?.scrollToOffset({ offset: 0 })}

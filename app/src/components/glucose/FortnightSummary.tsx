@@ -11,7 +11,7 @@ import { View } from 'react-native';
 import { useLogbook, useProfile } from '@/hooks/useLogbook';
 import { useNow, useZone } from '@/hooks/useTime';
 import { formatGlucoseRange, formatReadingWithUnit } from '@/lib/format/glucose';
-import { formatGlucose, formatNumber } from '@/lib/format/number';
+import { formatGlucose, formatPercent } from '@/lib/format/number';
 import { formatDate } from '@/lib/format/time';
 import { Copy } from '../Copy';
 import { Panel } from '../Panel';
@@ -26,9 +26,6 @@ const BAND_FILLS: Record<Band, string> = {
   high: 'bg-band-high',
   veryHigh: 'bg-band-very-high',
 };
-
-const percent = (value: number, decimals = 0): string =>
-  t('glucose.percent', { value: formatNumber(value, decimals) });
 
 function bandLimits(unit: GlucoseUnit): Record<Band, string> {
   // The next figure that the unit can show: 181 mg/dL would read 10.0 mmol/L, as 180 does.
@@ -59,7 +56,7 @@ function BandShares({ statistics, unit }: { statistics: GlucoseStatistics; unit:
             <Copy variant={band === 'inRange' ? 'strong' : 'body'}>{t(`glucose.bands.${band}`)}</Copy>
             <Copy variant="caption">{limits[band]}</Copy>
           </View>
-          <Copy variant={band === 'inRange' ? 'strong' : 'body'}>{percent(shares[band])}</Copy>
+          <Copy variant={band === 'inRange' ? 'strong' : 'body'}>{formatPercent(shares[band])}</Copy>
         </View>
       ))}
     </View>
@@ -115,8 +112,10 @@ export const FortnightSummary = memo(function FortnightSummary({ day }: { day: D
           <Figures
             figures={[
               { label: t('glucose.day.average'), value: formatGlucose(statistics.meanMgdl, unit) },
-              { label: t('glucose.summary.variability'), value: percent(statistics.cvPercent) },
-              ...(gmiPercent ? [{ label: t('glucose.summary.gmi'), value: percent(gmiPercent, 1) }] : []),
+              { label: t('glucose.summary.variability'), value: formatPercent(statistics.cvPercent) },
+              ...(gmiPercent
+                ? [{ label: t('glucose.summary.gmi'), value: formatPercent(gmiPercent, 1) }]
+                : []),
             ]}
           />
           <Copy variant="caption">

@@ -9,7 +9,7 @@ import { useDeferredValue, useMemo, type ReactNode } from 'react';
 import { useLogbook, useProfile } from '@/hooks/useLogbook';
 import { useNow, useToday, useZone } from '@/hooks/useTime';
 import { formatReading } from '@/lib/format/glucose';
-import { formatGlucose } from '@/lib/format/number';
+import { formatGlucose, formatPercent } from '@/lib/format/number';
 import { formatDay } from '@/lib/format/time';
 import { Copy } from '../Copy';
 import { EmptyState } from '../EmptyState';
@@ -86,7 +86,7 @@ export function GlucoseDayView({
             figures={[
               {
                 label: t('glucose.day.inRange'),
-                value: t('glucose.percent', { value: wholePercentages(statistics.percentIn).inRange }),
+                value: formatPercent(wholePercentages(statistics.percentIn).inRange),
               },
               { label: t('glucose.day.average'), value: formatGlucose(statistics.meanMgdl, unit) },
               { label: t('glucose.day.highest'), value: formatReading(statistics.highest, unit) },

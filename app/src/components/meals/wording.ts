@@ -3,7 +3,7 @@ import type { MealPart } from '@metabolic/core/schemas/meal';
 import { GRAMS_PER_OUNCE } from '@metabolic/core/units/body';
 import { t } from 'i18next';
 import type { PortionUnit } from '@/hooks/foods/usePortionUnit';
-import { formatGrams, formatNumber } from '@/lib/format/number';
+import { formatGrams, formatKcal, formatNumber } from '@/lib/format/number';
 
 export const partName = (part: MealPart): string =>
   isFoodPortion(part) ? part.food.name : t('meals.quickEntry');
@@ -12,8 +12,7 @@ export const partName = (part: MealPart): string =>
 export const partNames = (parts: readonly MealPart[]): string =>
   parts.map((part) => partName(part).replace(/, (cooked|raw)$/, '')).join(' · ');
 
-export const kcalText = (parts: readonly MealPart[]): string =>
-  t('meals.kcal', { kcal: formatNumber(totalsOf(parts).kcal) });
+export const kcalText = (parts: readonly MealPart[]): string => formatKcal(totalsOf(parts).kcal);
 
 /** `Carbs 42 g · Protein 4 g · …`, as far as they are known. */
 export function nutrientsText(parts: readonly MealPart[]): string {

@@ -55,6 +55,3 @@ export function useKnownFoods(): KnownFoods {
     };
   }, [logbook, store]);
 }
-
-/** Undefined for a custom food that was deleted. */
-export const useFood = (id: string): Food | undefined => useKnownFoods().find(id);

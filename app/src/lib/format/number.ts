@@ -2,6 +2,7 @@ import { weightIn, weightUnit, type UnitSystem } from '@metabolic/core/units/bod
 import { glucoseDecimals, glucoseIn, type GlucoseUnit } from '@metabolic/core/units/glucose';
 import { roundTo } from '@metabolic/core/units/typedNumber';
 import { getLocales } from 'expo-localization';
+import { t } from 'i18next';
 
 export const LOCALE = getLocales()[0].languageTag;
 
@@ -29,6 +30,11 @@ export const formatForInput = (value: number, maxDecimals: number): string =>
 
 /** Grams of a nutrient: a decimal only where it matters. */
 export const formatGrams = (grams: number): string => formatNumber(grams, grams < 10 ? 1 : 0);
+
+export const formatKcal = (kcal: number): string => t('nutrients.energy', { kcal: formatNumber(kcal) });
+
+export const formatPercent = (percent: number, maxDecimals = 0): string =>
+  t('glucose.percent', { value: formatNumber(percent, maxDecimals) });
 
 /** The figure alone: `126` or `7.0`. */
 export const formatGlucose = (mgdl: number, unit: GlucoseUnit): string =>

@@ -15,13 +15,14 @@ export function formatDoseUnit(unit: string, count = 2): string {
 export const formatDose = ({ dose, unit }: { dose: number; unit: string }): string =>
   `${formatNumber(dose, DOSE_DECIMALS)} ${formatDoseUnit(unit, dose)}`;
 
+/** `Mon, Thu` in the order of the phone's week, or `Every day`. */
+export function formatWeekdays(weekdays: readonly number[]): string {
+  const days = WEEK_ORDER.filter((weekday) => weekdays.includes(weekday));
+  return days.length === 7 ? t('time.everyDay') : days.map((day) => formatWeekday(day)).join(', ');
+}
+
 /** `08:00, 20:00 · Every day` or `09:00 · Mon, Thu`. */
-export function formatSchedule(
+export const formatSchedule = (
   times: readonly ClockTime[],
   weekdays: readonly number[] = WEEK_ORDER,
-): string {
-  const days = WEEK_ORDER.filter((weekday) => weekdays.includes(weekday)).map((weekday) =>
-    formatWeekday(weekday),
-  );
-  return `${times.map(formatClock).join(', ')} · ${days.length === 7 ? t('health.repeat.everyDay') : days.join(', ')}`;
-}
+): string => `${times.map(formatClock).join(', ')} · ${formatWeekdays(weekdays)}`;

@@ -50,12 +50,14 @@ export const nutrients = {
   ofGrams: 'of {{grams}} g',
   unknown: 'Unknown',
   kcal: 'kcal',
+  energy: '{{kcal}} kcal',
 } as const;
 
 export const time = {
   today: 'Today',
   yesterday: 'Yesterday',
   tomorrow: 'Tomorrow',
+  everyDay: 'Every day',
   minutes: '{{minutes}} min',
   hours: '{{hours}} h',
   hoursMinutes: '{{hours}} h {{minutes}}',

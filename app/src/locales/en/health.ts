@@ -8,7 +8,7 @@ export const health = {
   saved: '{{title}} saved',
   deleted: '{{title}} deleted',
   choose: 'Choose one.',
-  repeat: { label: 'Repeat', daily: 'Daily', weekly: 'Weekly', everyDay: 'Every day' },
+  repeat: { label: 'Repeat', daily: 'Daily', weekly: 'Weekly' },
 } as const;
 
 export const wellbeing = {
@@ -75,7 +75,6 @@ export const exercise = {
   minutes: 'Minutes',
   minutesUnit: 'min',
   started: 'Started at',
-  kcal: '{{kcal}} kcal',
   burned: 'Burned',
   burnedAt: 'Burned at MET {{met}}',
   needsWeight: 'Energy is worked out from your weight, and none is logged.',

@@ -38,7 +38,6 @@ export const mealNames = {
 } as const;
 
 export const meals = {
-  kcal: '{{kcal}} kcal',
   quickEntry: 'Quick entry',
   log: 'Log',
   logPlanned: 'Log planned {{meal}}',
@@ -113,7 +112,6 @@ export const mealPlans = {
   emptyCell: 'Plan {{meal}} on {{day}}',
   gridHelp: 'Tap a square to plan a meal. It then shows on Today, to log with one tap.',
   gridKey: 'Times and kcal, with each day’s total on the left.',
-  everyDay: 'Every day',
   goal: 'Goal',
   goals: { weight: 'Weight', glucose: 'Glucose', both: 'Both' },
   goalNotes: { weight: 'For weight', glucose: 'For glucose', both: 'For weight and glucose' },

@@ -12,7 +12,7 @@ import { useLogbook } from '@/hooks/useLogbook';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useNow, useZone } from '@/hooks/useTime';
 import { SheetLayout } from '@/layouts/Sheet.layout';
-import { formatNumber } from '@/lib/format/number';
+import { formatKcal, formatNumber } from '@/lib/format/number';
 import { pastMomentInput } from '@/lib/forms/inputs';
 import type { ScreenProps } from '@/navigation/params';
 import { SaveOrDelete } from '../components/SaveOrDelete';
@@ -79,7 +79,7 @@ function EntryForm({ navigation, route: { params } }: ScreenProps<'ExerciseEntry
             {chosen ? t('exercise.burnedAt', { met: formatNumber(chosen.met, 1) }) : t('exercise.burned')}
           </Copy>
           <Copy variant="figure" tone={body ? 'plain' : 'muted'} className="py-3.5">
-            {t('exercise.kcal', { kcal: formatNumber(body?.kcal ?? 0) })}
+            {formatKcal(body?.kcal ?? 0)}
           </Copy>
         </View>
       </View>

@@ -12,7 +12,7 @@ import { Tag } from '@/components/Tag';
 import { Tap } from '@/components/Tap';
 import { useLogbook } from '@/hooks/useLogbook';
 import { useToday } from '@/hooks/useTime';
-import { formatNumber } from '@/lib/format/number';
+import { formatKcal, formatNumber } from '@/lib/format/number';
 import { formatMinutes, formatMoment } from '@/lib/format/time';
 import { usePaged } from '../hooks/usePaged';
 
@@ -28,7 +28,7 @@ function EntryRow({ entry }: { entry: CountedExercise }): ReactNode {
           {activity}
         </Copy>
         <Copy variant="strong" tone={overlaps ? 'muted' : 'plain'} className={overlaps && 'line-through'}>
-          {t('exercise.kcal', { kcal: formatNumber(kcal) })}
+          {formatKcal(kcal)}
         </Copy>
       </View>
       <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">

@@ -5,13 +5,11 @@ import type { DayRange } from '@metabolic/core/time/day';
 import type { GlucoseUnit } from '@metabolic/core/units/glucose';
 import { t } from 'i18next';
 import { evidenceWords } from '@/lib/format/evidence';
-import { formatGlucose, formatNumber } from '@/lib/format/number';
+import { formatGlucose, formatNumber, formatPercent } from '@/lib/format/number';
 import { sentences, shortDate, type Figure, type InsightWords } from './parts';
 
 const periodOf = ({ from, to }: DayRange): string =>
   t('insights.period', { from: shortDate(from), to: shortDate(to) });
-
-const percent = (value: number): string => t('glucose.percent', { value });
 
 export function glucoseWeekWords(recap: GlucoseWeek, unit: GlucoseUnit): InsightWords {
   const { week, sensor, sensorBefore, meter, sharpestMeal } = recap;
@@ -21,10 +19,10 @@ export function glucoseWeekWords(recap: GlucoseWeek, unit: GlucoseUnit): Insight
     title: t('insights.glucoseWeek.title'),
     figures: sensor
       ? [
-          { value: percent(sensor.inRangePercent), label: t('insights.glucoseWeek.inRange') },
+          { value: formatPercent(sensor.inRangePercent), label: t('insights.glucoseWeek.inRange') },
           { value: shown(sensor.meanMgdl), label: t('insights.glucoseWeek.average') },
           {
-            value: percent(sensor.belowPercent),
+            value: formatPercent(sensor.belowPercent),
             label: t('insights.glucoseWeek.below', { low: shown(TARGET_MGDL.low) }),
           },
         ]

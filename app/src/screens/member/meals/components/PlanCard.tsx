@@ -9,15 +9,13 @@ import { PartLines } from '@/components/meals/PartLines';
 import { Panel } from '@/components/Panel';
 import { Tap } from '@/components/Tap';
 import { useSave } from '@/hooks/useSave';
-import { formatWeekday, WEEK_ORDER } from '@/lib/format/time';
+import { formatWeekdays } from '@/lib/format/schedule';
 import { PlanAdvice } from './PlanAdvice';
 
 export function PlanCard({ plan: { id, ...plan } }: { plan: Entry<'mealPlan'> }): ReactNode {
   const navigation = useNavigation();
   const save = useSave();
-  const days = WEEK_ORDER.filter((weekday) => plan.weekdays.includes(weekday));
-  const repeats =
-    days.length === 7 ? t('mealPlans.everyDay') : days.map((day) => formatWeekday(day)).join(', ');
+  const repeats = formatWeekdays(plan.weekdays);
 
   return (
     <Panel testID="planned-meal">

@@ -12,13 +12,13 @@ import { IconButton } from '../Icon';
 
 const MOST_HEIGHT = 140;
 
-interface ComposerProps {
+interface MessageBoxProps {
   threadId: string;
   label: string;
   onSent: () => void;
 }
 
-export function Composer({ threadId, label, onSent }: ComposerProps): ReactNode {
+export function MessageBox({ threadId, label, onSent }: MessageBoxProps): ReactNode {
   const { courier } = useMessenger();
   const [typed, setTyped] = useState('');
   const [saveFailed, setSaveFailed] = useState(false);
