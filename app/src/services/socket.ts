@@ -1,7 +1,7 @@
 import { serverEventSchema, type ClientEvent, type ServerEvent } from '@metabolic/core/schemas/coaching';
 import { SECOND_MS } from '@metabolic/core/time/duration';
 
-export const SOCKET_TIMING = {
+const SOCKET_TIMING = {
   pingAfterMs: 25 * SECOND_MS,
   answerWithinMs: 10 * SECOND_MS,
   firstRetryMs: SECOND_MS,

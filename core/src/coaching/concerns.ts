@@ -11,7 +11,7 @@ import { dayAt } from '../time/moment';
 import { homeZoneOrUtc, SHARED_DAYS } from './sharing';
 
 export const CONCERN_DAYS = 7;
-export const QUIET_AFTER_DAYS = 3;
+const QUIET_AFTER_DAYS = 3;
 
 /** What a member enters by hand. A sensor goes on sending whether or not they are still taking part. */
 export const LOGGED_KINDS = ['meal', 'typedReading', 'weight'] as const;

@@ -7,7 +7,7 @@ import { giStatus } from './giStatus';
 import { usualGrams } from './snapshot';
 import { kindOf, standInRuleFor, standsIn, type StandInRule } from './standIns';
 
-export const MAX_ALTERNATIVES = 10;
+const MAX_ALTERNATIVES = 10;
 
 /** Tests of one food differ by about this much, so a smaller gap is no reason to change. */
 const LEAST_GI_GAP = 5;

@@ -5,10 +5,10 @@ import { mealReports, type MealReport } from './mealReport';
 import { BASELINE_MINUTES, pointAt, type CurvePoint } from './mealResponse';
 import type { GlucoseLogbook } from './summary';
 
-export const COMPARED_MEALS = ['breakfast', 'lunch', 'dinner'] as const;
+const COMPARED_MEALS = ['breakfast', 'lunch', 'dinner'] as const;
 export type ComparedMeal = (typeof COMPARED_MEALS)[number];
 
-export const AVERAGE_DAYS = 7;
+const AVERAGE_DAYS = 7;
 
 /** How far after the meal the compared curves run. */
 export const COMPARED_MINUTES = 180;

@@ -7,7 +7,7 @@ import { unpackDay, type SensorReading } from './sensorReading';
 import { trendOf } from './sensorValue';
 import { typedReadingsBetween, withInstant } from './typedReading';
 
-export const TREND_LASTS_MS = 15 * MINUTE_MS;
+const TREND_LASTS_MS = 15 * MINUTE_MS;
 export const STALE_AFTER_MS = HOUR_MS;
 export const RECENT_MS = { sensor: 6 * HOUR_MS, sample: 6 * HOUR_MS, typed: 7 * DAY_MS } as const;
 

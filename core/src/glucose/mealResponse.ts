@@ -7,7 +7,7 @@ export const WINDOW_MINUTES = 120;
 export const RETURN_MINUTES = 240;
 export const MIN_WINDOW_READINGS = 8;
 export const POINTS_PER_MGDL = 0.8;
-export const SLOW_RETURN_PENALTY = 10;
+const SLOW_RETURN_PENALTY = 10;
 export const GAP_MINUTES = GAP_MS / MINUTE_MS;
 
 /** A mean of equal readings can differ from them in its last bit. */

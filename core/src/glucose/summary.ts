@@ -37,7 +37,7 @@ export function glucoseDay(logbook: GlucoseLogbook, day: Day, zone: Zone): Gluco
 }
 
 // Battelino et al., Diabetes Care 2019.
-export const SUMMARY_DAYS = 14;
+const SUMMARY_DAYS = 14;
 export const MIN_WEAR_PERCENT = 70;
 
 export interface GlucoseSummary {

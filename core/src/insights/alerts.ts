@@ -18,7 +18,7 @@ import {
   type AlertReading,
 } from './alertReadings';
 
-export const ALLOWANCE_MS = 3 * HOUR_MS;
+const ALLOWANCE_MS = 3 * HOUR_MS;
 /** Lows, or highs, closer together than this are one spell. */
 const SPELL_BREAK_MS = HOUR_MS;
 

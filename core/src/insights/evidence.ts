@@ -9,8 +9,8 @@ import { mealOutcomes, type MealOutcome, type Measure } from './outcomes';
 export const EVIDENCE_DAYS = 60;
 /** One person's response to the same meal varies a lot. */
 export const MIN_MEALS = 3;
-export const GENTLE_RISE_MGDL = 30;
-export const SHARP_RISE_MGDL = 50;
+const GENTLE_RISE_MGDL = 30;
+const SHARP_RISE_MGDL = 50;
 /** A coffee or a mint would otherwise be everyone's gentlest meal. */
 const SMALLEST_MEAL_KCAL = 150;
 const MEALS_LISTED = 3;

@@ -100,7 +100,7 @@ export const appointmentSchema = slotTimeSchema.extend({
 });
 export type Appointment = z.infer<typeof appointmentSchema>;
 
-export const concernSchema = z.object({
+const concernSchema = z.object({
   /** Lows and highs count those of the last 7 days; `quiet` counts days since the last log. */
   type: z.enum(['lows', 'highs', 'quiet']),
   count: z.int(),
@@ -116,7 +116,7 @@ export const coachedMemberSchema = z.object({
 });
 export type CoachedMember = z.infer<typeof coachedMemberSchema>;
 
-export const inboxEntrySchema = coachedMemberSchema.extend({
+const inboxEntrySchema = coachedMemberSchema.extend({
   /** When the oldest unanswered message was sent. */
   waitingSince: momentSchema.nullable(),
   unread: z.int(),

@@ -14,7 +14,7 @@ export const per100gSchema = z.object({
 });
 export type Per100g = z.infer<typeof per100gSchema>;
 
-export const servingSchema = z.object({ label: nameSchema, grams: numberWithin(BOUNDS.portionGrams) });
+const servingSchema = z.object({ label: nameSchema, grams: numberWithin(BOUNDS.portionGrams) });
 export type Serving = z.infer<typeof servingSchema>;
 
 /** What a meal keeps of a food, so that editing or deleting the food never changes the meal. */

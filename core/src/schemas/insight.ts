@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idSchema, momentSchema } from './values';
 
-export const ALERT_KINDS = ['veryLow', 'low', 'veryHigh'] as const;
+const ALERT_KINDS = ['veryLow', 'low', 'veryHigh'] as const;
 export type AlertKind = (typeof ALERT_KINDS)[number];
 
 /**

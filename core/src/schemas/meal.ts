@@ -7,7 +7,7 @@ import { clockTimeSchema, idSchema, momentSchema, numberWithin, weekdaysSchema }
 export const MEAL_TYPES = ['breakfast', 'lunch', 'dinner', 'snack'] as const;
 export type MealType = (typeof MEAL_TYPES)[number];
 
-export const foodPortionSchema = z.object({
+const foodPortionSchema = z.object({
   food: foodSnapshotSchema,
   grams: numberWithin(BOUNDS.portionGrams),
 });
@@ -16,13 +16,13 @@ export type FoodPortion = z.infer<typeof foodPortionSchema>;
 export const QUICK_ENTRY_BOUNDS = { kcal: { min: 0, max: 10_000 }, carbsG: { min: 0, max: 2000 } } as const;
 
 /** Energy and carbohydrate alone, for a meal whose foods are not listed. */
-export const quickEntrySchema = z.object({
+const quickEntrySchema = z.object({
   kcal: numberWithin(QUICK_ENTRY_BOUNDS.kcal),
   carbsG: numberWithin(QUICK_ENTRY_BOUNDS.carbsG),
 });
 export type QuickEntry = z.infer<typeof quickEntrySchema>;
 
-export const mealPartSchema = z.union([foodPortionSchema, quickEntrySchema]);
+const mealPartSchema = z.union([foodPortionSchema, quickEntrySchema]);
 export type MealPart = z.infer<typeof mealPartSchema>;
 
 const mealContents = {

@@ -1,4 +1,4 @@
-export const KG_PER_LB = 0.45359237;
+const KG_PER_LB = 0.45359237;
 export const CM_PER_INCH = 2.54;
 export const GRAMS_PER_OUNCE = 28.349523125;
 

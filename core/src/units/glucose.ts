@@ -1,4 +1,4 @@
-export const MGDL_PER_MMOL = 18.016;
+const MGDL_PER_MMOL = 18.016;
 
 export const GLUCOSE_UNITS = ['mg/dL', 'mmol/L'] as const;
 export type GlucoseUnit = (typeof GLUCOSE_UNITS)[number];

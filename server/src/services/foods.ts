@@ -13,7 +13,7 @@ import { Refusal } from './refusal';
 let indexes: FoodIndex[] | undefined;
 
 /** Built on first use, and shared by every member. */
-export const catalogueIndexes = (): FoodIndex[] =>
+const catalogueIndexes = (): FoodIndex[] =>
   (indexes ??= [everydayIndex(), indexFoods(usdaFoods(), 'further')]);
 
 async function customFoodsOf(db: Db, userId: string): Promise<Food[]> {

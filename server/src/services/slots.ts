@@ -20,7 +20,7 @@ export const timeOf = ({ startAt, minutes }: typeof slots.$inferSelect): SlotTim
   minutes,
 });
 
-export const endsAfter = (ms: number): SQL =>
+const endsAfter = (ms: number): SQL =>
   sql`${slots.startAt} + ${slots.minutes} * interval '1 minute' > ${new Date(ms).toISOString()}`;
 
 /** One may start as another ends. */

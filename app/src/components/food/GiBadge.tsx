@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { giText } from '@/lib/foods/wording';
 import { Tag, type Tint } from '../Tag';
 
-export const LEVEL_TINTS = { low: 'good', medium: 'caution', high: 'alert' } satisfies Record<Level, Tint>;
+const LEVEL_TINTS = { low: 'good', medium: 'caution', high: 'alert' } satisfies Record<Level, Tint>;
 
 /** "GI 73 · High", or why the food has no GI. */
 export function GiBadge({ food }: { food: Pick<FoodSnapshot, 'gi' | 'carbsG'> }): ReactNode {

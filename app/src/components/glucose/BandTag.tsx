@@ -3,7 +3,7 @@ import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { Tag, type Tint } from '../Tag';
 
-export const BAND_TONES = {
+const BAND_TONES = {
   veryLow: 'alert',
   low: 'alert',
   inRange: 'good',

@@ -6,7 +6,7 @@ import { partedWords, readingsOf, wordsToSearch } from './query';
 import { scoreFoods, type Match } from './scoring';
 import { matchesOf } from './wordMatches';
 
-export const MAX_RESULTS = 30;
+const MAX_RESULTS = 30;
 /** Guesses are kept few, so that what the server adds below them is still in sight. */
 const MAX_NEAR_RESULTS = 6;
 

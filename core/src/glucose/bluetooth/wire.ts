@@ -3,7 +3,7 @@ export interface Unreadable {
   error: 'length' | 'crc';
 }
 
-export const CRC_SIZE = 2;
+const CRC_SIZE = 2;
 
 export const uint16At = (bytes: Uint8Array, index: number): number =>
   (bytes[index] ?? 0) | ((bytes[index + 1] ?? 0) << 8);
