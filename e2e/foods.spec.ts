@@ -1,11 +1,17 @@
-import { readFileSync } from 'node:fs';
 import { testFood, testMeal } from '../core/test/support/records';
-import { button, doubleTextSize, expect, expectAccessible, openTab, shown, test } from './support/fixtures';
+import {
+  button,
+  doubleTextSize,
+  expect,
+  expectAccessible,
+  openTab,
+  shown,
+  shownById,
+  test,
+} from './support/fixtures';
+import { everydayFoods } from './support/seeds';
 
-const catalogue = JSON.parse(readFileSync(`${__dirname}/../catalog/generated/everyday-foods.json`, 'utf8'));
-
-const cards = (page, testId) => page.getByTestId(testId).filter({ visible: true });
-const results = (page) => cards(page, 'food-result');
+const results = (page) => shownById(page, 'food-result');
 const namesOn = async (list) => (await list.allInnerTexts()).map((text) => text.split('\n')[0]);
 const field = (page, name) => page.getByRole('textbox', { name });
 const search = (page, query) => field(page, 'Search foods').fill(query);
@@ -38,14 +44,14 @@ test('acceptance 4: a high-GI food lists only lower-GI foods of its category', a
   await expect(shown(page, 'Atkinson 2008: White rice, boiled')).toBeVisible();
   await field(page, 'Portion in grams').fill('150');
   await expect(page.getByTestId('portion-energy')).toHaveText('195kcal · load 30, high');
-  const alternatives = cards(page, 'food-alternative');
+  const alternatives = shownById(page, 'food-alternative');
   await expect(alternatives.first()).toContainText(/Barley, cooked.*GI 28 · Low.*load 30 → 10/);
 
   await button(page, /^Show \d+ more$/).click();
   const names = await namesOn(alternatives);
   expect(names).toEqual(expect.arrayContaining(['Barley, cooked', 'Bulgur, cooked', 'Quinoa, cooked']));
   for (const name of names) {
-    const food = catalogue.find((each) => each.name === name);
+    const food = everydayFoods.find((each) => each.name === name);
     expect(food.category).toBe('grains');
     expect(food.gi).toBeLessThan(73);
   }

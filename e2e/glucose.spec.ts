@@ -1,14 +1,19 @@
-import { newReadingChanges } from '../core/src/glucose/readings';
 import { level, readingsFrom } from '../core/test/support/glucose';
-import { newStore, testFood, testMeal } from '../core/test/support/records';
-import { button, doubleTextSize, expect, expectAccessible, openTab, shown, test } from './support/fixtures';
+import { testFood, testMeal } from '../core/test/support/records';
+import {
+  button,
+  doubleTextSize,
+  expect,
+  expectAccessible,
+  openTab,
+  radio,
+  shown,
+  shownById,
+  test,
+} from './support/fixtures';
+import { sensorRecords } from './support/seeds';
 
 const at = (time, day = '2027-01-06') => `${day}T${time}:00+00:00`;
-
-const sensor = (readings, type = 'file') => [
-  { kind: 'glucoseOrigin', id: type, body: { type, label: 'Readings', addedAt: at('00:00') } },
-  ...newReadingChanges(newStore().logbook, type, readings).changes,
-];
 
 const meal = (mealType, eatenAt, overrides = {}) => ({
   kind: 'meal',
@@ -27,8 +32,7 @@ function hill(eatenAt, baseline, peak, backAt) {
   return readingsFrom(new Date(Date.parse(eatenAt) - 30 * 60_000).toISOString(), values);
 }
 
-const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click();
-const within = (page, testId) => page.getByTestId(testId).filter({ visible: true });
+const choose = (page, name) => radio(page, name).click();
 
 async function openCompare(page) {
   await openTab(page, 'Glucose');
@@ -37,7 +41,7 @@ async function openCompare(page) {
 
 /** A card's lines, in order. */
 const expectCard = (page, mealType, lines) =>
-  expect(within(page, `compare-${mealType}`)).toHaveText(lines.join(''));
+  expect(shownById(page, `compare-${mealType}`)).toHaveText(lines.join(''));
 
 test('acceptance 7: three cards show the rise and score of the formula, and open the meal', async ({
   openMember,
@@ -55,7 +59,7 @@ test('acceptance 7: three cards show the rise and score of the formula, and open
         ],
       }),
       meal('dinner', at('19:00')),
-      ...sensor([
+      ...sensorRecords([
         ...hill(at('08:00', '2027-01-05'), 100, 130, 80),
         ...hill(at('08:00'), 100, 150, 100),
         ...hill(at('13:00'), 110, 190, 150),
@@ -68,16 +72,16 @@ test('acceptance 7: three cards show the rise and score of the formula, and open
   await expectCard(page, 'breakfast', ['Breakfast', 60, 'score', 'Rise+50', 'Peak150', 'Back in1 h 40']);
   await expectCard(page, 'lunch', ['Lunch', 26, 'score', 'Rise+80', 'Peak190', 'Back in2 h 30']);
   await expectCard(page, 'dinner', ['Dinner', 72, 'score', 'Rise+22', 'Peak117', 'Back inOver 4 h']);
-  await expect(within(page, 'compare-chart').getByTestId('curve')).toHaveCount(3);
+  await expect(shownById(page, 'compare-chart').getByTestId('curve')).toHaveCount(3);
   await expectAccessible(page);
 
-  await within(page, 'compare-lunch').click();
-  await expect(within(page, 'score-working')).toHaveText(
+  await shownById(page, 'compare-lunch').click();
+  await expect(shownById(page, 'score-working')).toHaveText(
     /100.*A rise of 80 mg\/dL−64.*Not back within 2 hours−10.*Score26/,
   );
-  await expect(within(page, 'meal-foods')).toContainText('360 kcal');
+  await expect(shownById(page, 'meal-foods')).toContainText('360 kcal');
   await expect(shown(page, 'Highest known load: White rice, cooked.')).toBeVisible();
-  await expect(within(page, 'food-alternative').first()).toContainText('load 40 →');
+  await expect(shownById(page, 'food-alternative').first()).toContainText('load 40 →');
   await expectAccessible(page);
   await button(page, 'Back').click();
 
@@ -92,7 +96,7 @@ test('acceptance 7: three cards show the rise and score of the formula, and open
     '2 of 7 days',
   ]);
   await button(page, 'Breakfast, Tuesday 5 January: score 76').click();
-  await expect(within(page, 'meal-result')).toContainText('Yesterday, 08:00');
+  await expect(shownById(page, 'meal-result')).toContainText('Yesterday, 08:00');
 });
 
 test('acceptance 8: a meal with 4 readings has not enough glucose data, until the rest arrive', async ({
@@ -102,16 +106,16 @@ test('acceptance 8: a meal with 4 readings has not enough glucose data, until th
   const readings = hill(at('08:00'), 100, 150, 100);
   const { page, account } = await openMember({
     now: at('15:00'),
-    records: [meal('breakfast', at('08:00')), ...sensor(readings.slice(5, 9))],
+    records: [meal('breakfast', at('08:00')), ...sensorRecords(readings.slice(5, 9))],
   });
   await openCompare(page);
   await expectCard(page, 'breakfast', ['Breakfast', 'Not enough glucose data']);
   await expectCard(page, 'lunch', ['Lunch', 'Not logged', 'Add it']);
 
-  await server.sync(account, sensor(readings));
+  await server.sync(account, sensorRecords(readings));
   await page.reload();
   await openCompare(page);
-  await expect(within(page, 'compare-breakfast')).toContainText('60score');
+  await expect(shownById(page, 'compare-breakfast')).toContainText('60score');
 });
 
 test('a reading is typed in two taps from Home, then corrected, deleted and brought back', async ({
@@ -128,10 +132,10 @@ test('a reading is typed in two taps from Home, then corrected, deleted and brou
   await expectAccessible(page);
   await field.fill('13,9');
   await button(page, 'Save').click();
-  await expect(within(page, 'latest-glucose')).toHaveText('Glucose13.9Highmmol/L · just now');
+  await expect(shownById(page, 'latest-glucose')).toHaveText('Glucose13.9Highmmol/L · just now');
 
-  await within(page, 'latest-glucose').click();
-  const log = within(page, 'day-log');
+  await shownById(page, 'latest-glucose').click();
+  const log = shownById(page, 'day-log');
   await log.getByRole('button', { name: /13\.9 mmol\/L/ }).click();
   await field.fill('10.0');
   await choose(page, 'Fasting');
@@ -168,15 +172,15 @@ test('with a meter alone, a meal shows its change and nothing that needs a senso
     ],
   });
   await openTab(page, 'Glucose');
-  await expect(within(page, 'day-chart').getByTestId('dot')).toHaveCount(2);
-  await expect(within(page, 'meter-fasting')).toHaveText('Fasting2 readings, 110–130120 mg/dL');
-  await expect(within(page, 'day-figures').or(within(page, 'fortnight'))).toHaveCount(0);
+  await expect(shownById(page, 'day-chart').getByTestId('dot')).toHaveCount(2);
+  await expect(shownById(page, 'meter-fasting')).toHaveText('Fasting2 readings, 110–130120 mg/dL');
+  await expect(shownById(page, 'day-figures').or(shownById(page, 'fortnight'))).toHaveCount(0);
   await expect(button(page, /^Connect sensor/)).toBeVisible();
 
   await choose(page, 'Compare meals');
   await expectCard(page, 'lunch', ['Lunch', 'Not enough glucose data', '+46 at 2 h (meter)']);
   await doubleTextSize(page);
-  const { width } = await within(page, 'compare-lunch').boundingBox();
+  const { width } = await shownById(page, 'compare-lunch').boundingBox();
   expect(width).toBe(288);
 });
 
@@ -189,27 +193,27 @@ test('the day shows gaps as gaps, a value under the finger and a marker for each
     profile: { glucoseUnit: 'mmol/L' },
     records: [
       meal('breakfast', at('08:00')),
-      ...sensor([...readingsFrom(at('00:00'), level(126, 12)), ...hill(at('08:00'), 126, 198, 100)]),
+      ...sensorRecords([...readingsFrom(at('00:00'), level(126, 12)), ...hill(at('08:00'), 126, 198, 100)]),
     ],
   });
-  const latest = within(page, 'latest-glucose');
+  const latest = shownById(page, 'latest-glucose');
   await expect(latest).toHaveText('Glucose7.0mmol/L · 4 min ago');
   await expect(latest.getByRole('img', { name: 'steady' })).toBeVisible();
 
   await latest.click();
-  const chart = within(page, 'day-chart');
+  const chart = shownById(page, 'day-chart');
   await expect(chart).toContainText('Target 3.9–10.0');
   await expect(chart.getByTestId('curve')).toHaveAttribute('d', /^M[^M]+M[^M]+$/);
   await expect(chart.getByRole('img').first()).toHaveAccessibleName(/highest 11\.0 mmol\/L at 08:45.*1 gap/);
   // 5 of the 67 readings are over 180 mg/dL.
-  await expect(within(page, 'day-figures')).toHaveText('93%In range7.6Average11.0Highest');
-  await expect(within(page, 'band-high')).toHaveText('High10.1–13.97%');
+  await expect(shownById(page, 'day-figures')).toHaveText('93%In range7.6Average11.0Highest');
+  await expect(shownById(page, 'band-high')).toHaveText('High10.1–13.97%');
   await expectAccessible(page);
 
   await chart.getByTestId('chart-touch').tap({ position: { x: 5, y: 100 } });
   await expect(chart.getByTestId('chart-read-out')).toHaveText('7.0 mmol/L00:00');
   await button(page, 'Open Breakfast at 08:00').click();
-  await expect(within(page, 'meal-result')).toContainText('+4.0Rise11.0Peak');
+  await expect(shownById(page, 'meal-result')).toContainText('+4.0Rise11.0Peak');
   await button(page, 'Back').click();
 
   await button(page, 'Previous day').click();
@@ -230,14 +234,14 @@ test('a High makes figures a lower limit, and a meal is edited and deleted from 
   );
   const { page } = await openMember({
     now: at('23:30'),
-    records: [meal('lunch', at('13:00')), ...sensor(readings)],
+    records: [meal('lunch', at('13:00')), ...sensorRecords(readings)],
   });
   await openCompare(page);
   await choose(page, '7-day average');
-  await expect(within(page, 'compare-lunch')).toContainText('Rise+300 or morePeak400 or more');
+  await expect(shownById(page, 'compare-lunch')).toContainText('Rise+300 or morePeak400 or more');
   await choose(page, 'This day');
-  await within(page, 'compare-lunch').click();
-  await expect(within(page, 'score-working')).toContainText('A rise of 300 mg/dL or more');
+  await shownById(page, 'compare-lunch').click();
+  await expect(shownById(page, 'score-working')).toContainText('A rise of 300 mg/dL or more');
 
   await button(page, 'Edit').click();
   await choose(page, 'Dinner');
@@ -246,21 +250,21 @@ test('a High makes figures a lower limit, and a meal is edited and deleted from 
 
   await button(page, 'Edit').click();
   await button(page, /^Delete/).click();
-  await expect(within(page, 'compare-dinner')).toContainText('Not logged');
+  await expect(shownById(page, 'compare-dinner')).toContainText('Not logged');
   await button(page, 'Undo').last().click();
-  await expect(within(page, 'compare-dinner')).toContainText('PeakHigh');
+  await expect(shownById(page, 'compare-dinner')).toContainText('PeakHigh');
 });
 
 test('sample readings are labelled wherever they show', async ({ openMember }) => {
   const { page } = await openMember({
     now: at('12:00'),
-    records: [meal('breakfast', at('08:00')), ...sensor(hill(at('08:00'), 100, 150, 100), 'sample')],
+    records: [meal('breakfast', at('08:00')), ...sensorRecords(hill(at('08:00'), 100, 150, 100), 'sample')],
   });
-  await expect(within(page, 'latest-glucose')).toContainText('Sample data');
+  await expect(shownById(page, 'latest-glucose')).toContainText('Sample data');
   await openTab(page, 'Glucose');
-  await expect(within(page, 'day-chart')).toContainText('Sample data');
-  await expect(within(page, 'day-log')).toContainText('sample score');
-  await expect(within(page, 'fortnight')).toContainText('Sample data');
+  await expect(shownById(page, 'day-chart')).toContainText('Sample data');
+  await expect(shownById(page, 'day-log')).toContainText('sample score');
+  await expect(shownById(page, 'fortnight')).toContainText('Sample data');
   await button(page, 'Open Breakfast at 08:00').click();
-  await expect(within(page, 'meal-result')).toContainText('Sample data');
+  await expect(shownById(page, 'meal-result')).toContainText('Sample data');
 });

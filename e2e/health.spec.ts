@@ -1,9 +1,8 @@
 import { testMedication } from '../core/test/support/medications';
-import { button, expect, expectAccessible, openTab, shown, test } from './support/fixtures';
+import { button, expect, expectAccessible, openTab, radio, shown, test } from './support/fixtures';
 
 /** 6 January 2027 is a Wednesday, and London is on UTC. */
 const at = (time, day = '06') => `2027-01-${day}T${time}:00+00:00`;
-const radio = (page, name) => page.getByRole('radio', { name, exact: true });
 const field = (page, label) => page.getByLabel(label, { exact: true }).filter({ visible: true });
 const sheet = (page) => page.getByRole('dialog');
 const line = (page, text) =>

@@ -1,25 +1,25 @@
-import { readFileSync } from 'node:fs';
-import { newReadingChanges } from '../core/src/glucose/readings';
 import { curveOf, jan, mealOf, typedAt } from '../core/test/support/coaching';
 import { readingsFrom } from '../core/test/support/glucose';
-import { newStore } from '../core/test/support/records';
-import { button, doubleTextSize, expect, expectAccessible, openTab, shown, test } from './support/fixtures';
+import {
+  button,
+  doubleTextSize,
+  expect,
+  expectAccessible,
+  openTab,
+  shown,
+  shownById,
+  test,
+} from './support/fixtures';
 import { expectNothingCutOff } from './support/layout';
+import { everydayFoods, sensorRecords } from './support/seeds';
 
-const catalogue = JSON.parse(readFileSync(`${__dirname}/../catalog/generated/everyday-foods.json`, 'utf8'));
 const [RICE, BARLEY] = ['White rice, cooked', 'Barley, cooked'].map((name) =>
-  catalogue.find((food) => food.name === name),
+  everydayFoods.find((food) => food.name === name),
 );
 
-const visible = (page, testId) => page.getByTestId(testId).filter({ visible: true });
-const step = (page) => visible(page, 'next-step');
-const guidance = (page) => visible(page, 'alert-guidance');
-const feed = (page) => visible(page, 'insight');
-
-const sensor = (readings, type = 'file') => [
-  { kind: 'glucoseOrigin', id: type, body: { type, label: 'Readings', addedAt: jan('1 00:00') } },
-  ...newReadingChanges(newStore().logbook, type, readings).changes,
-];
+const step = (page) => shownById(page, 'next-step');
+const guidance = (page) => shownById(page, 'alert-guidance');
+const feed = (page) => shownById(page, 'insight');
 
 /** A browser whose notifications are written down, across reloads. */
 const withNotifications = (permission) => (page) =>
@@ -55,12 +55,12 @@ test('a typed low shows its guidance with notifications denied, and a correction
   await expect(sheet).toContainText(
     /27 mg\/dL at 09:0\d.*care plan.*15 g.*15 minutes.*emergency services.*not a medical alarm/,
   );
-  await expect(visible(page, 'insights-card')).toContainText('Your reading was 27 mg/dL');
+  await expect(shownById(page, 'insights-card')).toContainText('Your reading was 27 mg/dL');
   await expectAccessible(page);
 
   await button(page, 'Edit reading').click();
   await saveReading(page, '127');
-  await expect(visible(page, 'insights-card')).toContainText('Insights grow from your logs');
+  await expect(shownById(page, 'insights-card')).toContainText('Insights grow from your logs');
   await expect(guidance(page)).toHaveCount(0);
   expect(await notified(page)).toEqual([]);
 });
@@ -73,10 +73,10 @@ test('alerts speak the member’s unit, keep their allowance over a restart, and
   const { page, account } = await openMember({
     now: jan('6 09:00'),
     profile: { glucoseUnit: 'mmol/L' },
-    records: sensor([...readingsFrom(jan('6 03:00'), [62]), ...readingsFrom(jan('6 08:55'), [140])]),
+    records: sensorRecords([...readingsFrom(jan('6 03:00'), [62]), ...readingsFrom(jan('6 08:55'), [140])]),
     prepare: withNotifications('granted'),
   });
-  await expect(visible(page, 'insights-card')).toContainText('Your reading was 3.4 mmol/L at 03:00');
+  await expect(shownById(page, 'insights-card')).toContainText('Your reading was 3.4 mmol/L at 03:00');
   await expect(guidance(page)).toHaveCount(0);
   await typeReading(page, '13.9');
   await expect(shown(page, '13.9 mmol/L saved').first()).toBeVisible();
@@ -145,7 +145,7 @@ test('a rise with no meal opens a meal at that time, and a dismissed step stays 
 }) => {
   const { page } = await openMember({
     now: jan('6 15:30'),
-    records: [mealOf(jan('5 12:00'), [BARLEY]), ...sensor(curveOf(jan('6 13:10'), 60))],
+    records: [mealOf(jan('5 12:00'), [BARLEY]), ...sensorRecords(curveOf(jan('6 13:10'), 60))],
   });
   await expect(step(page)).toContainText('Glucose rose at 13:10. Did you eat?');
   await button(page, 'Add a meal at 13:10').click();
@@ -158,7 +158,7 @@ test('a rise with no meal opens a meal at that time, and a dismissed step stays 
   await button(page, 'Dismiss this step').click();
   await expect(step(page)).toHaveCount(0);
   await page.reload();
-  await expect(visible(page, 'insights-card')).toBeVisible();
+  await expect(shownById(page, 'insights-card')).toBeVisible();
   await expect(step(page)).toHaveCount(0);
 });
 
@@ -176,7 +176,7 @@ test('a week of meals gives a feed, your foods and evidence in search, on a smal
     colorScheme: 'dark',
     records: [
       ...lunches.map(({ at, food }) => mealOf(at, [food])),
-      ...sensor(lunches.flatMap(({ at, rise }) => curveOf(at, rise))),
+      ...sensorRecords(lunches.flatMap(({ at, rise }) => curveOf(at, rise))),
       typedAt(jan('8 07:00'), 101, 'fasting'),
       ...[
         ['4', 80],
@@ -184,7 +184,7 @@ test('a week of meals gives a feed, your foods and evidence in search, on a smal
       ].map(([day, weightKg]) => ({ kind: 'weight', body: { at: jan(`${day} 07:00`), weightKg } })),
     ],
   });
-  await expect(visible(page, 'insights-card')).toContainText('For information only');
+  await expect(shownById(page, 'insights-card')).toContainText('For information only');
   await button(page, 'All insights').click();
   await expect(feed(page)).toHaveText([
     /Weight · Today.*Down 0\.8 kg.*5\.2 kg from your target of 74\.0 kg/,
@@ -200,7 +200,7 @@ test('a week of meals gives a feed, your foods and evidence in search, on a smal
   await expect(shown(page, 'How the score came about')).toBeVisible();
   await button(page, 'Back').click();
   await feed(page).nth(2).click();
-  await expect(visible(page, 'evidence-group').nth(1)).toHaveText(
+  await expect(shownById(page, 'evidence-group').nth(1)).toHaveText(
     'Sharp riseWhite rice, cooked3 meals, +31 to +70+52',
   );
   await expectNothingCutOff(page);
@@ -210,8 +210,10 @@ test('a week of meals gives a feed, your foods and evidence in search, on a smal
   await openTab(page, 'Meals');
   await button(page, /^Look up a food/).click();
   await page.getByRole('textbox', { name: 'Search foods' }).fill('white rice');
-  const result = visible(page, 'food-result').first();
+  const result = shownById(page, 'food-result').first();
   await expect(result).toContainText('Your meals with it: +52 mg/dL 3 meals, +31 to +70');
   await result.getByRole('button').click();
-  await expect(visible(page, 'food-alternative').filter({ hasText: BARLEY.name })).toContainText('+25 mg/dL');
+  await expect(shownById(page, 'food-alternative').filter({ hasText: BARLEY.name })).toContainText(
+    '+25 mg/dL',
+  );
 });

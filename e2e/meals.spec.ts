@@ -1,19 +1,18 @@
 import { testFood, testMeal } from '../core/test/support/records';
-import { button, expect, expectAccessible, openTab, shown, test } from './support/fixtures';
+import { button, expect, expectAccessible, openTab, radio, shown, test } from './support/fixtures';
+import { kcalEaten } from './support/quickLogs';
 
 const NOON = '2027-01-06T12:40:00Z';
 const ownFood = { kind: 'customFood', id: 'test-food', body: { ...testFood(), servings: [] } };
 const meal = (eatenAt, grams, overrides?) => ({ kind: 'meal', body: testMeal(eatenAt, grams, overrides) });
 const portion = (name, grams, overrides?) => ({ food: testFood({ id: name, name, ...overrides }), grams });
 
-const eaten = (page) => page.getByTestId('kcal-eaten');
 const dayRing = (page) => page.getByTestId('day-intake').getByTestId('energy-ring');
 const result = (page, name) => page.getByTestId('food-result').filter({ hasText: name }).first();
 const openResult = (page, name) => result(page, name).getByRole('button').first().click();
 const addResult = (page, name) => result(page, name).getByRole('button', { name: /^Add/ }).click();
 const searchField = (page) => page.getByRole('textbox', { name: 'Search foods' });
 const gramsField = (page) => page.getByRole('textbox', { name: /^Portion/ });
-const radio = (page, name) => page.getByRole('radio', { name, exact: true });
 
 /** Types into `field` without touching it, so it must already have the focus. */
 async function typeInto(field, text) {
@@ -49,7 +48,7 @@ test('acceptance 3: 150 g of a food with 200 kcal per 100 g shows as 300 kcal ea
     await openResult(page, 'Test food');
     await typeInto(gramsField(page), '150');
     await button(page, 'Save lunch').click();
-    await expect(eaten(page)).toHaveText('300');
+    await expect(kcalEaten(page)).toHaveText('300');
   });
   expect(taps).toBe(3);
   await expect(page.getByTestId('energy-ring')).toHaveText('1,417kcal left');
@@ -83,7 +82,7 @@ test('offline, three foods take 5 taps, a repeat 2, a planned meal 1, and two of
 
   const planned = await tapsDuring(page, async () => {
     await button(page, 'Log planned breakfast').click();
-    await expect(eaten(page)).toHaveText('100');
+    await expect(kcalEaten(page)).toHaveText('100');
   });
   await expect(lines).toHaveText([/Done · 08:00Breakfast · 100 kcal/]);
 
@@ -91,7 +90,7 @@ test('offline, three foods take 5 taps, a repeat 2, a planned meal 1, and two of
     await button(page, 'Add a meal').click();
     await expect(page.getByTestId('repeat-meal')).toContainText('Same as yesterday');
     await button(page, 'Log again: Stew · Roll').click();
-    await expect(eaten(page)).toHaveText('570');
+    await expect(kcalEaten(page)).toHaveText('570');
   });
 
   const recent = await tapsDuring(page, async () => {
@@ -99,7 +98,7 @@ test('offline, three foods take 5 taps, a repeat 2, a planned meal 1, and two of
     await addResult(page, 'Stew');
     await addResult(page, 'Roll');
     await button(page, 'Save lunch').click();
-    await expect(eaten(page)).toHaveText('1,040');
+    await expect(kcalEaten(page)).toHaveText('1,040');
   });
 
   const searched = await tapsDuring(page, async () => {
@@ -189,7 +188,7 @@ test('an unfinished meal survives closing the app, and a day later keeps its own
   await page.getByRole('textbox', { name: 'Carbs' }).fill('45');
   await button(page, 'Add to meal').click();
   await button(page, 'Save breakfast').click();
-  await expect(eaten(page)).toHaveText('350');
+  await expect(kcalEaten(page)).toHaveText('350');
 
   await button(page, 'Add a meal').click();
   await button(page, 'Finish it').click();
@@ -280,14 +279,14 @@ test('a breakfast logged in the evening takes its own time, and Home rolls over 
   await page.getByLabel('Time', { exact: true }).fill('07:30');
   await button(page, 'Done').click();
   await button(page, 'Save breakfast').click();
-  await expect(eaten(page)).toHaveText('200');
+  await expect(kcalEaten(page)).toHaveText('200');
 
   await page.clock.fastForward('03:30:00');
-  await expect(eaten(page)).toHaveText('0');
+  await expect(kcalEaten(page)).toHaveText('0');
   await expect(shown(page, 'Nothing logged today')).toBeVisible();
   await startMeal('Snack');
   await button(page, 'Save snack').click();
-  await expect(eaten(page)).toHaveText('200');
+  await expect(kcalEaten(page)).toHaveText('200');
   await openTab(page, 'Meals');
   await expect(shown(page, 'Today, 6 Jan')).toBeVisible();
   await expect(page.getByTestId('logged-meal')).toHaveText([/Snack00:3\d/]);

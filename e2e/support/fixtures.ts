@@ -61,6 +61,10 @@ export const button = (page, name) => page.getByRole('button', { name, exact: ty
 /** Screens under the top one stay in the page, so text is looked for among what shows. */
 export const shown = (page, text) => page.getByText(text).filter({ visible: true });
 
+export const shownById = (page, testId) => page.getByTestId(testId).filter({ visible: true });
+
+export const radio = (page, name) => page.getByRole('radio', { name, exact: true });
+
 export const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
 export async function expectAccessible(page) {
