@@ -51,11 +51,15 @@ export function RepeatMeals({ history, mealType, day, actions, logsAtOnce }: Rep
           actions.review();
         }
         return (
-          <View key={repeat.key} testID="repeat-meal" className="flex-row items-center gap-3">
+          <View
+            key={repeat.key}
+            testID="repeat-meal"
+            className="flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1"
+          >
             <Tap
               accessibilityHint={t('composer.repeat.adjustHint')}
               onPress={adjust}
-              className="flex-1 justify-center"
+              className="shrink grow basis-[8rem] justify-center"
             >
               <Copy variant="strong" numberOfLines={2} className="leading-[1.25rem]">
                 {foods}
