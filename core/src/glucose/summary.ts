@@ -23,6 +23,9 @@ export interface GlucoseDay extends SensorTrace {
   statistics?: GlucoseStatistics;
 }
 
+export const hasAnyReading = (logbook: Logbook<'sensorDay' | 'typedReading'>): boolean =>
+  logbook.days('sensorDay').length + logbook.days('typedReading').length > 0;
+
 export function glucoseDay(logbook: GlucoseLogbook, day: Day, zone: Zone): GlucoseDay {
   const { startMs, endMs } = dayBounds(day, zone);
   const trace = readingsBetween(logbook, { fromMs: startMs, toMs: endMs - 1 });

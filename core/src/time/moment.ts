@@ -28,9 +28,12 @@ export const dayOf = (moment: Moment): Day => moment.slice(0, 10);
 
 export const clockOf = (moment: Moment): ClockTime => moment.slice(11, 16);
 
+/** Its wall time read as UTC, which keeps it on its own day along a chart's axis. */
+export const wallInstantOf = (moment: Moment): number => Date.parse(`${moment.slice(0, 19)}Z`);
+
 /** The offset that a moment was recorded in, as a zone. */
 export const zoneOf = (moment: Moment): Zone =>
-  fixedZone((Date.parse(`${moment.slice(0, 19)}Z`) - Date.parse(moment.replace(/\.\d+/, ''))) / MINUTE_MS);
+  fixedZone((wallInstantOf(moment) - Date.parse(moment.replace(/\.\d+/, ''))) / MINUTE_MS);
 
 export const dayAt = (ms: number, zone: Zone): Day => utcDay(ms + zone(ms) * MINUTE_MS);
 

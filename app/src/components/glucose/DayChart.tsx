@@ -2,7 +2,7 @@ import { GAP_MS, splitAtGaps, type SensorReading } from '@metabolic/core/glucose
 import { wholePercentages } from '@metabolic/core/glucose/statistics';
 import type { GlucoseDay } from '@metabolic/core/glucose/summary';
 import type { Day } from '@metabolic/core/time/day';
-import { clockOf, instantOf, instantOn, momentAt } from '@metabolic/core/time/moment';
+import { clockOf, instantOf, instantOn } from '@metabolic/core/time/moment';
 import type { Zone } from '@metabolic/core/time/zone';
 import type { GlucoseUnit } from '@metabolic/core/units/glucose';
 import { t } from 'i18next';
@@ -10,7 +10,7 @@ import { useMemo, type ReactNode } from 'react';
 import { useProfile } from '@/hooks/useLogbook';
 import { useZone } from '@/hooks/useTime';
 import { formatGlucoseRange, formatReadingWithUnit } from '@/lib/format/glucose';
-import { USES_24_HOUR_CLOCK, formatClock, formatDate } from '@/lib/format/time';
+import { USES_24_HOUR_CLOCK, formatClock, formatClockAt, formatDate } from '@/lib/format/time';
 import { CurveChart, type Probe } from '../charts/CurveChart';
 import { nearestBy, type Plot } from '../charts/plot';
 import { TARGET_BAND, glucoseAxis, readingPoint, readingRuns } from './glucosePlots';
@@ -18,8 +18,6 @@ import { MealMarkers } from './MealMarkers';
 
 const HEIGHT = 210;
 const TICK_TIMES = ['00:00', '06:00', '12:00', '18:00'];
-
-const timeAt = (ms: number, zone: Zone): string => formatClock(clockOf(momentAt(ms, zone)));
 
 /** Real readings are never drawn on a sample curve. */
 const dotsOf = ({ typed, isSample }: GlucoseDay): GlucoseDay['typed'] => (isSample ? [] : typed);
@@ -58,14 +56,14 @@ function spokenSummary(data: GlucoseDay, zone: Zone, unit: GlucoseUnit): string 
   return [
     statistics &&
       t('glucose.day.spokenSensor', {
-        from: timeAt(readings[0]?.atMs ?? 0, zone),
-        to: timeAt(readings.at(-1)?.atMs ?? 0, zone),
+        from: formatClockAt(readings[0]?.atMs ?? 0, zone),
+        to: formatClockAt(readings.at(-1)?.atMs ?? 0, zone),
         inRange: wholePercentages(statistics.percentIn).inRange,
         average: value({ mgdl: statistics.meanMgdl }),
         highest: value(statistics.highest),
-        highestAt: timeAt(statistics.highest.atMs, zone),
+        highestAt: formatClockAt(statistics.highest.atMs, zone),
         lowest: value(statistics.lowest),
-        lowestAt: timeAt(statistics.lowest.atMs, zone),
+        lowestAt: formatClockAt(statistics.lowest.atMs, zone),
       }),
     gaps > 0 && t('glucose.day.spokenGaps', { count: gaps }),
     typed.length > 0 && t('glucose.day.spokenTyped', { readings: typed.join(', ') }),
@@ -98,7 +96,7 @@ export function DayChart({ day, data, onOpenMeal }: DayChartProps): ReactNode {
       x: reading.atMs,
       marks: [{ y: reading.mgdl, color: onDot ? 'line' : 'foreground' }],
       value: formatReadingWithUnit(reading, unit),
-      place: [note, onDot ? formatClock(clockOf(typed.at)) : timeAt(reading.atMs, zone)]
+      place: [note, onDot ? formatClock(clockOf(typed.at)) : formatClockAt(reading.atMs, zone)]
         .filter(Boolean)
         .join(' · '),
     };

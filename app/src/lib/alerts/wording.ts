@@ -1,12 +1,8 @@
 import { isLow, type AlertReading } from '@metabolic/core/insights/alertReadings';
-import { clockOf, momentAt } from '@metabolic/core/time/moment';
 import type { GlucoseUnit } from '@metabolic/core/units/glucose';
 import { t } from 'i18next';
-import { deviceZone } from '../clock';
 import { formatReadingWithUnit } from '../format/glucose';
-import { formatClock } from '../format/time';
-
-export const clockAt = (ms: number): string => formatClock(clockOf(momentAt(ms, deviceZone)));
+import { formatLocalClock } from '../format/time';
 
 /** The same words in the app and in a notification. */
 export function alertWords(
@@ -17,7 +13,7 @@ export function alertWords(
   const value = beyondRange ? t(`alerts.beyondRange.${beyondRange}`) : formatReadingWithUnit(alert, unit);
   return {
     title: t(`alerts.titles.${kind}`),
-    reading: t('alerts.reading', { value, time: clockAt(atMs) }),
+    reading: t('alerts.reading', { value, time: formatLocalClock(atMs) }),
     care: [t(`alerts.care.${kind}`), ...(needsCalibration ? [t('alerts.needsCalibration')] : [])].join(' '),
     emergency: t(`alerts.emergency.${isLow(alert) ? 'low' : 'high'}`),
   };

@@ -1,10 +1,12 @@
 import { daysBetween, type Day } from '@metabolic/core/time/day';
 import { MINUTE_MS } from '@metabolic/core/time/duration';
-import { clockOf, dayOf, type ClockTime, type Moment } from '@metabolic/core/time/moment';
+import { clockOf, dayOf, momentAt, type ClockTime, type Moment } from '@metabolic/core/time/moment';
+import type { Zone } from '@metabolic/core/time/zone';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { getCalendars } from 'expo-localization';
 import { t } from 'i18next';
+import { deviceZone } from '../clock';
 import { LOCALE } from './number';
 
 const [calendar] = getCalendars();
@@ -27,6 +29,11 @@ export const formatWeekday = (weekday: number, pattern = 'EEE'): string =>
 
 export const formatClock = (time: ClockTime): string =>
   USES_24_HOUR_CLOCK ? time : format(parseISO(`2000-01-02T${time}`), 'h:mm a');
+
+export const formatClockAt = (ms: number, zone: Zone): string => formatClock(clockOf(momentAt(ms, zone)));
+
+/** On this device's clock. */
+export const formatLocalClock = (ms: number): string => formatClockAt(ms, deviceZone);
 
 /** `Today`, `Yesterday`, `Tomorrow` or `Mon 4 Jan`, with the year where it is another. */
 export function formatDay(day: Day, today: Day): string {

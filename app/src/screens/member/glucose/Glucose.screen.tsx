@@ -1,4 +1,5 @@
 import type { ComparedMeal } from '@metabolic/core/glucose/comparison';
+import { hasAnyReading } from '@metabolic/core/glucose/summary';
 import { useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
 import { t } from 'i18next';
 import { useCallback, useState, type ReactNode } from 'react';
@@ -34,7 +35,7 @@ function ChosenView(): ReactNode {
     setView(params?.view ?? 'day');
   }
 
-  const hasReadings = logbook.days('sensorDay').length + logbook.days('typedReading').length > 0;
+  const hasReadings = hasAnyReading(logbook);
   const openMeal = useCallback((mealId: string) => navigation.navigate('MealPage', { mealId }), [navigation]);
   const openReading = useCallback((id: string) => navigation.navigate('TypedReading', { id }), [navigation]);
   const addMeal = (mealType: ComparedMeal): void =>

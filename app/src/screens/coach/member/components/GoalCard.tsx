@@ -1,6 +1,6 @@
 import { SHARED_WEIGHT_DAYS } from '@metabolic/core/coaching/sharing';
 import { utcDay } from '@metabolic/core/time/day';
-import { dayOf } from '@metabolic/core/time/moment';
+import { dayOf, wallInstantOf } from '@metabolic/core/time/moment';
 import { roundTo } from '@metabolic/core/units/typedNumber';
 import { kgFrom, weightIn } from '@metabolic/core/units/body';
 import { t } from 'i18next';
@@ -47,7 +47,7 @@ export function GoalCard(): ReactNode {
           series={[
             {
               points: weights.map(({ at, weightKg }) => ({
-                x: Date.parse(`${at.slice(0, 19)}Z`),
+                x: wallInstantOf(at),
                 y: weightIn(weightKg, units),
               })),
             },

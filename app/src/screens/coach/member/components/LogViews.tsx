@@ -1,4 +1,5 @@
 import { REVIEWED_DAYS } from '@metabolic/core/coaching/sharing';
+import { hasAnyReading } from '@metabolic/core/glucose/summary';
 import type { Concern } from '@metabolic/core/schemas/coaching';
 import { daysEnding, type Day } from '@metabolic/core/time/day';
 import { t } from 'i18next';
@@ -33,7 +34,7 @@ export function LogViews({ concerns, onOpenMeal }: LogViewsProps): ReactNode {
   const today = useToday();
   const logbook = useLogbook('meal', 'sensorDay', 'typedReading');
   const mealDays = logbook.days('meal');
-  const hasReadings = logbook.days('sensorDay').length + logbook.days('typedReading').length > 0;
+  const hasReadings = hasAnyReading(logbook);
   const range = daysEnding(today, REVIEWED_DAYS);
 
   function openGlucoseOn(chosen: Day): void {

@@ -5,14 +5,14 @@ import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppointmentTag } from '@/components/coaching/AppointmentTag';
-import { askToConfirm } from '@/components/confirm';
+import { useCancelAppointment } from '@/components/coaching/useCancelAppointment';
 import { PillButton } from '@/components/PillButton';
 import { Row } from '@/components/Row';
 import { useScheduleChange } from '@/hooks/useSchedule';
 import { useOffline } from '@/hooks/useSyncStatus';
 import { useNow, useToday } from '@/hooks/useTime';
 import { formatSlotHours, formatSlotStart } from '@/lib/format/appointment';
-import { cancelAppointment, confirmAppointment } from '@/services/coaching';
+import { confirmAppointment } from '@/services/coaching';
 
 export function BookingLine({ booking }: { booking: Appointment }): ReactNode {
   const navigation = useNavigation();
@@ -27,20 +27,7 @@ export function BookingLine({ booking }: { booking: Appointment }): ReactNode {
 
   const confirm = (): Promise<boolean> =>
     change((api) => confirmAppointment(api, booking.id), { done: t('slots.confirmed'), refusals });
-
-  async function cancel(): Promise<void> {
-    const confirmed = await askToConfirm({
-      title: t('appointments.cancelTitle'),
-      message: t('slots.cancelMessage', about),
-      confirmLabel: t('appointments.cancelConfirm'),
-      cancelLabel: t('appointments.keep'),
-    });
-    if (confirmed)
-      await change((api) => cancelAppointment(api, booking.id), {
-        done: t('appointments.cancelled'),
-        refusals,
-      });
-  }
+  const cancel = useCancelAppointment(booking.id, t('slots.cancelMessage', about), refusals);
 
   return (
     <View testID="booking" className="gap-1 border-border border-t pt-3">

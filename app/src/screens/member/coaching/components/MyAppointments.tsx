@@ -5,42 +5,27 @@ import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppointmentTag } from '@/components/coaching/AppointmentTag';
-import { askToConfirm } from '@/components/confirm';
+import { useCancelAppointment } from '@/components/coaching/useCancelAppointment';
 import { Copy } from '@/components/Copy';
 import { FetchState } from '@/components/FetchState';
 import { Panel } from '@/components/Panel';
 import { PillButton } from '@/components/PillButton';
-import { useAppointments, useScheduleChange } from '@/hooks/useSchedule';
+import { useAppointments } from '@/hooks/useSchedule';
 import { useOffline } from '@/hooks/useSyncStatus';
 import { useNow, useToday } from '@/hooks/useTime';
 import { formatSlotStart } from '@/lib/format/appointment';
 import { formatMinutes } from '@/lib/format/time';
-import { cancelAppointment } from '@/services/coaching';
 
 const PAST_SHOWN = 3;
 
 function AppointmentLine({ appointment }: { appointment: Appointment }): ReactNode {
-  const change = useScheduleChange();
   const isOffline = useOffline();
   const nowMs = useNow();
   const when = formatSlotStart(appointment, useToday());
   const stands = isStanding(appointment, nowMs);
   const mayCancel = stands && memberMayCancel(appointment, nowMs);
   const tooLate = t('appointments.tooLateToCancel', { hours: CANCEL_NOTICE_HOURS });
-
-  async function cancel(): Promise<void> {
-    const confirmed = await askToConfirm({
-      title: t('appointments.cancelTitle'),
-      message: t('appointments.cancelMessage', { when }),
-      confirmLabel: t('appointments.cancelConfirm'),
-      cancelLabel: t('appointments.keep'),
-    });
-    if (!confirmed) return;
-    await change((api) => cancelAppointment(api, appointment.id), {
-      done: t('appointments.cancelled'),
-      refusals: { too_late: tooLate },
-    });
-  }
+  const cancel = useCancelAppointment(appointment.id, t('appointments.cancelMessage', { when }), { too_late: tooLate });
 
   return (
     <View

@@ -11,7 +11,7 @@ import { Panel } from '@/components/Panel';
 import { useProfile } from '@/hooks/useLogbook';
 import { useToday } from '@/hooks/useTime';
 import { formatDate } from '@/lib/format/time';
-import { dayLogged, formatWhen, shapeOf, wallMsOf } from './logShapes';
+import { dayLogged, formatWhen, shapeOf, axisMsOf } from './logShapes';
 
 const LINES = [
   { color: 'line', swatch: 'bg-line' },
@@ -40,7 +40,7 @@ export function LogTrend({
   const series = plotted(last, units).map((_, line) => ({
     color: LINES[line]?.color,
     points: charted
-      .map((entry) => ({ x: wallMsOf(entry), y: plotted(entry, units)[line] ?? 0 }))
+      .map((entry) => ({ x: axisMsOf(entry), y: plotted(entry, units)[line] ?? 0 }))
       .sort((one, other) => one.x - other.x),
   }));
   const summary = t('health.trendSummary', {

@@ -1,7 +1,7 @@
 import { sleepSchema, stressSchema, type WellbeingKind } from '@metabolic/core/schemas/wellbeing';
 import type { BodyOf } from '@metabolic/core/sync/kinds';
 import type { Day } from '@metabolic/core/time/day';
-import { dayOf, type Moment } from '@metabolic/core/time/moment';
+import { dayOf, wallInstantOf, type Moment } from '@metabolic/core/time/moment';
 import { weightIn, type UnitSystem } from '@metabolic/core/units/body';
 import { t } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
@@ -72,6 +72,5 @@ export const formatWhen = (body: Dated, today: Day): string =>
 
 export const dayLogged = (body: Dated): Day => ('at' in body ? dayOf(body.at) : body.date);
 
-/** Wall time read as UTC, which keeps an entry on its own day along a chart's axis. */
-export const wallMsOf = (body: Dated): number =>
-  Date.parse('at' in body ? `${body.at.slice(0, 19)}Z` : body.date);
+export const axisMsOf = (body: Dated): number =>
+  'at' in body ? wallInstantOf(body.at) : Date.parse(body.date);

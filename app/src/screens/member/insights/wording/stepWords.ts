@@ -2,11 +2,10 @@ import type { Step } from '@metabolic/core/insights/stepRules';
 import type { Profile } from '@metabolic/core/schemas/profile';
 import { clockOf } from '@metabolic/core/time/moment';
 import { t } from 'i18next';
-import { clockAt } from '@/lib/alerts/wording';
 import { evidenceWords } from '@/lib/format/evidence';
 import { formatReadingWithUnit } from '@/lib/format/glucose';
 import { formatGlucose } from '@/lib/format/number';
-import { formatClock } from '@/lib/format/time';
+import { formatClock, formatLocalClock } from '@/lib/format/time';
 import type { Destination } from '@/lib/notifier/notifier.types';
 import { shortDate } from './parts';
 
@@ -56,7 +55,7 @@ export function stepWords(step: Step, { goal, glucoseUnit: unit }: Profile): Ste
       return {
         title: step.isDue
           ? t('steps.meterCheck.due')
-          : t('steps.meterCheck.later', { time: clockAt(step.dueMs) }),
+          : t('steps.meterCheck.later', { time: formatLocalClock(step.dueMs) }),
         text:
           step.beforeMgdl === undefined
             ? t('steps.meterCheck.unpaired', { meal })
