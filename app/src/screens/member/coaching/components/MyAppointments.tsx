@@ -25,7 +25,9 @@ function AppointmentLine({ appointment }: { appointment: Appointment }): ReactNo
   const stands = isStanding(appointment, nowMs);
   const mayCancel = stands && memberMayCancel(appointment, nowMs);
   const tooLate = t('appointments.tooLateToCancel', { hours: CANCEL_NOTICE_HOURS });
-  const cancel = useCancelAppointment(appointment.id, t('appointments.cancelMessage', { when }), { too_late: tooLate });
+  const cancel = useCancelAppointment(appointment.id, t('appointments.cancelMessage', { when }), {
+    too_late: tooLate,
+  });
 
   return (
     <View
