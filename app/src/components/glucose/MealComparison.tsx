@@ -10,7 +10,7 @@ import { GLUCOSE_KINDS } from '@metabolic/core/glucose/summary';
 import type { Day } from '@metabolic/core/time/day';
 import type { GlucoseUnit } from '@metabolic/core/units/glucose';
 import { t } from 'i18next';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useLogbook, useProfile } from '@/hooks/useLogbook';
 import { useNow } from '@/hooks/useTime';
@@ -93,13 +93,15 @@ function OneDay(props: MealComparisonProps): ReactNode {
   const unit = useProfile().glucoseUnit;
   const nowMs = useNow();
   const meals = useMemo(() => compareDay(logbook, day, nowMs), [logbook, day, nowMs]);
+  // The chart lies under the cards, so they do not wait for it.
+  const charted = useDeferredValue<DayComparison[] | null>(meals, null);
   return (
     <>
       <Cards
         cards={meals.map((meal) => dayCard(meal, unit, props))}
         reports={meals.flatMap(({ report }) => report ?? [])}
       />
-      <ComparisonChart meals={meals} />
+      {charted && <ComparisonChart meals={charted} />}
     </>
   );
 }

@@ -10,7 +10,7 @@ import Leaf from 'lucide-react-native/icons/leaf';
 import Scale from 'lucide-react-native/icons/scale';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Copy } from '@/components/Copy';
 import { Icon } from '@/components/Icon';
@@ -35,7 +35,7 @@ const LOOKS: Record<Insight['rule'], { icon: LucideIcon; tone: 'accent' | 'good'
 };
 
 /** One insight, as a button that opens what it is about. */
-export function InsightSummary({ insight }: { insight: Insight }): ReactNode {
+export const InsightSummary = memo(function InsightSummary({ insight }: { insight: Insight }): ReactNode {
   const { title, plate, figures, text, swap, compared = [], opens } = insightWords(insight, useProfile());
   const today = useToday();
   const { icon, tone } = LOOKS[insight.rule];
@@ -80,4 +80,4 @@ export function InsightSummary({ insight }: { insight: Insight }): ReactNode {
       ))}
     </Tap>
   );
-}
+});

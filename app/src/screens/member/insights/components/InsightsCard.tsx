@@ -2,7 +2,7 @@ import { FEED_KINDS, latestInsight } from '@metabolic/core/insights/feed';
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Copy } from '@/components/Copy';
 import { Panel } from '@/components/Panel';
 import { ButtonRow, PillButton } from '@/components/PillButton';
@@ -12,7 +12,7 @@ import { useCoaching } from '../hooks/useCoaching';
 import { useFollowsGlucose } from '../hooks/useFollowsGlucose';
 import { InsightSummary } from './InsightSummary';
 
-export function InsightsCard(): ReactNode {
+export const InsightsCard = memo(function InsightsCard(): ReactNode {
   const navigation = useNavigation();
   const followsGlucose = useFollowsGlucose();
   const latest = useCoaching(useLogbook(...FEED_KINDS), latestInsight);
@@ -48,4 +48,4 @@ export function InsightsCard(): ReactNode {
       {latest.result && <Copy variant="caption">{t('common.informationalOnly')}</Copy>}
     </Panel>
   );
-}
+});

@@ -2,7 +2,7 @@ import { dismissal } from '@metabolic/core/insights/nextStep';
 import type { Step } from '@metabolic/core/insights/stepRules';
 import { t } from 'i18next';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Copy } from '@/components/Copy';
 import { IconButton } from '@/components/Icon';
@@ -15,7 +15,7 @@ import { openDestination } from '@/lib/navigationRef';
 import { stepWords } from '../wording/stepWords';
 import { MeterReminderButton } from './MeterReminderButton';
 
-export function NextStepCard({ step }: { step: Step }): ReactNode {
+export const NextStepCard = memo(function NextStepCard({ step }: { step: Step }): ReactNode {
   const profile = useProfile();
   const save = useSave();
   const { title, text, action, opens, isReadOnce } = stepWords(step, profile);
@@ -48,4 +48,4 @@ export function NextStepCard({ step }: { step: Step }): ReactNode {
       )}
     </Panel>
   );
-}
+});

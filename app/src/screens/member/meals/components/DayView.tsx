@@ -2,7 +2,7 @@ import type { Day } from '@metabolic/core/time/day';
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import Search from 'lucide-react-native/icons/search';
-import type { ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { Copy } from '@/components/Copy';
 import { DayStepper } from '@/components/DayStepper';
 import { DayIntakeCard } from '@/components/meals/DayIntakeCard';
@@ -13,10 +13,38 @@ import { Row } from '@/components/Row';
 import { useLogbook } from '@/hooks/useLogbook';
 import { useToday } from '@/hooks/useTime';
 
+const MealList = memo(function MealList({ day }: { day: Day }): ReactNode {
+  const navigation = useNavigation();
+  const isToday = day === useToday();
+  return (
+    <>
+      <DayMeals
+        day={day}
+        emptyHelp={t(isToday ? 'meals.noneTodayHelp' : 'meals.nonePastHelp')}
+        onOpen={({ id }) => navigation.navigate('MealPage', { mealId: id })}
+        onOptions={({ id }) => navigation.navigate('MealOptions', { mealId: id })}
+      />
+      <Panel>
+        <Row
+          icon={Search}
+          title={t('meals.lookUp')}
+          detail={t('meals.lookUpHelp')}
+          onPress={() => navigation.navigate('FoodLookup')}
+        />
+      </Panel>
+      <Copy variant="caption" className="px-2 text-center">
+        {t('meals.guideNote')}
+      </Copy>
+    </>
+  );
+});
+
 export function DayView({ day, onChangeDay }: { day: Day; onChangeDay: (day: Day) => void }): ReactNode {
   const navigation = useNavigation();
   const isToday = day === useToday();
   const loggedDays = useLogbook('meal').days('meal');
+  // The list lies under the totals, so they do not wait for it.
+  const listedDay = useDeferredValue(day);
 
   return (
     <>
@@ -35,23 +63,7 @@ export function DayView({ day, onChangeDay }: { day: Day; onChangeDay: (day: Day
           onPress={() => navigation.navigate('WeekPlan')}
         />
       </ButtonRow>
-      <DayMeals
-        day={day}
-        emptyHelp={t(isToday ? 'meals.noneTodayHelp' : 'meals.nonePastHelp')}
-        onOpen={({ id }) => navigation.navigate('MealPage', { mealId: id })}
-        onOptions={({ id }) => navigation.navigate('MealOptions', { mealId: id })}
-      />
-      <Panel>
-        <Row
-          icon={Search}
-          title={t('meals.lookUp')}
-          detail={t('meals.lookUpHelp')}
-          onPress={() => navigation.navigate('FoodLookup')}
-        />
-      </Panel>
-      <Copy variant="caption" className="px-2 text-center">
-        {t('meals.guideNote')}
-      </Copy>
+      <MealList day={listedDay} />
     </>
   );
 }
