@@ -7,7 +7,8 @@ const bunPackage = require.resolve('bun/package.json');
 const bun = join(dirname(bunPackage), require(bunPackage).bin.bun);
 const main = require.resolve('../dist/server/main.js');
 
-const server = spawn(bun, [main, '--web', join(main, '../../web'), ...process.argv.slice(2)], {
+// --smol collects garbage sooner, which keeps a busy server's memory down.
+const server = spawn(bun, ['--smol', main, '--web', join(main, '../../web'), ...process.argv.slice(2)], {
   stdio: 'inherit',
 });
 for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => server.kill(signal));

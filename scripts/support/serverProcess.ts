@@ -14,7 +14,7 @@ export interface Launch {
 
 const FROM_SOURCE: Launch = {
   cwd: `${__dirname}/../..`,
-  command: ['node_modules/.bin/bun', 'server/src/main.ts', '--web', 'app/dist'],
+  command: ['node_modules/.bin/bun', '--smol', 'server/src/main.ts', '--web', 'app/dist'],
 };
 
 /** The real server in a process of its own, in memory unless `settings` say otherwise, serving the web build. */
