@@ -116,3 +116,9 @@ test.each([
 test('a dry cereal can be swapped for porridge', () => {
   expect(swapNames('cheerios')).toContain('Steel-cut oatmeal, cooked');
 });
+
+test('a dry grain comes after the cooked ones, unless the query asks for it raw', () => {
+  const names = (query) => searchFoods(phone, query).foods.map(({ name }) => name);
+  expect(names('rice').slice(0, 4)).toEqual(Array(4).fill(expect.stringMatching(/, cooked$/)));
+  expect(names('raw rice')[0]).toBe('White rice, dry');
+});

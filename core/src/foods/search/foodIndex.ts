@@ -40,8 +40,12 @@ export interface FoodIndex {
 /** For USDA's names, which capitalise little else after their first word. */
 export const hasBrand = (name: string): boolean => / (?!Atlantic|Pacific)[A-Z][a-z]/.test(name);
 
-function unsaidCostOf(word: string, isDetail: boolean, category: string): number {
-  if (word === 'raw' && (category === 'meat' || category === 'fish')) return COST.unsaidUnready;
+/** Meat, fish and a dry grain are eaten cooked, so "raw rice" must not pass for plain "rice". */
+const needsCooking = ({ name, category }: Food): boolean =>
+  category === 'meat' || category === 'fish' || name.includes(', dry');
+
+function unsaidCostOf(word: string, isDetail: boolean, food: Food): number {
+  if (word === 'raw' && needsCooking(food)) return COST.unsaidUnready;
   if (isDetail && UNREADY.has(word)) return COST.unsaidUnready;
   return UNSAID.has(word) ? 0 : isDetail ? COST.unsaidDetail : COST.unsaidWord;
 }
@@ -67,7 +71,7 @@ export function indexFoods(
     return term;
   }
 
-  function indexName(text: string, position: number, category: string): IndexedName {
+  function indexName(text: string, position: number, food: Food): IndexedName {
     const name: IndexedName = { termIds: [], unsaidCosts: [], headId: -1, mainTerms: 0 };
     let isDetail = false;
     for (const clause of text.split(/, |\(/)) {
@@ -80,7 +84,7 @@ export function indexFoods(
         if (name.termIds.includes(term.id)) continue;
         if (term.foods[term.foods.length - 1] !== position) term.foods.push(position);
         name.termIds.push(term.id);
-        name.unsaidCosts.push(unsaidCostOf(word, isDetail, category));
+        name.unsaidCosts.push(unsaidCostOf(word, isDetail, food));
         if (!isDetail) name.mainTerms++;
       }
       isDetail = true;
@@ -88,13 +92,14 @@ export function indexFoods(
     return name;
   }
 
-  const names = foods.map(({ name, otherNames, category }, position) => {
+  const names = foods.map((food, position) => {
+    const { name, otherNames, category } = food;
     // USDA says of hundreds of foods whether they were salted, which does not make them a kind of salt.
     const texts = [name.replace(/, with(out)? (added )?salt( added)?/, ''), ...otherNames];
     const kind = KIND_WORDS.get(category);
     // In brackets, it counts as a detail and not as what the food is called.
     if (kind && tier === 'everyday') texts.push(`(${kind})`);
-    return texts.map((text) => indexName(text, position, category));
+    return texts.map((text) => indexName(text, position, food));
   });
   const branded = foods.map(({ name }) => tier === 'further' && hasBrand(name));
   return { tier, foods, names, branded, terms, spellings, termsElsewhere: new Set(termsElsewhere) };
