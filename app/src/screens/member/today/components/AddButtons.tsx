@@ -4,7 +4,7 @@ import Droplet from 'lucide-react-native/icons/droplet';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Utensils from 'lucide-react-native/icons/utensils';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Copy } from '@/components/Copy';
 import { IconDisc } from '@/components/Icon';
@@ -22,8 +22,32 @@ const BUTTONS = [
 // In pairs, so that large text wraps them two by two.
 const PAIRS = [BUTTONS.slice(0, 2), BUTTONS.slice(2)];
 
-export function AddButtons(): ReactNode {
+const ButtonGrid = memo(function ButtonGrid(): ReactNode {
   const navigation = useNavigation();
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {PAIRS.map((pair, index) => (
+        <View key={index} className="grow basis-[8rem] flex-row gap-2">
+          {pair.map(({ name, icon, route }) => (
+            <Tap
+              key={name}
+              aria-label={t(`today.add.${name}.spoken`)}
+              onPress={() => navigation.navigate(route)}
+              className="flex-1 items-center gap-1.5 rounded-3xl bg-surface px-1 py-3"
+            >
+              <IconDisc icon={icon} className="rounded-xl" />
+              <Copy variant="label" className="font-semibold text-[0.8125rem]">
+                {t(`today.add.${name}.label`)}
+              </Copy>
+            </Tap>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+});
+
+export function AddButtons(): ReactNode {
   const followsGlucose = useFollowsGlucose();
   return (
     <>
@@ -37,25 +61,7 @@ export function AddButtons(): ReactNode {
           </Copy>
         </View>
       )}
-      <View className="flex-row flex-wrap gap-2">
-        {PAIRS.map((pair, index) => (
-          <View key={index} className="grow basis-[8rem] flex-row gap-2">
-            {pair.map(({ name, icon, route }) => (
-              <Tap
-                key={name}
-                aria-label={t(`today.add.${name}.spoken`)}
-                onPress={() => navigation.navigate(route)}
-                className="flex-1 items-center gap-1.5 rounded-3xl bg-surface px-1 py-3"
-              >
-                <IconDisc icon={icon} className="rounded-xl" />
-                <Copy variant="label" className="font-semibold text-[0.8125rem]">
-                  {t(`today.add.${name}.label`)}
-                </Copy>
-              </Tap>
-            ))}
-          </View>
-        ))}
-      </View>
+      <ButtonGrid />
     </>
   );
 }
