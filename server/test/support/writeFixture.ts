@@ -32,3 +32,5 @@ await server.connection.close();
 const storeFile = join(import.meta.dir, `../../../core/test/fixtures/store-${version}.json`);
 writeFileSync(storeFile, `${JSON.stringify(await exampleStore(), null, 2)}\n`);
 console.log(`Wrote ${file} and ${storeFile}`);
+// The database in memory is shared between tests and never closed, and would keep this process alive.
+process.exit();
