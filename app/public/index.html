@@ -25,12 +25,6 @@
       [data-testid='sheet-host'] > * > * {
         overflow: clip !important;
       }
-      /* A screen under another keeps its layout, as on a phone, so going back need not work it out again. */
-      [aria-hidden='true'][style*='display: none']:has([role='main']) {
-        display: flex !important;
-        content-visibility: hidden;
-        pointer-events: none;
-      }
       /* A field's frame shows the focus. */
       input,
       textarea {

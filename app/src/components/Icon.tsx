@@ -3,6 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { usePalette, type ColorName } from '@/contexts/Palette.context';
+import { memoButton } from './memoButton';
 import { Tap } from './Tap';
 
 interface IconProps {
@@ -45,7 +46,13 @@ interface IconButtonProps extends IconProps {
   className?: string;
 }
 
-export function IconButton({ label, onPress, disabled, className, ...icon }: IconButtonProps): ReactNode {
+export const IconButton = memoButton(function IconButton({
+  label,
+  onPress,
+  disabled,
+  className,
+  ...icon
+}: IconButtonProps): ReactNode {
   return (
     <Tap
       aria-label={label}
@@ -56,4 +63,4 @@ export function IconButton({ label, onPress, disabled, className, ...icon }: Ico
       <Icon size={22} {...icon} />
     </Tap>
   );
-}
+});

@@ -1,7 +1,7 @@
 import { cn } from 'heroui-native/utils';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useEffect, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, Platform, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -40,7 +40,8 @@ const AboveSheets = ({ children }: { children: ReactNode }): ReactNode =>
 
 /** HeroUI's own toast draws its content twice to measure it, which gives a screen reader two Undo buttons. */
 export function NoticeHost(): ReactNode {
-  const shown = useObservable(notice);
+  // What was saved shows first.
+  const shown = useDeferredValue(useObservable(notice));
   const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   const bottom = Math.max(useSafeAreaInsets().bottom, keyboardHeight);
   useEffect(() => {

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { usePalette } from '@/contexts/Palette.context';
 import { Copy } from './Copy';
 import { Icon } from './Icon';
+import { memoButton } from './memoButton';
 import { Tap, type TapProps } from './Tap';
 
 const VARIANTS = {
@@ -24,7 +25,7 @@ interface PillButtonProps extends TapProps {
   busy?: boolean;
 }
 
-export function PillButton({
+export const PillButton = memoButton(function PillButton({
   label,
   variant = 'primary',
   icon,
@@ -58,7 +59,7 @@ export function PillButton({
       </Copy>
     </Tap>
   );
-}
+});
 
 /** Buttons side by side, which stack when large text leaves no room. Give each `className="grow basis-32"`. */
 export function ButtonRow({ children }: { children: ReactNode }): ReactNode {

@@ -1,5 +1,5 @@
 import { cn } from 'heroui-native/utils';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Copy } from './Copy';
 
@@ -14,7 +14,7 @@ export const TINTS = {
 export type Tint = keyof typeof TINTS;
 
 /** A status in words, on its colour. */
-export function Tag({ label, tone = 'muted' }: { label: string; tone?: Tint }): ReactNode {
+export const Tag = memo(function Tag({ label, tone = 'muted' }: { label: string; tone?: Tint }): ReactNode {
   return (
     <View className={cn('max-w-full rounded-xl px-2 py-0.5', TINTS[tone])}>
       <Copy tone={tone} className="font-semibold text-xs">
@@ -22,4 +22,4 @@ export function Tag({ label, tone = 'muted' }: { label: string; tone?: Tint }): 
       </Copy>
     </View>
   );
-}
+});

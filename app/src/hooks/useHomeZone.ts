@@ -8,7 +8,7 @@ import { useWorkspace } from '@/contexts/Workspace.context';
 import { deviceZone } from '@/lib/clock';
 import { deviceValue } from '@/lib/store/deviceValue';
 import { useLogbook } from './useLogbook';
-import { useNow } from './useTime';
+import { useMinute } from './useTime';
 
 const lastSeenZone = deviceValue('lastSeenZone', z.string());
 
@@ -16,7 +16,7 @@ const lastSeenZone = deviceValue('lastSeenZone', z.string());
 export function useHomeZone(): void {
   const { store } = useWorkspace();
   const isSharing = sharesLogs(useLogbook('sharing'));
-  const offsetMinutes = deviceZone(useNow());
+  const offsetMinutes = deviceZone(useMinute());
   useEffect(() => {
     const device = isSharing && getCalendars()[0].timeZone;
     if (!device) return;

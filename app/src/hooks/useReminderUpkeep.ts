@@ -1,5 +1,5 @@
 import { REMINDER_KINDS } from '@metabolic/core/schedule/series';
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { useWorkspace } from '@/contexts/Workspace.context';
 import { refreshReminders } from '@/lib/notifier/reminders';
 import { useLogbook } from './useLogbook';
@@ -9,7 +9,8 @@ import { useMinute } from './useTime';
 /** Works the reminders out again after an edit, a sync or a change of permission, and each minute. */
 export function useReminderUpkeep(): void {
   const workspace = useWorkspace();
-  const logbook = useLogbook(...REMINDER_KINDS);
+  // The screen shows a save first.
+  const logbook = useDeferredValue(useLogbook(...REMINDER_KINDS));
   const { status } = useNotificationAccess();
   const minute = useMinute();
   useEffect(() => {

@@ -14,6 +14,9 @@ export const useNow = (): number => useObservable(screenClock);
 export const useMinute = (): number =>
   useSyncExternalStore(screenClock.subscribe, () => screenClock.get() - (screenClock.get() % MINUTE_MS));
 
+/** Like `useNow`, but only a change to these records moves it on within a minute. */
+export const useNowFor = ({ changedMs }: { changedMs: number }): number => Math.max(useMinute(), changedMs);
+
 export const useZone = (): Zone => useRecordsSource().zone;
 
 /** Rolls over at midnight. */

@@ -5,6 +5,7 @@ import { useFormScrolling } from './keyboardScrolling';
 
 /** Wide screens get a centred column. */
 export const COLUMN = 'w-full max-w-140 self-center';
+export const COLUMN_WIDTH = 560;
 
 interface ScrollColumnProps {
   children: ReactNode;

@@ -1,6 +1,5 @@
 import type { Role } from '@metabolic/core/schemas/account';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactNode } from 'react';
 import { CrashBoundary } from '@/components/CrashBoundary';
 import { MessengerProvider } from '@/contexts/Messenger.context';
@@ -18,8 +17,7 @@ import { mealsRoutes } from '@/screens/member/meals/routes';
 import { profileRoutes } from '@/screens/member/profile/routes';
 import type { FeatureRoutes, RouteParams } from './params';
 import { CoachTabs, MemberTabs } from './RoleTabs';
-
-const Stack = createNativeStackNavigator<RouteParams>();
+import { Stack } from './Stack';
 
 const FEATURES: Record<Role, FeatureRoutes[]> = {
   member: [

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Text, type TextProps } from 'react-native-svg';
 import { usePalette } from '@/contexts/Palette.context';
@@ -16,15 +16,13 @@ export function ChartCanvas({ height, summary, children }: ChartCanvasProps): Re
   const [width, measuring] = useWidth();
   return (
     <View accessible role="img" aria-label={summary} style={{ height }} {...measuring}>
-      {width > 0 && (
-        <Svg width={width} height={height}>
-          {children(width)}
-        </Svg>
-      )}
+      <Svg width={width} height={height}>
+        {children(width)}
+      </Svg>
     </View>
   );
 }
 
-export function AxisLabel(props: TextProps): ReactNode {
+export const AxisLabel = memo(function AxisLabel(props: TextProps): ReactNode {
   return <Text fill={usePalette().muted} fontSize={12} fontFamily="Inter_400Regular" {...props} />;
-}
+});

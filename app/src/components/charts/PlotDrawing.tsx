@@ -86,13 +86,13 @@ export const PlotDrawing = memo(function PlotDrawing({ plot, height, summary }: 
                 {...DASHED}
               />
             ))}
-            {plot.y.ticks.map(({ value, label }) => (
-              <AxisLabel key={value} x={0} y={y(value) + 4}>
+            {plot.y.ticks.map(({ value, label }, index) => (
+              <AxisLabel key={index} x={0} y={y(value) + 4}>
                 {label}
               </AxisLabel>
             ))}
-            {plot.x.ticks.map(({ value, label }) => (
-              <AxisLabel key={value} x={x(value)} y={height - 4} textAnchor="middle">
+            {plot.x.ticks.map(({ value, label }, index) => (
+              <AxisLabel key={index} x={x(value)} y={height - 4} textAnchor="middle">
                 {label}
               </AxisLabel>
             ))}

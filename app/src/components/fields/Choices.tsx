@@ -2,6 +2,7 @@ import { cn } from 'heroui-native/utils';
 import { use, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Copy } from '../Copy';
+import { memoButton } from '../memoButton';
 import { OnSurfaceContext } from '../Panel';
 import { Tap, type TapProps } from '../Tap';
 
@@ -13,32 +14,45 @@ export interface ChoiceProps<Value> {
   onChange: (value: Value) => void;
 }
 
+interface SegmentProps {
+  label: string;
+  selected: boolean;
+  onPress: () => void;
+}
+
+const Segment = memoButton(function Segment({ label, selected, onPress }: SegmentProps): ReactNode {
+  return (
+    <Tap
+      role="radio"
+      aria-checked={selected}
+      onPress={onPress}
+      className={cn('max-w-full grow items-center justify-center rounded-3xl px-2', selected && 'bg-segment')}
+    >
+      <Copy variant="label" tone={selected ? 'plain' : 'muted'} className="text-center">
+        {label}
+      </Copy>
+    </Tap>
+  );
+});
+
 /** One of a few, side by side in a track. */
 export function Segments<Value>({ label, options, value, onChange }: ChoiceProps<Value>): ReactNode {
   return (
     <View role="radiogroup" aria-label={label} className="flex-row flex-wrap rounded-3xl bg-default p-0.5">
       {options.map((option) => (
-        <Tap
+        <Segment
           key={option.label}
-          role="radio"
-          aria-checked={option.value === value}
+          label={option.label}
+          selected={option.value === value}
           onPress={() => onChange(option.value)}
-          className={cn(
-            'max-w-full grow items-center justify-center rounded-3xl px-2',
-            option.value === value && 'bg-segment',
-          )}
-        >
-          <Copy variant="label" tone={option.value === value ? 'plain' : 'muted'} className="text-center">
-            {option.label}
-          </Copy>
-        </Tap>
+        />
       ))}
     </View>
   );
 }
 
 /** A button, unless `role` makes it a radio or a checkbox. */
-export function ChoiceChip({
+export const ChoiceChip = memoButton(function ChoiceChip({
   label,
   selected,
   className,
@@ -60,7 +74,7 @@ export function ChoiceChip({
       </Copy>
     </Tap>
   );
-}
+});
 
 /** One of several, as chips that wrap. */
 export function ChipChoice<Value>({ label, options, value, onChange }: ChoiceProps<Value>): ReactNode {

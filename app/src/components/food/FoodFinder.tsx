@@ -4,6 +4,7 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { isValidElement, useEffect, useRef, useState, type ReactNode } from 'react';
 import { FlatList, View, type TextInput } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { useKnownFoods } from '@/hooks/foods/useKnownFoods';
 import { useOffline } from '@/hooks/useSyncStatus';
 import { LIST_SCROLLING } from '@/layouts/keyboardScrolling';
@@ -23,7 +24,9 @@ interface FoodFinderProps {
   children?: ReactNode;
 }
 
-const keyOf = (line: FinderLine): string => (isValidElement(line) ? `line ${line.key}` : `food ${line.id}`);
+// Foods are keyed by place, so that each letter typed refills the rows instead of building new ones.
+const keyOf = (line: FinderLine, place: number): string =>
+  isValidElement(line) ? `line ${line.key}` : `food ${place}`;
 
 /** The search field and its list. It scrolls by itself: give it a layout with `scroll={false}`. */
 export function FoodFinder({ onOpen, onAdd, autoFocus, children }: FoodFinderProps): ReactNode {
@@ -44,12 +47,11 @@ export function FoodFinder({ onOpen, onAdd, autoFocus, children }: FoodFinderPro
     field.current?.focus();
   }
 
-  const add: PortionAction | undefined =
-    onAdd &&
-    ((food, grams) => {
-      if (query || autoFocus) startOver();
-      return onAdd(food, grams);
-    });
+  const open = useLatestCallback(onOpen);
+  const add = useLatestCallback<PortionAction>((food, grams) => {
+    if (query || autoFocus) startOver();
+    return onAdd?.(food, grams);
+  });
 
   const notice = (text: string): ReactNode => <Banner icon={CloudOff} text={text} />;
   return (
@@ -87,16 +89,16 @@ export function FoodFinder({ onOpen, onAdd, autoFocus, children }: FoodFinderPro
         className="flex-1"
         contentContainerClassName="gap-2 px-4 pb-4"
         {...LIST_SCROLLING}
-        initialNumToRender={8}
+        initialNumToRender={6}
         maxToRenderPerBatch={4}
-        windowSize={5}
+        windowSize={3}
         data={lines}
         keyExtractor={keyOf}
         renderItem={({ item }) =>
           isValidElement(item) ? (
             item
           ) : (
-            <FoodResult food={item} grams={known.gramsFor(item)} onOpen={onOpen} onAdd={add} />
+            <FoodResult food={item} grams={known.gramsFor(item)} onOpen={open} onAdd={onAdd && add} />
           )
         }
         ListHeaderComponent={

@@ -2,7 +2,7 @@ import type { Food } from '@metabolic/core/schemas/food';
 import { t } from 'i18next';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { usePortionUnit } from '@/hooks/foods/usePortionUnit';
 import { per100gText } from '@/lib/foods/wording';
 import { Icon, IconButton } from '../Icon';
@@ -18,7 +18,12 @@ interface FoodResultProps {
   onAdd?: PortionAction;
 }
 
-export function FoodResult({ food, grams, onOpen, onAdd }: FoodResultProps): ReactNode {
+export const FoodResult = memo(function FoodResult({
+  food,
+  grams,
+  onOpen,
+  onAdd,
+}: FoodResultProps): ReactNode {
   const weight = amountText({ food, grams }, usePortionUnit());
   const serving = food.servings.find((each) => each.grams === grams);
   // "1 cup, 158 g", but never "3 oz, 3 oz".
@@ -46,4 +51,4 @@ export function FoodResult({ food, grams, onOpen, onAdd }: FoodResultProps): Rea
       }
     />
   );
-}
+});

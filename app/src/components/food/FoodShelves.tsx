@@ -1,6 +1,6 @@
 import { FOOD_CATEGORIES, type FoodCategory } from '@metabolic/core/foods/categories';
 import { t } from 'i18next';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Copy } from '../Copy';
 import { ChoiceChip } from '../fields/Choices';
@@ -13,7 +13,11 @@ export const shelfName = (shelf: Shelf): string =>
 
 const SHELVES: Shelf[] = ['own', ...FOOD_CATEGORIES];
 
-export function FoodShelves({ onChoose }: { onChoose: (shelf: Shelf) => void }): ReactNode {
+export const FoodShelves = memo(function FoodShelves({
+  onChoose,
+}: {
+  onChoose: (shelf: Shelf) => void;
+}): ReactNode {
   return (
     <View className="gap-3 pt-2">
       <Copy variant="overline" role="heading" className="px-1">
@@ -26,4 +30,4 @@ export function FoodShelves({ onChoose }: { onChoose: (shelf: Shelf) => void }):
       </View>
     </View>
   );
-}
+});

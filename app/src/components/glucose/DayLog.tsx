@@ -5,7 +5,7 @@ import { clockOf, instantOf, type Moment } from '@metabolic/core/time/moment';
 import { t } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
 import Droplet from 'lucide-react-native/icons/droplet';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ColorName } from '@/contexts/Palette.context';
 import { useProfile } from '@/hooks/useLogbook';
@@ -58,11 +58,7 @@ interface DayLogProps {
 }
 
 /** The day's meals and typed readings, in the order that they happened. */
-export const DayLog = memo(function DayLog({
-  data: { meals, typed },
-  onOpenMeal,
-  onOpenReading,
-}: DayLogProps): ReactNode {
+export function DayLog({ data: { meals, typed }, onOpenMeal, onOpenReading }: DayLogProps): ReactNode {
   const unit = useProfile().glucoseUnit;
   if (meals.length + typed.length === 0) return null;
 
@@ -95,4 +91,4 @@ export const DayLog = memo(function DayLog({
         ))}
     </Panel>
   );
-});
+}

@@ -9,7 +9,7 @@ import { t } from 'i18next';
 import { memo, useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useLogbook, useProfile } from '@/hooks/useLogbook';
-import { useNow, useZone } from '@/hooks/useTime';
+import { useNowFor, useZone } from '@/hooks/useTime';
 import { formatGlucoseRange, formatReadingWithUnit } from '@/lib/format/glucose';
 import { formatGlucose, formatPercent } from '@/lib/format/number';
 import { formatDate } from '@/lib/format/time';
@@ -87,7 +87,7 @@ export const FortnightSummary = memo(function FortnightSummary({ day }: { day: D
   const logbook = useLogbook('glucoseOrigin', 'sensorDay', 'typedReading');
   const unit = useProfile().glucoseUnit;
   const zone = useZone();
-  const nowMs = useNow();
+  const nowMs = useNowFor(logbook);
   const { range, statistics, isSample, wearPercent, gmiPercent, meter } = useMemo(
     () => glucoseSummary(logbook, day, zone, nowMs),
     [logbook, day, zone, nowMs],

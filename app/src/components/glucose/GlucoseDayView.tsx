@@ -5,13 +5,14 @@ import type { Day } from '@metabolic/core/time/day';
 import { dayAt } from '@metabolic/core/time/moment';
 import { t } from 'i18next';
 import Activity from 'lucide-react-native/icons/activity';
-import { useDeferredValue, useMemo, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useLogbook, useProfile } from '@/hooks/useLogbook';
-import { useNow, useToday, useZone } from '@/hooks/useTime';
+import { useNowFor, useToday, useZone } from '@/hooks/useTime';
 import { formatReading } from '@/lib/format/glucose';
 import { formatGlucose, formatPercent } from '@/lib/format/number';
 import { formatDay } from '@/lib/format/time';
 import { Copy } from '../Copy';
+import { Deferred } from '../Deferred';
 import { EmptyState } from '../EmptyState';
 import { Panel } from '../Panel';
 import { PillButton } from '../PillButton';
@@ -35,7 +36,7 @@ function EmptyDay({ day, onChangeDay }: Pick<GlucoseDayViewProps, 'day' | 'onCha
   const logbook = useLogbook('glucoseOrigin', 'sensorDay', 'typedReading');
   const zone = useZone();
   const today = useToday();
-  const latest = latestGlucose(logbook, useNow());
+  const latest = latestGlucose(logbook, useNowFor(logbook));
   const latestDay = latest && dayAt(latest.atMs, zone);
   return (
     <EmptyState icon={Activity} title={t('glucose.day.empty')}>
@@ -63,9 +64,6 @@ export function GlucoseDayView({
   const zone = useZone();
   const data = useMemo(() => glucoseDay(logbook, day, zone), [logbook, day, zone]);
   const { statistics, readings } = data;
-  // The list and the summary lie below the fold, so the chart does not wait for them.
-  const listed = useDeferredValue(data);
-  const summaryDay = useDeferredValue<Day | null>(day, null);
 
   return (
     <>
@@ -95,8 +93,10 @@ export function GlucoseDayView({
         </Panel>
       )}
       {children}
-      <DayLog data={listed} onOpenMeal={onOpenMeal} onOpenReading={onOpenReading} />
-      {summaryDay && <FortnightSummary day={summaryDay} />}
+      <Deferred>
+        <DayLog data={data} onOpenMeal={onOpenMeal} onOpenReading={onOpenReading} />
+        <FortnightSummary day={day} />
+      </Deferred>
     </>
   );
 }

@@ -15,7 +15,7 @@ import { View } from 'react-native';
 import { Circle, Path, Rect } from 'react-native-svg';
 import { usePalette } from '@/contexts/Palette.context';
 import { useLogbook, useProfile } from '@/hooks/useLogbook';
-import { useNow } from '@/hooks/useTime';
+import { useNowFor } from '@/hooks/useTime';
 import { formatReading } from '@/lib/format/glucose';
 import { formatAge } from '@/lib/format/time';
 import { ChartCanvas } from '../charts/ChartCanvas';
@@ -82,7 +82,7 @@ function Sparkline({ latest: { recent, from, atMs } }: { latest: LatestGlucose }
 export function LatestGlucoseCard({ onPress }: { onPress?: (latest?: LatestGlucose) => void }): ReactNode {
   const logbook = useLogbook('glucoseOrigin', 'sensorDay', 'typedReading');
   const unit = useProfile().glucoseUnit;
-  const nowMs = useNow();
+  const nowMs = useNowFor(logbook);
   const latest = useMemo(() => latestGlucose(logbook, nowMs), [logbook, nowMs]);
   const press = onPress && (() => onPress(latest));
   if (!latest) {

@@ -10,10 +10,10 @@ import { GLUCOSE_KINDS } from '@metabolic/core/glucose/summary';
 import type { Day } from '@metabolic/core/time/day';
 import type { GlucoseUnit } from '@metabolic/core/units/glucose';
 import { t } from 'i18next';
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useLogbook, useProfile } from '@/hooks/useLogbook';
-import { useNow } from '@/hooks/useTime';
+import { useNowFor } from '@/hooks/useTime';
 import { formatChange, formatMeterChange } from '@/lib/format/glucose';
 import { Copy } from '../Copy';
 import { ChipChoice } from '../fields/Choices';
@@ -91,17 +91,15 @@ function OneDay(props: MealComparisonProps): ReactNode {
   const { day } = props;
   const logbook = useLogbook(...GLUCOSE_KINDS);
   const unit = useProfile().glucoseUnit;
-  const nowMs = useNow();
+  const nowMs = useNowFor(logbook);
   const meals = useMemo(() => compareDay(logbook, day, nowMs), [logbook, day, nowMs]);
-  // The chart lies under the cards, so they do not wait for it.
-  const charted = useDeferredValue<DayComparison[] | null>(meals, null);
   return (
     <>
       <Cards
         cards={meals.map((meal) => dayCard(meal, unit, props))}
         reports={meals.flatMap(({ report }) => report ?? [])}
       />
-      {charted && <ComparisonChart meals={charted} />}
+      <ComparisonChart meals={meals} />
     </>
   );
 }
@@ -109,7 +107,7 @@ function OneDay(props: MealComparisonProps): ReactNode {
 function SevenDays({ day, onOpenMeal }: MealComparisonProps): ReactNode {
   const logbook = useLogbook(...GLUCOSE_KINDS);
   const unit = useProfile().glucoseUnit;
-  const nowMs = useNow();
+  const nowMs = useNowFor(logbook);
   const week = useMemo(() => compareWeek(logbook, day, nowMs), [logbook, day, nowMs]);
   return (
     <>

@@ -5,15 +5,14 @@ import { useRecordsSource, type RecordsSource } from '@/contexts/Records.context
 import { useLogbook } from '../useLogbook';
 import { useMinute } from '../useTime';
 
-const latest = new WeakMap<RecordsSource, { key: string; foods: YourFoods }>();
+const latest = new WeakMap<RecordsSource['records']['logbook'], { key: string; foods: YourFoods }>();
 
-function sharedYourFoods(source: RecordsSource, nowMs: number): YourFoods {
-  const { records, zone } = source;
+function sharedYourFoods({ records, zone }: RecordsSource, nowMs: number): YourFoods {
   const key = [nowMs, ...GLUCOSE_KINDS.map((kind) => records.version(kind))].join();
-  const known = latest.get(source);
+  const known = latest.get(records.logbook);
   if (known?.key === key) return known.foods;
   const foods = yourFoods(records.logbook, dayAt(nowMs, zone), nowMs);
-  latest.set(source, { key, foods });
+  latest.set(records.logbook, { key, foods });
   return foods;
 }
 

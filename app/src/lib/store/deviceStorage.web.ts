@@ -34,6 +34,8 @@ export async function openDeviceStorage(userId: string, onTakenOver: () => void)
           if (value === undefined) values.delete(key);
           else values.put(value, key);
         }
+        // Left to itself, it would first wait for each request's answer.
+        values.transaction.commit();
         return promisifyRequest(values.transaction);
       });
       await copy.write(writes);

@@ -6,6 +6,9 @@ import { isWorthRetrying, refusalOfContent, type Api } from '@/services/api';
 import { postSync } from '@/services/sync';
 import { observable, type Observable } from '../observable';
 
+/** Lets the screen show a save before its upload is prepared. */
+const AFTER_SAVE_MS = 100;
+
 export interface Syncer {
   /** True from a failed exchange until one succeeds. */
   failing: Observable<boolean>;
@@ -42,6 +45,12 @@ export function createSyncer(store: RecordStore, api: Api, queryClient: QueryCli
     if (onlineManager.isOnline()) upload.mutate(++newest).catch(() => {});
   };
 
+  let pause: ReturnType<typeof setTimeout> | undefined;
+  function requestSoon(): void {
+    clearTimeout(pause);
+    pause = setTimeout(request, AFTER_SAVE_MS);
+  }
+
   return {
     failing,
     once: () => enqueue(() => true),
@@ -49,12 +58,13 @@ export function createSyncer(store: RecordStore, api: Api, queryClient: QueryCli
       request();
       const timer = setInterval(() => focusManager.isFocused() && request(), MINUTE_MS);
       const stops = [
-        store.subscribe(() => store.listUnsent().some(({ refusal }) => !refusal) && request()),
+        store.subscribe(() => store.listUnsent().some(({ refusal }) => !refusal) && requestSoon()),
         onlineManager.subscribe(request),
         focusManager.subscribe(request),
       ];
       return () => {
         newest++;
+        clearTimeout(pause);
         clearInterval(timer);
         stops.forEach((stop) => stop());
       };

@@ -1,8 +1,8 @@
-import type { ComparedMeal } from '@metabolic/core/glucose/comparison';
 import { hasAnyReading } from '@metabolic/core/glucose/summary';
+import type { Day } from '@metabolic/core/time/day';
 import { useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
 import { t } from 'i18next';
-import { useCallback, useState, type ReactNode } from 'react';
+import { Activity, memo, useState, type ReactNode } from 'react';
 import { DayStepper } from '@/components/DayStepper';
 import { Segments } from '@/components/fields/Choices';
 import { GlucoseDayView } from '@/components/glucose/GlucoseDayView';
@@ -19,11 +19,48 @@ import { AddReadingButtons, ConnectSensorPrompt, FirstReadingPrompt } from './co
 
 const VIEWS = ['day', 'compare'] as const;
 
+const DayPane = memo(function DayPane({
+  day,
+  onChangeDay,
+}: {
+  day: Day;
+  onChangeDay: (day: Day) => void;
+}): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <GlucoseDayView
+      day={day}
+      onChangeDay={onChangeDay}
+      onOpenMeal={(mealId) => navigation.navigate('MealPage', { mealId })}
+      onOpenReading={(id) => navigation.navigate('TypedReading', { id })}
+    >
+      <AddReadingButtons day={day} />
+      <ConnectSensorPrompt day={day} />
+    </GlucoseDayView>
+  );
+});
+
+const ComparePane = memo(function ComparePane({ day }: { day: Day }): ReactNode {
+  const navigation = useNavigation();
+  const today = useToday();
+  return (
+    <>
+      <MealComparison
+        day={day}
+        onOpenMeal={(mealId) => navigation.navigate('MealPage', { mealId })}
+        onAddMeal={(mealType) =>
+          navigation.navigate('MealEditor', { mealType, day: day < today ? day : undefined })
+        }
+      />
+      <ConnectSensorPrompt day={day} />
+    </>
+  );
+});
+
 /** Holds the chosen day, so that changing it redraws neither the header nor the banners. */
 function ChosenView(): ReactNode {
-  const navigation = useNavigation();
   const { params } = useRoute<RouteProp<TabParams, 'Glucose'>>();
-  const logbook = useLogbook('glucoseOrigin', 'sensorDay', 'typedReading');
+  const hasReadings = hasAnyReading(useLogbook('glucoseOrigin', 'sensorDay', 'typedReading'));
   const today = useToday();
   const [day, setDay] = useChosenDay();
   const [view, setView] = useState<(typeof VIEWS)[number]>('day');
@@ -35,15 +72,6 @@ function ChosenView(): ReactNode {
     setView(params?.view ?? 'day');
   }
 
-  const hasReadings = hasAnyReading(logbook);
-  const openMeal = useCallback((mealId: string) => navigation.navigate('MealPage', { mealId }), [navigation]);
-  const openReading = useCallback((id: string) => navigation.navigate('TypedReading', { id }), [navigation]);
-  const addMeal = (mealType: ComparedMeal): void =>
-    navigation.navigate('MealEditor', {
-      mealType,
-      day: day < today ? day : undefined,
-    });
-
   return (
     <>
       <Segments
@@ -53,19 +81,13 @@ function ChosenView(): ReactNode {
         onChange={setView}
       />
       {(hasReadings || view === 'compare') && <DayStepper day={day} onChange={setDay} />}
-      {view === 'compare' ? (
-        <>
-          <MealComparison day={day} onOpenMeal={openMeal} onAddMeal={addMeal} />
-          <ConnectSensorPrompt day={day} />
-        </>
-      ) : hasReadings ? (
-        <GlucoseDayView day={day} onChangeDay={setDay} onOpenMeal={openMeal} onOpenReading={openReading}>
-          <AddReadingButtons day={day} />
-          <ConnectSensorPrompt day={day} />
-        </GlucoseDayView>
-      ) : (
-        <FirstReadingPrompt />
-      )}
+      {/* React draws the hidden view when it has nothing else to do, so switching only has to show it. */}
+      <Activity mode={view === 'day' ? 'visible' : 'hidden'}>
+        {hasReadings ? <DayPane day={day} onChangeDay={setDay} /> : <FirstReadingPrompt />}
+      </Activity>
+      <Activity mode={view === 'compare' ? 'visible' : 'hidden'}>
+        <ComparePane day={day} />
+      </Activity>
     </>
   );
 }

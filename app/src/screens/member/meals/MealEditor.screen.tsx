@@ -2,13 +2,14 @@ import { t } from 'i18next';
 import Utensils from 'lucide-react-native/icons/utensils';
 import { useMemo, type ReactNode } from 'react';
 import { EmptyState } from '@/components/EmptyState';
+import { LateRecords } from '@/contexts/LateRecords.context';
 import { useWorkspace } from '@/contexts/Workspace.context';
 import { PageLayout } from '@/layouts/Page.layout';
-import type { ScreenProps } from '@/navigation/params';
+import type { RouteParams, ScreenProps } from '@/navigation/params';
 import { EatenMealComposer } from './components/EatenMealComposer';
 import { NewMealComposer } from './components/NewMealComposer';
 
-export function MealEditorScreen({ route: { params = {} } }: ScreenProps<'MealEditor'>): ReactNode {
+function MealEditor({ params }: { params: NonNullable<RouteParams['MealEditor']> }): ReactNode {
   const { logbook } = useWorkspace().store;
   const { mealId } = params;
   // Read once, so that a change from another device never replaces what is being typed.
@@ -20,5 +21,14 @@ export function MealEditorScreen({ route: { params = {} } }: ScreenProps<'MealEd
     <PageLayout title={t('composer.editTitle')}>
       <EmptyState icon={Utensils} title={t('meals.gone')} />
     </PageLayout>
+  );
+}
+
+/** A save closes the editor before it hears of the write, so its suggestions are not worked out again for nobody. */
+export function MealEditorScreen({ route: { params = {} } }: ScreenProps<'MealEditor'>): ReactNode {
+  return (
+    <LateRecords>
+      <MealEditor params={params} />
+    </LateRecords>
   );
 }

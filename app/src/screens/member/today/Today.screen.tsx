@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
+import { Deferred } from '@/components/Deferred';
 import { EnergyCard } from '@/components/meals/EnergyCard';
 import { useToday } from '@/hooks/useTime';
 import { TabLayout } from '@/layouts/Tab.layout';
@@ -21,7 +22,9 @@ export function TodayScreen(): ReactNode {
       />
       <HomeGlucose />
       <AddButtons />
-      <DayAhead />
+      <Deferred>
+        <DayAhead />
+      </Deferred>
     </TabLayout>
   );
 }

@@ -16,7 +16,7 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import Moon from 'lucide-react-native/icons/moon';
 import { useLogbook } from '@/hooks/useLogbook';
 import { useSave } from '@/hooks/useSave';
-import { useNow, useZone } from '@/hooks/useTime';
+import { useNowFor, useZone } from '@/hooks/useTime';
 import { formatNumber } from '@/lib/format/number';
 import { formatMinutes } from '@/lib/format/time';
 import type { ScheduleLine } from '../../today/components/ScheduleRow';
@@ -26,10 +26,9 @@ function useExerciseLines(today: Day): ScheduleLine[] {
   const navigation = useNavigation();
   const logbook = useLogbook('exercise', 'exercisePlan', 'weight');
   const save = useSave();
-  const nowMs = useNow();
   const zone = useZone();
 
-  async function logPlan(plan: Entry<'exercisePlan'>): Promise<void> {
+  async function logPlan(plan: Entry<'exercisePlan'>, nowMs: number): Promise<void> {
     const body = exerciseFrom(logbook, plannedSession(plan, nowMs, zone));
     const id = idOfPlanDone(logbook, 'exercise', plan.id, today);
     if (body) await save([{ kind: 'exercise', id, body }], t('exercise.logged', { activity: plan.activity }));
@@ -58,7 +57,7 @@ function useExerciseLines(today: Day): ScheduleLine[] {
         {
           label: t('exercise.log'),
           spoken: t('exercise.logPlanned', { activity: plan.activity }),
-          onPress: () => logPlan(plan),
+          onPress: () => logPlan(plan, Date.now()),
         },
       ],
     })),
@@ -92,6 +91,7 @@ function useSleepLines(today: Day): ScheduleLine[] {
 
 /** Today's doses, exercise and sleep reminder. */
 export function useHealthLines(today: Day): ScheduleLine[] {
-  const doses = currentDoses(useLogbook('medication', 'dose'), useNow(), useZone()).map(useDoseLine());
+  const logbook = useLogbook('medication', 'dose');
+  const doses = currentDoses(logbook, useNowFor(logbook), useZone()).map(useDoseLine());
   return [...doses, ...useExerciseLines(today), ...useSleepLines(today)];
 }

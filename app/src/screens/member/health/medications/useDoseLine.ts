@@ -6,7 +6,7 @@ import { t } from 'i18next';
 import Pill from 'lucide-react-native/icons/pill';
 import type { Tint } from '@/components/Tag';
 import { useSave } from '@/hooks/useSave';
-import { useNow, useToday } from '@/hooks/useTime';
+import { useMinute, useToday } from '@/hooks/useTime';
 import { momentNow } from '@/lib/clock';
 import { formatDose } from '@/lib/format/schedule';
 import { formatClock } from '@/lib/format/time';
@@ -23,7 +23,7 @@ export const doseStatus = ({ status }: ScheduledDose): { label: string; tone: Ti
 export function useDoseLine(): (dose: ScheduledDose) => ScheduleLine {
   const navigation = useNavigation();
   const save = useSave();
-  const nowMs = useNow();
+  const nowMs = useMinute();
   const today = useToday();
   return (dose) => {
     const { medicationId, name, day, time, status, marking } = dose;

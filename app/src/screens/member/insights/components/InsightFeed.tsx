@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { useCallback, useState, type ReactNode } from 'react';
+import { Deferred } from '@/components/Deferred';
 import { EmptyState, LoadingState } from '@/components/EmptyState';
 import { Panel } from '@/components/Panel';
 import { PillButton } from '@/components/PillButton';
@@ -12,6 +13,7 @@ import { useFollowsGlucose } from '../hooks/useFollowsGlucose';
 import { InsightSummary } from './InsightSummary';
 
 const PAGE = 10;
+const IN_VIEW = 4;
 
 export function InsightFeed(): ReactNode {
   const navigation = useNavigation();
@@ -23,6 +25,11 @@ export function InsightFeed(): ReactNode {
   );
   const feed = useCoaching(useLogbook(...FEED_KINDS), read)?.result;
   if (!feed) return <LoadingState />;
+  const cards = feed.insights.map((insight) => (
+    <Panel key={insight.id}>
+      <InsightSummary insight={insight} />
+    </Panel>
+  ));
   return (
     <>
       {feed.insights.length === 0 && (
@@ -36,18 +43,17 @@ export function InsightFeed(): ReactNode {
           </EmptyState>
         </Panel>
       )}
-      {feed.insights.map((insight) => (
-        <Panel key={insight.id}>
-          <InsightSummary insight={insight} />
-        </Panel>
-      ))}
-      {feed.hasEarlier && (
-        <PillButton
-          variant="link"
-          label={t('insights.earlier')}
-          onPress={() => setWanted(Math.max(wanted, feed.insights.length) + PAGE)}
-        />
-      )}
+      {cards.slice(0, IN_VIEW)}
+      <Deferred>
+        {cards.slice(IN_VIEW)}
+        {feed.hasEarlier && (
+          <PillButton
+            variant="link"
+            label={t('insights.earlier')}
+            onPress={() => setWanted(Math.max(wanted, feed.insights.length) + PAGE)}
+          />
+        )}
+      </Deferred>
     </>
   );
 }

@@ -2,6 +2,7 @@ import { everydayFoods } from '@metabolic/catalog/everydayFoods';
 import type { Setting } from '@metabolic/core/insights/feed';
 import { useEffect, useState } from 'react';
 import { useMinute, useZone } from '@/hooks/useTime';
+import { afterPaint } from '@/lib/afterPaint';
 
 /**
  * Runs a coaching rule once the screen has been painted, so that neither launch nor Save waits for it.
@@ -14,17 +15,9 @@ export function useCoaching<Book, Result>(
   const nowMs = useMinute();
   const zone = useZone();
   const [latest, setLatest] = useState<{ result: Result }>();
-  useEffect(() => {
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const frame = requestAnimationFrame(() => {
-      timer = setTimeout(() =>
-        setLatest({ result: rule(logbook, { nowMs, zone, catalogue: everydayFoods() }) }),
-      );
-    });
-    return () => {
-      cancelAnimationFrame(frame);
-      clearTimeout(timer);
-    };
-  }, [logbook, rule, nowMs, zone]);
+  useEffect(
+    () => afterPaint(() => setLatest({ result: rule(logbook, { nowMs, zone, catalogue: everydayFoods() }) })),
+    [logbook, rule, nowMs, zone],
+  );
   return latest;
 }

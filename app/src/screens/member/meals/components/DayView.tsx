@@ -2,9 +2,10 @@ import type { Day } from '@metabolic/core/time/day';
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import Search from 'lucide-react-native/icons/search';
-import { memo, useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Copy } from '@/components/Copy';
 import { DayStepper } from '@/components/DayStepper';
+import { Deferred } from '@/components/Deferred';
 import { DayIntakeCard } from '@/components/meals/DayIntakeCard';
 import { DayMeals } from '@/components/meals/DayMeals';
 import { Panel } from '@/components/Panel';
@@ -13,7 +14,7 @@ import { Row } from '@/components/Row';
 import { useLogbook } from '@/hooks/useLogbook';
 import { useToday } from '@/hooks/useTime';
 
-const MealList = memo(function MealList({ day }: { day: Day }): ReactNode {
+function MealList({ day }: { day: Day }): ReactNode {
   const navigation = useNavigation();
   const isToday = day === useToday();
   return (
@@ -37,14 +38,12 @@ const MealList = memo(function MealList({ day }: { day: Day }): ReactNode {
       </Copy>
     </>
   );
-});
+}
 
 export function DayView({ day, onChangeDay }: { day: Day; onChangeDay: (day: Day) => void }): ReactNode {
   const navigation = useNavigation();
   const isToday = day === useToday();
   const loggedDays = useLogbook('meal').days('meal');
-  // The list lies under the totals, so they do not wait for it.
-  const listedDay = useDeferredValue(day);
 
   return (
     <>
@@ -63,7 +62,9 @@ export function DayView({ day, onChangeDay }: { day: Day; onChangeDay: (day: Day
           onPress={() => navigation.navigate('WeekPlan')}
         />
       </ButtonRow>
-      <MealList day={listedDay} />
+      <Deferred>
+        <MealList day={day} />
+      </Deferred>
     </>
   );
 }

@@ -38,8 +38,8 @@ interface ComposerProps {
   /** Holds changes that leaving would lose. */
   dirty?: boolean;
   saveLabel: string;
-  /** Each resolves to something truthy once stored, on which the screen closes; `leave` closes it sooner. */
-  onSave: (parts: MealPart[], leave: () => void) => Promise<unknown>;
+  /** Each resolves to something truthy once stored, on which the screen closes. */
+  onSave: (parts: MealPart[]) => Promise<unknown>;
   removal?: { label: string; run: () => Promise<unknown> };
 }
 
@@ -66,7 +66,7 @@ export function Composer(props: ComposerProps): ReactNode {
 
   const toFirstStep = step === firstStep ? undefined : () => setStep(firstStep);
   const finish = useComposerExit(portion ? plate.leavePortion : toFirstStep, Boolean(props.dirty));
-  const saveAs = (saved: MealPart[]): Promise<void> => finish((leave) => props.onSave(saved, leave));
+  const saveAs = (saved: MealPart[]): Promise<void> => finish(() => props.onSave(saved));
 
   function goTo(next: Step): void {
     plate.keepPortion();

@@ -11,7 +11,7 @@ const GOING_BACK = ['GO_BACK', 'POP'];
 export function useComposerExit(
   stepBack: (() => void) | undefined,
   dirty: boolean,
-): (store: (leave: () => void) => Promise<unknown>) => Promise<void> {
+): (store: () => Promise<unknown>) => Promise<void> {
   const navigation = useNavigation();
   const leave = useLeaveGuard(dirty && !stepBack);
   const finishing = useRef(false);
@@ -23,7 +23,7 @@ export function useComposerExit(
   return async (store) => {
     if (finishing.current) return;
     finishing.current = true;
-    if (await store(leave)) leave();
+    if (await store()) leave();
     else finishing.current = false;
   };
 }

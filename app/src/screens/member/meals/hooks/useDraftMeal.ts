@@ -37,7 +37,7 @@ export interface DraftMeal extends MealTiming {
   setItems: (items: MealPart[]) => void;
   resume: (draft: MealDraft) => void;
   discard: (draftId: string) => Promise<boolean>;
-  log: (items: MealPart[], leave: () => void) => Promise<boolean>;
+  log: (items: MealPart[]) => Promise<boolean>;
 }
 
 /** A new meal as it is entered. Every change is kept on the device, so leaving needs no question. */
@@ -47,7 +47,7 @@ export function useDraftMeal({
   draftId,
   ...request
 }: NonNullable<RouteParams['MealEditor']>): DraftMeal {
-  const { logbook, subscribe } = useWorkspace().store;
+  const { logbook } = useWorkspace().store;
   const save = useSave();
   const today = useToday();
   const nowMs = useMinute();
@@ -104,14 +104,11 @@ export function useDraftMeal({
       if (done && discarded === id) setEntered(fresh());
       return Boolean(done);
     },
-    async log(logged, leave) {
+    async log(logged) {
       isLogged.current = true;
       const meal: Change = { kind: 'meal', id, body: { mealType, eatenAt, items: logged } };
       const done = t('meals.logged', { meal: t(`mealTypes.${mealType}`) });
-      // Leaving as the store tells of the write spares redrawing an editor that is about to close.
-      const stopWatching = subscribe(() => logbook.get('meal', id) && leave());
       isLogged.current = Boolean(await save((current) => [meal, draftChange(current, id)], done));
-      stopWatching();
       return isLogged.current;
     },
   };

@@ -1,7 +1,7 @@
 import { nextStep } from '@metabolic/core/insights/nextStep';
 import { STEP_KINDS } from '@metabolic/core/insights/stepRules';
 import { clockOf, minuteOfDay, momentAt } from '@metabolic/core/time/moment';
-import { memo, useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useLogbook } from '@/hooks/useLogbook';
 import { useMinute, useZone } from '@/hooks/useTime';
 import { InsightsCard } from '../../insights/components/InsightsCard';
@@ -9,17 +9,14 @@ import { NextStepCard } from '../../insights/components/NextStepCard';
 import { useCoaching } from '../../insights/hooks/useCoaching';
 import { useScheduleLines } from '../hooks/useScheduleLines';
 import { NextLineCard, PlanPrompt, ScheduleCard } from './ScheduleCards';
-import type { ScheduleLine } from './ScheduleRow';
 
 /** Something a little overdue is still the next thing to do. */
 const STILL_NEXT_MINUTES = 90;
 
-interface CardsProps {
-  lines: ScheduleLine[];
-  step?: { result: ReturnType<typeof nextStep> };
-}
-
-const Cards = memo(function Cards({ lines, step }: CardsProps): ReactNode {
+/** What is due next, the coaching step, the rest of the schedule and the latest insight. */
+export function DayAhead(): ReactNode {
+  const lines = useScheduleLines();
+  const step = useCoaching(useLogbook(...STEP_KINDS), nextStep);
   const minute = minuteOfDay(clockOf(momentAt(useMinute(), useZone())));
   const next = lines.find(
     ({ done, status, time }) => !done && !status && minuteOfDay(time) >= minute - STILL_NEXT_MINUTES,
@@ -42,11 +39,4 @@ const Cards = memo(function Cards({ lines, step }: CardsProps): ReactNode {
       )}
     </>
   );
-});
-
-/** What is due next, the coaching step, the rest of the schedule and the latest insight. */
-export function DayAhead(): ReactNode {
-  // The schedule is the longest card, so after a save the ring above it does not wait for it.
-  const lines = useDeferredValue(useScheduleLines());
-  return <Cards lines={lines} step={useCoaching(useLogbook(...STEP_KINDS), nextStep)} />;
 }
