@@ -113,12 +113,14 @@ test('a coach signs in to the inbox, through a lost connection and a second code
   await expectTitle(page, 'This is not medical advice');
 });
 
-test('a refused token returns to sign-in, which says why and leads back to Home', async ({
+test('a refused token returns to sign-in, which says why, also after a restart, and leads back to Home', async ({
   openMember,
   server,
 }) => {
   const { page, account } = await openMember();
   await server.call('POST', '/auth/sign-out', undefined, account.token);
+  await page.reload();
+  await expect(shown(page, 'You were signed out.')).toBeVisible();
   await page.reload();
   await expect(shown(page, 'You were signed out.')).toBeVisible();
   await field(page, 'Sign-in code').fill(await askForCode(page, server, account.phone));

@@ -5,6 +5,7 @@ import { hasDeviceStorage } from '../store/deviceStorage';
 import { eraseUserStore, openUserStore } from '../store/userStores';
 
 const SESSION_KEY = 'session';
+const EXPIRED_KEY = 'sessionExpired';
 
 const stored = signedInSchema.safeParse(JSON.parse(secrets.get(SESSION_KEY) ?? 'null')).data;
 
@@ -13,11 +14,14 @@ export const session = observable(stored && hasDeviceStorage(stored.userId) ? st
 
 export type SessionEnd = 'signedOut' | 'expired' | 'deleted';
 
-/** Why the sign-in screen is showing, when a session ended in this run of the app. */
-export const lastSessionEnd = observable<SessionEnd | undefined>(undefined);
+/** Why the sign-in screen is showing. An expiry outlasts a restart, since it can happen with nobody looking. */
+export const lastSessionEnd = observable<SessionEnd | undefined>(
+  secrets.get(EXPIRED_KEY) ? 'expired' : undefined,
+);
 
 export function saveSession(signedIn: SignedIn): void {
   secrets.set(SESSION_KEY, JSON.stringify(signedIn));
+  void secrets.remove(EXPIRED_KEY);
   session.set(signedIn);
 }
 
@@ -37,6 +41,7 @@ export async function endSession(
   erase: boolean,
 ): Promise<void> {
   if (session.get()?.token !== token) return;
+  if (reason === 'expired') secrets.set(EXPIRED_KEY, 'yes');
   lastSessionEnd.set(reason);
   session.set(undefined);
   // The token goes last: if the app dies before that, the server's answer to it starts the erasing again.
