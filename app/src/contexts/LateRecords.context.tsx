@@ -1,23 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { afterPaint } from '@/lib/afterPaint';
 import { observable } from '@/lib/observable';
 import { RecordsContext, useRecordsSource, type RecordsSource } from './Records.context';
 
-/** Its children read the same records, but hear of a write only after the frame that shows it elsewhere. */
+/** Its children read the same records, but hear of a write only after the next frame in which their screen is on top. */
 export function LateRecords({ children }: { children: ReactNode }): ReactNode {
+  const navigation = useNavigation();
   const { records, zone } = useRecordsSource();
-  const [writes] = useState(() => observable(0));
-  useEffect(() => records.subscribe(() => afterPaint(() => writes.set(writes.get() + 1))), [records, writes]);
+  const [told] = useState(() => observable(0));
+  useEffect(() => {
+    const tell = (): unknown => afterPaint(() => navigation.isFocused() && told.set(told.get() + 1));
+    const stops = [records.subscribe(tell), navigation.addListener('focus', tell)];
+    return () => stops.forEach((stop) => stop());
+  }, [records, navigation, told]);
+
   const source = useMemo<RecordsSource>(
     () => ({
       zone,
       records: {
         logbook: records.logbook,
         version: (kind) => records.version(kind),
-        subscribe: writes.subscribe,
+        subscribe: told.subscribe,
       },
     }),
-    [records, zone, writes],
+    [records, zone, told],
   );
   return <RecordsContext value={source}>{children}</RecordsContext>;
 }

@@ -9,13 +9,12 @@ import { NextStepCard } from '../../insights/components/NextStepCard';
 import { useCoaching } from '../../insights/hooks/useCoaching';
 import { useScheduleLines } from '../hooks/useScheduleLines';
 import { NextLineCard, PlanPrompt, ScheduleCard } from './ScheduleCards';
+import type { ScheduleLine } from './ScheduleRow';
 
 /** Something a little overdue is still the next thing to do. */
 const STILL_NEXT_MINUTES = 90;
 
-/** What is due next, the coaching step, the rest of the schedule and the latest insight. */
-export function DayAhead(): ReactNode {
-  const lines = useScheduleLines();
+function Cards({ lines }: { lines: ScheduleLine[] }): ReactNode {
   const step = useCoaching(useLogbook(...STEP_KINDS), nextStep);
   const minute = minuteOfDay(clockOf(momentAt(useMinute(), useZone())));
   const next = lines.find(
@@ -40,3 +39,6 @@ export function DayAhead(): ReactNode {
     </>
   );
 }
+
+/** What is due next, the coaching step, the rest of the schedule and the latest insight. */
+export const DayAhead = (): ReactNode => <Cards lines={useScheduleLines()} />;
