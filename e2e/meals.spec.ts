@@ -295,6 +295,22 @@ test('a breakfast logged in the evening takes its own time, and Home rolls over 
     .toEqual(['2027-01-05T07:30:00+01:00', expect.stringMatching(/^2027-01-06T00:3.*\+01:00$/)]);
 });
 
+test('after a flight west, a meal logged under tomorrow’s date can be reached, and no day beyond it', async ({
+  openMember,
+}) => {
+  const { page } = await openMember({
+    records: [meal('2027-01-07T07:30:00+09:00', 150)],
+    now: '2027-01-07T01:00:00Z',
+    timezoneId: 'America/Los_Angeles',
+  });
+  await expect(kcalEaten(page)).toHaveText('0');
+  await openTab(page, 'Meals');
+  await button(page, 'Next day').click();
+  await expect(shown(page, 'Tomorrow, 7 Jan')).toBeVisible();
+  await expect(page.getByTestId('logged-meal')).toContainText('300 kcal');
+  await expect(button(page, 'Next day')).toBeDisabled();
+});
+
 test('a plan is made in the grid or from a meal, advised by its goal, swapped and deleted', async ({
   openMember,
 }) => {
