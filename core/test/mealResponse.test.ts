@@ -155,6 +155,19 @@ describe("a meal's report", () => {
     expect(mealReport(store.logbook, meal, LATER).labels).toEqual(labels);
   });
 
+  test.each([
+    ['goes on rising', [160, 190, 207, 180], undefined, { minutes: 165, mgdl: 207 }],
+    ['rises by under 10 more', [159, 140], undefined, undefined],
+    ['rises again after coming back', [120, 100, 200], undefined, undefined],
+    ['rises after the next meal', [160, 190, 207, 180], '14:20', { minutes: 135, mgdl: 160 }],
+  ])('gives the later peak of a curve that %s', async (_, later, snackAt, expected) => {
+    const store = newStore();
+    const meal = await eat(store, '2027-01-06T12:00:00+00:00', 'lunch', [100, ...level(150, 9), ...later]);
+    if (snackAt) await eat(store, `2027-01-06T${snackAt}:00+00:00`, 'snack');
+    const { response, laterPeak } = mealReport(store.logbook, meal, LATER);
+    expect([response.peakMgdl, laterPeak]).toEqual([150, expected]);
+  });
+
   test('tells a curve that is not back yet from one that was followed for four hours', async () => {
     const store = newStore();
     const short = await eat(store, '2027-01-06T08:00:00+00:00', 'breakfast', [100, ...level(150, 16)]);

@@ -7,15 +7,20 @@ import { useRecordsSource } from '@/contexts/Records.context';
 import { screenClock } from '@/lib/clock';
 import { useObservable } from './useObservable';
 
+const startOfMinute = (ms: number): number => ms - (ms % MINUTE_MS);
+
 /** In ms. Moves on each minute and each save. */
 export const useNow = (): number => useObservable(screenClock);
 
 /** The start of the current minute, for work that should not be redone on every save. */
 export const useMinute = (): number =>
-  useSyncExternalStore(screenClock.subscribe, () => screenClock.get() - (screenClock.get() % MINUTE_MS));
+  useSyncExternalStore(screenClock.subscribe, () => startOfMinute(screenClock.get()));
 
 /** Like `useNow`, but only a change to these records moves it on within a minute. */
-export const useNowFor = ({ changedMs }: { changedMs: number }): number => Math.max(useMinute(), changedMs);
+export function useNowFor({ changedMs }: { changedMs: number }): number {
+  const minuteMs = useMinute();
+  return startOfMinute(changedMs) === minuteMs ? changedMs : minuteMs;
+}
 
 export const useZone = (): Zone => useRecordsSource().zone;
 

@@ -23,6 +23,9 @@ import { typedReadingsBetween } from './typedReading';
 export const METER_BEFORE = { from: -60, to: 0 } as const;
 export const METER_AFTER = { from: 60, to: 180 } as const;
 
+/** Less than this above the peak is not worth a remark. */
+const CLEARLY_HIGHER_MGDL = 10;
+
 /** What a pair of finger sticks shows. It misses the peak, so it never makes a score. */
 export interface MeterChange {
   before: CurvePoint;
@@ -51,6 +54,8 @@ export interface MealReport {
   followedToEnd: boolean;
   /** The sensor said High, so the true peak and rise are larger than shown. */
   peakBeyondRange: boolean;
+  /** Where the same rise went clearly above its peak after the two scored hours. */
+  laterPeak?: CurvePoint;
 }
 
 const spanAround = (eatenMs: number, fromMinutes: number, toMinutes: number): TimeSpan => ({
@@ -76,14 +81,29 @@ function hasGap(curve: CurvePoint[], minutesSinceMeal: number): boolean {
   return curve.some(({ minutes }, index) => isGap(minutes, Math.min(curve[index + 1]?.minutes ?? end, end)));
 }
 
-function hasMealNearby(logbook: GlucoseLogbook, meal: Entry<'meal'>): boolean {
+/** The minutes from this meal to each other meal around it; negative for an earlier one. */
+function minutesToOtherMeals(logbook: GlucoseLogbook, meal: Entry<'meal'>): number[] {
   const eatenMs = instantOf(meal.eatenAt);
   return logbook
     .list('meal', { from: utcDay(eatenMs - DAY_MS), to: utcDay(eatenMs + DAY_MS) })
-    .some(
-      ({ id, eatenAt }) =>
-        id !== meal.id && Math.abs(instantOf(eatenAt) - eatenMs) <= WINDOW_MINUTES * MINUTE_MS,
-    );
+    .filter(({ id }) => id !== meal.id)
+    .map(({ eatenAt }) => (instantOf(eatenAt) - eatenMs) / MINUTE_MS);
+}
+
+/** The rise ends when glucose is back at the baseline or the next meal begins. */
+function laterPeak(
+  curve: CurvePoint[],
+  response: MealResponse,
+  otherMeals: number[],
+): CurvePoint | undefined {
+  const end = Math.min(
+    response.minutesToBaseline ?? RETURN_MINUTES,
+    ...otherMeals.filter((minutes) => minutes > 0),
+  );
+  return curve
+    .filter(({ minutes }) => minutes > WINDOW_MINUTES && minutes <= end)
+    .filter(({ mgdl }) => mgdl >= response.peakMgdl + CLEARLY_HIGHER_MGDL)
+    .sort((first, second) => second.mgdl - first.mgdl)[0];
 }
 
 function reportFrom(
@@ -109,7 +129,8 @@ function reportFrom(
   const labels: MealLabel[] = [];
   if (minutesSinceMeal <= WINDOW_MINUTES) labels.push('inProgress');
   if (response && hasGap(curve, minutesSinceMeal)) labels.push('gap');
-  if (hasMealNearby(logbook, meal)) labels.push('mealNearby');
+  const otherMeals = minutesToOtherMeals(logbook, meal);
+  if (otherMeals.some((minutes) => Math.abs(minutes) <= WINDOW_MINUTES)) labels.push('mealNearby');
 
   return {
     meal,
@@ -123,6 +144,7 @@ function reportFrom(
     readingsInWindow: curve.filter(inWindow).length,
     followedToEnd: curve.some(({ minutes }) => minutes >= RETURN_MINUTES),
     peakBeyondRange: curve.some((point) => inWindow(point) && point.beyondRange === 'high'),
+    laterPeak: response && laterPeak(curve, response, otherMeals),
   };
 }
 

@@ -44,7 +44,9 @@ export function CurveChart({ title, unit, summary, plot, height, probe, above }:
 
   const x = xScale(plot.x.domain, width).clamp(true);
   const y = yScale(plot.y.domain, height);
-  const found = touch && probe(touch.x);
+  // A touch can linger while the chart moves on to another day.
+  const [from, to] = plot.x.domain;
+  const found = touch && touch.x >= from && touch.x <= to ? probe(touch.x) : undefined;
   const follow = ({ nativeEvent }: GestureResponderEvent): void =>
     setTouch({ x: x.invert(nativeEvent.locationX) });
 

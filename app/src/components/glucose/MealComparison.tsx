@@ -42,7 +42,7 @@ function dayCard(
       onPress: onAddMeal && (() => onAddMeal(mealType)),
     };
   }
-  const { meal, response, meter, labels } = report;
+  const { meal, response, meter, labels, laterPeak } = report;
   return {
     mealType,
     result: response && { score: response.score, figures: responseFigures(response, report, unit) },
@@ -50,7 +50,8 @@ function dayCard(
     meterLine: meter && formatMeterChange(meter, unit),
     notes: labels
       .filter((label) => response || meter || label === 'inProgress')
-      .map((label) => t(`glucose.response.labels.${label}`)),
+      .map((label): string => t(`glucose.response.labels.${label}`))
+      .concat(laterPeak ? t('glucose.response.laterPeak') : []),
     onPress: onOpenMeal && (() => onOpenMeal(meal.id)),
   };
 }

@@ -9,7 +9,7 @@ import { View } from 'react-native';
 import { usePalette } from '@/contexts/Palette.context';
 import { useProfile } from '@/hooks/useLogbook';
 import { useNow, useToday } from '@/hooks/useTime';
-import { formatMeterChange, formatReadingWithUnit } from '@/lib/format/glucose';
+import { formatFromMeal, formatMeterChange, formatReadingWithUnit } from '@/lib/format/glucose';
 import { formatGlucose } from '@/lib/format/number';
 import { formatMoment } from '@/lib/format/time';
 import { Copy } from '../Copy';
@@ -38,6 +38,15 @@ function whyNoScore(
     : t('glucose.meal.noBaseline');
 }
 
+function Caution({ title, text }: { title: string; text: string }): ReactNode {
+  return (
+    <View accessible className="rounded-2xl bg-default p-3">
+      <Copy className="font-semibold text-sm">{title}</Copy>
+      <Copy variant="caption">{text}</Copy>
+    </View>
+  );
+}
+
 interface MealResultProps {
   report: MealReport;
   /** Offered while a finger stick taken now would count for this meal. */
@@ -46,7 +55,7 @@ interface MealResultProps {
 
 /** A meal's score and figures, or why it has none. */
 export function MealResult({ report, onAddReading }: MealResultProps): ReactNode {
-  const { meal, response, meter, labels, curve } = report;
+  const { meal, response, meter, labels, curve, laterPeak } = report;
   const unit = useProfile().glucoseUnit;
   const today = useToday();
   const palette = usePalette();
@@ -91,11 +100,21 @@ export function MealResult({ report, onAddReading }: MealResultProps): ReactNode
         </View>
       )}
       {cautions.map((label) => (
-        <View key={label} accessible className="rounded-2xl bg-default p-3">
-          <Copy className="font-semibold text-sm">{t(`glucose.response.labels.${label}`)}</Copy>
-          <Copy variant="caption">{t(`glucose.meal.labelHelp.${label}`)}</Copy>
-        </View>
+        <Caution
+          key={label}
+          title={t(`glucose.response.labels.${label}`)}
+          text={t(`glucose.meal.labelHelp.${label}`)}
+        />
       ))}
+      {laterPeak && (
+        <Caution
+          title={t('glucose.response.laterPeak')}
+          text={t('glucose.meal.laterPeak', {
+            peak: formatReadingWithUnit(laterPeak, unit),
+            when: formatFromMeal(laterPeak.minutes),
+          })}
+        />
+      )}
       {onAddReading && !meter && curve.length === 0 && minutesSince <= METER_AFTER.to && (
         <PillButton variant="secondary" label={t('glucose.addReading')} onPress={onAddReading} />
       )}

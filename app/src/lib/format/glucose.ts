@@ -21,8 +21,11 @@ export const formatReadingWithUnit = (reading: Reading, unit: GlucoseUnit): stri
     ? formatReading(reading, unit)
     : t('glucose.withUnit', { value: formatGlucose(reading.mgdl, unit), unit });
 
-export const formatGlucoseRange = (fromMgdl: number, toMgdl: number, unit: GlucoseUnit): string =>
-  t('glucose.range', { from: formatGlucose(fromMgdl, unit), to: formatGlucose(toMgdl, unit) });
+/** `70–180`, or one figure where both ends show alike. */
+export function formatGlucoseRange(fromMgdl: number, toMgdl: number, unit: GlucoseUnit): string {
+  const [from, to] = [formatGlucose(fromMgdl, unit), formatGlucose(toMgdl, unit)];
+  return from === to ? from : t('glucose.range', { from, to });
+}
 
 /** `+46`, `−11` or `0`. */
 export function formatChange(mgdl: number, unit: GlucoseUnit): string {

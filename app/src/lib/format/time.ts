@@ -6,7 +6,7 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { getCalendars } from 'expo-localization';
 import { t } from 'i18next';
-import { deviceZone } from '../clock';
+import { deviceZone, momentNow } from '../clock';
 import { LOCALE } from './number';
 
 const [calendar] = getCalendars();
@@ -20,8 +20,14 @@ export const WEEK_ORDER = Array.from(
   (_, index) => ((calendar.firstWeekday ?? 2) - 1 + index) % 7,
 );
 
-/** A day in a date-fns pattern. */
-export const formatDate = (day: Day, pattern = 'd MMM'): string => format(parseISO(day), pattern);
+/** Further back, a date without its year would pass for a recent one. */
+const YEARLESS_DAYS = 300;
+
+const shortPattern = (day: Day): string =>
+  daysBetween(day, dayOf(momentNow())) > YEARLESS_DAYS ? 'd MMM yyyy' : 'd MMM';
+
+/** A day in a date-fns pattern; by default `7 Dec`, with the year if it is long ago. */
+export const formatDate = (day: Day, pattern = shortPattern(day)): string => format(parseISO(day), pattern);
 
 // 2 January 2000 was a Sunday, with no clock change anywhere.
 export const formatWeekday = (weekday: number, pattern = 'EEE'): string =>

@@ -48,7 +48,9 @@ export function createSyncer(store: RecordStore, api: Api, queryClient: QueryCli
   let pause: ReturnType<typeof setTimeout> | undefined;
   function requestSoon(): void {
     clearTimeout(pause);
-    pause = setTimeout(request, AFTER_SAVE_MS);
+    // Android fires no timers for an app in the background, where a sensor still brings readings.
+    if (focusManager.isFocused()) pause = setTimeout(request, AFTER_SAVE_MS);
+    else request();
   }
 
   return {

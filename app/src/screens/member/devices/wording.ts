@@ -11,5 +11,8 @@ export const fullDate = (day: Day): string => formatDate(day, 'd MMM yyyy');
 export function period(from: Day, to: Day): string {
   if (from === to) return fullDate(from);
   const sameYear = from.slice(0, 4) === to.slice(0, 4);
-  return t('devices.period', { from: sameYear ? formatDate(from) : fullDate(from), to: fullDate(to) });
+  return t('devices.period', {
+    from: sameYear ? formatDate(from, 'd MMM') : fullDate(from),
+    to: fullDate(to),
+  });
 }

@@ -56,7 +56,7 @@ export function GoalCard(): ReactNode {
             first: weight(first.weightKg),
             last: weight(last.weightKg),
           })}
-          formatX={(wallMs) => formatDate(utcDay(wallMs))}
+          formatX={(wallMs) => formatDate(utcDay(wallMs), 'd MMM')}
         />
       )}
       {!last && <Copy variant="caption">{t('memberLogs.noWeights', { days: SHARED_WEIGHT_DAYS })}</Copy>}

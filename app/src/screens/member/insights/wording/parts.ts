@@ -24,4 +24,4 @@ export const sentences = (...parts: (string | false | undefined)[]): string =>
   parts.filter(Boolean).join(' ');
 
 /** `7 Dec`, kept on one line. */
-export const shortDate = (day: Day): string => formatDate(day, 'd\u00a0MMM');
+export const shortDate = (day: Day): string => formatDate(day).replaceAll(' ', '\u00a0');

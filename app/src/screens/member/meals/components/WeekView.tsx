@@ -22,7 +22,7 @@ export function WeekView({ lastDay, onChangeLastDay, onOpenDay }: WeekViewProps)
     <>
       <Stepper
         label={t('mealWeek.range', {
-          from: formatDate(daysEnding(lastDay, 7).from),
+          from: formatDate(daysEnding(lastDay, 7).from, 'd MMM'),
           to: formatDate(lastDay, thisYear ? 'd MMM' : 'd MMM yyyy'),
         })}
         previous={{ label: t('mealWeek.previous'), onPress: () => onChangeLastDay(shiftDay(lastDay, -7)) }}
