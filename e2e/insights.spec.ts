@@ -6,6 +6,7 @@ import {
   expect,
   expectAccessible,
   openTab,
+  radio,
   shown,
   shownById,
   test,
@@ -206,6 +207,8 @@ test('a week of meals gives a feed, your foods and evidence in search, on a smal
   await expectNothingCutOff(page);
   await expectAccessible(page);
 
+  await button(page, 'Back').click();
+  await expect(radio(page, 'Your foods')).not.toBeChecked();
   await button(page, 'Back').click();
   await openTab(page, 'Meals');
   await button(page, /^Look up a food/).click();

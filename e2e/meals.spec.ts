@@ -158,6 +158,46 @@ test('a bad portion is blocked beside its field, the rest is kept, a swap applie
     .toMatchObject([{ items: [{ grams: 100 }, { food: { name: 'Barley, cooked' }, grams: 120 }] }]);
 });
 
+test('a double tap opens an empty editor, adds one food and removes one', async ({ openMember }) => {
+  const eaten = ['Stew', 'Roll', 'Cake', 'Soup'].map((name) => portion(name, 100));
+  const { page } = await openMember({
+    now: NOON,
+    records: [ownFood, meal('2027-01-05T12:30:00+00:00', 0, { items: eaten })],
+  });
+  const doubleTap = (target) => target.dblclick({ delay: 60 });
+  const rows = page.getByTestId('plate-row');
+
+  await doubleTap(button(page, 'Add a meal'));
+  await expect(searchField(page)).toBeVisible();
+  await expect(button(page, 'Save lunch')).toBeDisabled();
+
+  await searchField(page).fill('test food');
+  await doubleTap(result(page, 'Test food').getByRole('button', { name: /^Add/ }));
+  await addResult(page, 'Stew');
+  await addResult(page, 'Roll');
+  await page.getByTestId('plate-tray').click();
+  await expect(rows).toHaveText([/^Test food/, /^Stew/, /^Roll/]);
+
+  await doubleTap(button(page, 'Remove Test food'));
+  await expect(rows).toHaveText([/^Stew/, /^Roll/]);
+});
+
+test('a meal saved under another day names it, and the toast leaves when a sheet opens', async ({
+  openMember,
+}) => {
+  const { page } = await openMember({ now: NOON, records: [meal('2027-01-04T08:00:00+00:00', 150)] });
+  await openTab(page, 'Meals');
+  await button(page, 'Previous day').click();
+  await button(page, 'Add a meal').click();
+  await addResult(page, 'Test food');
+  await button(page, 'Save breakfast').click();
+  await expect(page.getByTestId('notice')).toContainText('Breakfast logged · Yesterday');
+
+  await button(page, /^Options for breakfast/).click();
+  await expect(button(page, 'Plan this again')).toBeVisible();
+  await expect(page.getByTestId('notice')).toHaveCount(0, { timeout: 1000 });
+});
+
 test('an unfinished meal survives closing the app, and a day later keeps its own time', async ({
   openMember,
 }) => {

@@ -1,9 +1,10 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { newReadingChanges } from '@metabolic/core/glucose/readings';
 import { HOUR_MS, MINUTE_MS } from '@metabolic/core/time/duration';
 import { dayAt, momentAt } from '@metabolic/core/time/moment';
 import { spreadApart } from '@/components/charts/plot';
 import { deviceZone } from '@/lib/clock';
+import { navigationRef, openDestination } from '@/lib/navigationRef';
 import { sensorLink } from '@/lib/sensor/sensorLink';
 import { level, readingsFrom } from '../../core/test/support/glucose';
 import { newStore, testMeal } from '../../core/test/support/records';
@@ -39,6 +40,19 @@ test('changing only the tag of a reading shown in mmol/L keeps its value', async
   await waitFor(() =>
     expect(store.logbook.list('typedReading')).toMatchObject([{ mgdl: 127, tag: 'afterMeal' }]),
   );
+});
+
+test('a reminder tapped while a reading is being corrected opens a form of its own', async () => {
+  await renderMember({
+    records: [{ kind: 'typedReading', id: 'reading', body: { at: '2020-01-02T07:00:00+00:00', mgdl: 127 } }],
+  });
+  await goTo('TypedReading', { id: 'reading' });
+  const reminder = { name: 'TypedReading', params: { tag: 'afterMeal' } };
+  await act(async () => openDestination(reminder));
+  await act(async () => openDestination(reminder));
+  const { routes } = navigationRef.getRootState();
+  expect(routes.slice(1).map(({ params }) => params)).toEqual([{ id: 'reading' }, { tag: 'afterMeal' }]);
+  expect(screen.getByLabelText('Glucose', { exact: true })).toHaveDisplayValue('');
 });
 
 test("the day's chart, the comparison and the meal's page all draw a meal's response", async () => {

@@ -30,6 +30,13 @@ const hide = (): void => notice.set(undefined);
 /** Shows a toast, in place of the one before. */
 export const showNotice = (text: string, options?: NoticeOptions): void => notice.set({ text, ...options });
 
+/** For a sheet or an editor, whose own controls lie where the toast does. A failure stays to be read. */
+export function useEarlierNoticeHidden(): void {
+  useEffect(() => {
+    if (!notice.get()?.failure) hide();
+  }, []);
+}
+
 // iOS presents a sheet above the app's own views.
 const AboveSheets = ({ children }: { children: ReactNode }): ReactNode =>
   Platform.OS === 'ios' ? (

@@ -14,6 +14,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Copy } from '@/components/Copy';
 import { IconButton } from '@/components/Icon';
+import { useEarlierNoticeHidden } from '@/components/Notice';
 import { OnSurfaceContext } from '@/components/Panel';
 import { COLUMN } from './Column.layout';
 import { useFormScrolling } from './keyboardScrolling';
@@ -53,6 +54,7 @@ function SheetFrame({
   const scroll = useRef<BottomSheetScrollViewMethods>(null);
   const content = useRef<View>(null);
   const scrolling = useFormScrolling(scroll, content);
+  useEarlierNoticeHidden();
 
   return (
     <OnSurfaceContext value>

@@ -25,6 +25,7 @@ function Scenes({ scenes }: { scenes: Scene[] }): ReactNode {
     <div
       key={scene.route.key}
       aria-hidden={index !== scenes.length - 1}
+      inert={index >= topPage && index < scenes.length - 1}
       className="absolute inset-0 flex flex-col"
       style={index < topPage || index >= scenes.length ? OUT_OF_SIGHT : undefined}
     >

@@ -9,10 +9,11 @@ import { useKnownFoods } from '@/hooks/foods/useKnownFoods';
 import { useOffline } from '@/hooks/useSyncStatus';
 import { LIST_SCROLLING } from '@/layouts/keyboardScrolling';
 import { Banner } from '../Banner';
+import { DoubleTapShield } from '../DoubleTapShield';
 import { TextBox } from '../fields/TextBox';
 import { Icon, IconButton } from '../Icon';
 import { FoodResult, type PortionAction } from './FoodResult';
-import { useFinderList, type FinderLine } from './useFinderList';
+import { useFinderList, type FinderLine, type FinderList } from './useFinderList';
 
 interface FoodFinderProps {
   /** Gets the food with its last or usual portion. */
@@ -24,9 +25,14 @@ interface FoodFinderProps {
   children?: ReactNode;
 }
 
-// Foods are keyed by place, so that each letter typed refills the rows instead of building new ones.
-const keyOf = (line: FinderLine, place: number): string =>
-  isValidElement(line) ? `line ${line.key}` : `food ${place}`;
+/**
+ * Results are keyed by place, so that each letter refills the rows instead of building new ones. Other lists can be
+ * reordered by a sync during a press, which must not pass to another food.
+ */
+function keyOf(line: FinderLine, place: number, view: FinderList['view']): string {
+  if (isValidElement(line)) return `line ${line.key}`;
+  return view === 'results' ? `result ${place}` : `food ${line.id}`;
+}
 
 /** The search field and its list. It scrolls by itself: give it a layout with `scroll={false}`. */
 export function FoodFinder({ onOpen, onAdd, autoFocus, children }: FoodFinderProps): ReactNode {
@@ -83,34 +89,37 @@ export function FoodFinder({ onOpen, onAdd, autoFocus, children }: FoodFinderPro
           ) : null
         }
       />
-      <FlatList
-        ref={list}
-        tabIndex={0}
-        className="flex-1"
-        contentContainerClassName="gap-2 px-4 pb-4"
-        {...LIST_SCROLLING}
-        initialNumToRender={6}
-        maxToRenderPerBatch={4}
-        windowSize={3}
-        data={lines}
-        keyExtractor={keyOf}
-        renderItem={({ item }) =>
-          isValidElement(item) ? (
-            item
-          ) : (
-            <FoodResult food={item} grams={known.gramsFor(item)} onOpen={open} onAdd={onAdd && add} />
-          )
-        }
-        ListHeaderComponent={
-          view === 'start' && children ? (
-            <View className="gap-3 pt-2">{children}</View>
-          ) : view === 'results' && offline ? (
-            <View className="pt-2">{notice(t('foods.offline'))}</View>
-          ) : null
-        }
-        // A failure comes late, so it is told below the results, where it moves none of them.
-        ListFooterComponent={serverUnreachable && !offline ? <>{notice(t('foods.unreachable'))}</> : null}
-      />
+      <View className="flex-1">
+        <FlatList
+          ref={list}
+          tabIndex={0}
+          className="flex-1"
+          contentContainerClassName="gap-2 px-4 pb-4"
+          {...LIST_SCROLLING}
+          initialNumToRender={6}
+          maxToRenderPerBatch={4}
+          windowSize={3}
+          data={lines}
+          keyExtractor={(line, place) => keyOf(line, place, view)}
+          renderItem={({ item }) =>
+            isValidElement(item) ? (
+              item
+            ) : (
+              <FoodResult food={item} grams={known.gramsFor(item)} onOpen={open} onAdd={onAdd && add} />
+            )
+          }
+          ListHeaderComponent={
+            view === 'start' && children ? (
+              <View className="gap-3 pt-2">{children}</View>
+            ) : view === 'results' && offline ? (
+              <View className="pt-2">{notice(t('foods.offline'))}</View>
+            ) : null
+          }
+          // A failure comes late, so it is told below the results, where it moves none of them.
+          ListFooterComponent={serverUnreachable && !offline ? <>{notice(t('foods.unreachable'))}</> : null}
+        />
+        {view !== 'results' && <DoubleTapShield key={view} />}
+      </View>
     </View>
   );
 }

@@ -61,6 +61,7 @@ export const meals = {
   copied: '{{meal}} copied: {{when}}',
   planAgain: 'Plan this again',
   logged: '{{meal}} logged',
+  loggedOn: '{{meal}} logged · {{day}}',
   updated: '{{meal}} updated',
   deleted: '{{meal}} deleted',
   gone: 'This meal has been deleted',

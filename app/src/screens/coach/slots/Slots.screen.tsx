@@ -9,6 +9,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 import { Copy } from '@/components/Copy';
+import { DoubleTapShield } from '@/components/DoubleTapShield';
 import { EmptyState } from '@/components/EmptyState';
 import { FetchState } from '@/components/FetchState';
 import { Panel } from '@/components/Panel';
@@ -48,6 +49,7 @@ export function SlotsScreen(): ReactNode {
                 <OpenSlotLine key={line.id} slot={line} />
               ),
             )}
+            <DoubleTapShield key={lines.length} />
           </Panel>
         )}
         ListHeaderComponent={

@@ -7,6 +7,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { View } from 'react-native';
+import { DoubleTapShield } from '@/components/DoubleTapShield';
 import { FieldFrame } from '@/components/fields/FieldFrame';
 import { PickerField } from '@/components/fields/TimeFields';
 import { IconButton } from '@/components/Icon';
@@ -59,6 +60,7 @@ export function DoseTimesField<Output>({
           onPress={() => onChange([...times, nextTime(times)])}
         />
       )}
+      <DoubleTapShield key={times.length} />
     </FieldFrame>
   );
 }

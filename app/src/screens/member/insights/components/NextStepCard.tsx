@@ -5,6 +5,7 @@ import X from 'lucide-react-native/icons/x';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Copy } from '@/components/Copy';
+import { DoubleTapShield } from '@/components/DoubleTapShield';
 import { IconButton } from '@/components/Icon';
 import { Panel } from '@/components/Panel';
 import { PillButton } from '@/components/PillButton';
@@ -46,6 +47,7 @@ export const NextStepCard = memo(function NextStepCard({ step }: { step: Step })
       ) : (
         <PillButton variant="tinted" label={action} onPress={take} />
       )}
+      <DoubleTapShield key={title} />
     </Panel>
   );
 });

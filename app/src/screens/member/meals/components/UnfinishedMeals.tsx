@@ -2,6 +2,7 @@ import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Copy } from '@/components/Copy';
+import { DoubleTapShield } from '@/components/DoubleTapShield';
 import { partNames } from '@/components/meals/wording';
 import { Panel } from '@/components/Panel';
 import { PillButton } from '@/components/PillButton';
@@ -14,7 +15,7 @@ import type { DraftMeal } from '../hooks/useDraftMeal';
 export function UnfinishedMeals({ meal, onReview }: { meal: DraftMeal; onReview: () => void }): ReactNode {
   const today = useToday();
   const drafts = useMealDrafts().filter(({ id }) => id !== meal.id || meal.resumed);
-  return drafts.map((draft) => {
+  return drafts.map((draft, place) => {
     const isOpen = draft.id === meal.id;
     function finish(): void {
       if (!isOpen) meal.resume(draft);
@@ -42,6 +43,7 @@ export function UnfinishedMeals({ meal, onReview }: { meal: DraftMeal; onReview:
             onPress={() => meal.discard(draft.id)}
           />
         </View>
+        <DoubleTapShield key={place} />
       </Panel>
     );
   });

@@ -4,6 +4,7 @@ import { t } from 'i18next';
 import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { FoodFinder } from '@/components/food/FoodFinder';
+import { useEarlierNoticeHidden } from '@/components/Notice';
 import { PillButton } from '@/components/PillButton';
 import { FullScreenLayout } from '@/layouts/Page.layout';
 import { QuickEntrySheet } from '../sheets/QuickEntry.sheet';
@@ -63,6 +64,7 @@ export function Composer(props: ComposerProps): ReactNode {
   const [searchCount, setSearchCount] = useState(0);
   const [typingQuickEntry, setTypingQuickEntry] = useState(false);
   const { portion } = plate;
+  useEarlierNoticeHidden();
 
   const toFirstStep = step === firstStep ? undefined : () => setStep(firstStep);
   const finish = useComposerExit(portion ? plate.leavePortion : toFirstStep, Boolean(props.dirty));

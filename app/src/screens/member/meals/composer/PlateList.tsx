@@ -7,6 +7,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { NutrientBars } from '@/components/charts/NutrientBars';
 import { Copy } from '@/components/Copy';
+import { DoubleTapShield } from '@/components/DoubleTapShield';
 import { EmptyState } from '@/components/EmptyState';
 import { GiBadge } from '@/components/food/GiBadge';
 import { IconButton } from '@/components/Icon';
@@ -80,6 +81,7 @@ export function PlateList({ plate, showTotals }: { plate: Plate; showTotals: boo
             onRemove={() => plate.remove(index)}
           />
         ))}
+        <DoubleTapShield key={parts.length} />
       </Panel>
       {showTotals && (
         <Panel>

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { DoubleTapShield } from '@/components/DoubleTapShield';
 import { PortionCard } from '@/components/food/PortionCard';
 import { SwapList } from '@/components/food/SwapList';
 import { PageLayout } from '@/layouts/Page.layout';
@@ -22,6 +23,7 @@ export function PortionStep({
     <PageLayout key={food.id} title={food.name} onBack={plate.leavePortion} footer={footer}>
       <PortionCard autoFocus food={food} initialGrams={grams} onChange={plate.setGrams} />
       <SwapList food={food} grams={grams} onSwap={canSwap ? plate.swap : undefined} />
+      <DoubleTapShield />
     </PageLayout>
   );
 }

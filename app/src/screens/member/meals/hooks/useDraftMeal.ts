@@ -16,6 +16,7 @@ import { draftChange, mealDrafts } from '@/hooks/useMealDrafts';
 import { useSave } from '@/hooks/useSave';
 import { useMinute, useToday } from '@/hooks/useTime';
 import { deviceZone, momentNow } from '@/lib/clock';
+import { formatDay } from '@/lib/format/time';
 import type { RouteParams } from '@/navigation/params';
 
 interface Entered {
@@ -107,7 +108,10 @@ export function useDraftMeal({
     async log(logged) {
       isLogged.current = true;
       const meal: Change = { kind: 'meal', id, body: { mealType, eatenAt, items: logged } };
-      const done = t('meals.logged', { meal: t(`mealTypes.${mealType}`) });
+      const done = t(dayOf(eatenAt) === today ? 'meals.logged' : 'meals.loggedOn', {
+        meal: t(`mealTypes.${mealType}`),
+        day: formatDay(dayOf(eatenAt), today),
+      });
       isLogged.current = Boolean(await save((current) => [meal, draftChange(current, id)], done));
       return isLogged.current;
     },

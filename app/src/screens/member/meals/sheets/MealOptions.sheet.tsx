@@ -22,15 +22,15 @@ import { formatMoment } from '@/lib/format/time';
 import type { ScreenProps } from '@/navigation/params';
 
 export function MealOptionsSheet({ navigation, route }: ScreenProps<'MealOptions'>): ReactNode {
-  const { mealId } = route.params;
   const logbook = useLogbook('meal', 'customFood');
   const today = useToday();
   const save = useSave();
   // Held, so that the sheet keeps its contents while it closes on a deleted meal.
-  const [meal] = useState(() => logbook.get('meal', mealId));
+  const [meal] = useState(() => logbook.get('meal', route.params.mealId));
   const [choosingDay, setChoosingDay] = useState(false);
   const acted = useRef(false);
   if (!meal) return <SheetLayout title={t('meals.gone')}>{null}</SheetLayout>;
+  const mealId = meal.id;
   const name = t(`mealTypes.${meal.mealType}`);
 
   async function finish(change: Change, done: string): Promise<void> {

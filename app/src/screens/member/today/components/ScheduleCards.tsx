@@ -1,25 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { useEffect, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import type { ReactNode } from 'react';
 import { Copy } from '@/components/Copy';
+import { DoubleTapShield } from '@/components/DoubleTapShield';
 import { Panel } from '@/components/Panel';
 import { Row } from '@/components/Row';
-import { DOUBLE_TAP_MS, ScheduleRow, type ScheduleLine } from './ScheduleRow';
+import { ScheduleRow, type ScheduleLine } from './ScheduleRow';
 
-/** A line that has just taken another's place is deaf for a moment, so a double tap cannot mark both. */
 export function NextLineCard({ line }: { line: ScheduleLine }): ReactNode {
-  const [settledKey, setSettledKey] = useState(line.key);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettledKey(line.key), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, [line.key]);
   return (
     <Panel testID="schedule" className="py-2.5">
-      <View pointerEvents={settledKey === line.key ? 'auto' : 'none'}>
-        <ScheduleRow line={line} isNext />
-      </View>
+      <ScheduleRow line={line} isNext />
+      <DoubleTapShield key={line.key} />
     </Panel>
   );
 }

@@ -12,9 +12,6 @@ import { Tag, type Tint } from '@/components/Tag';
 import { Tap } from '@/components/Tap';
 import { formatClock } from '@/lib/format/time';
 
-/** Logging moves the lines, so the second tap of a double tap can land on another line's button. */
-export const DOUBLE_TAP_MS = 400;
-
 /** One thing in the day, planned or done. */
 export interface ScheduleLine {
   /** Unique across every source. */

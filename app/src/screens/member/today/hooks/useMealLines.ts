@@ -5,13 +5,14 @@ import { clockOf } from '@metabolic/core/time/moment';
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import { useRef } from 'react';
+import { DOUBLE_TAP_MS } from '@/components/DoubleTapShield';
 import { MEAL_ICONS } from '@/components/mealIcons';
 import { kcalText, partNames } from '@/components/meals/wording';
 import { useLogbook } from '@/hooks/useLogbook';
 import { useSave } from '@/hooks/useSave';
 import { deviceZone } from '@/lib/clock';
 import { formatClock } from '@/lib/format/time';
-import { DOUBLE_TAP_MS, type ScheduleLine } from '../components/ScheduleRow';
+import type { ScheduleLine } from '../components/ScheduleRow';
 
 const describe = ({
   mealType,
@@ -30,6 +31,7 @@ export function useMealLines(today: Day): ScheduleLine[] {
   const lastTapMs = useRef(0);
 
   async function logPlan(plan: Entry<'mealPlan'>, nowMs: number): Promise<void> {
+    // Logging moves the lines, so a second tap can land on another line's button.
     if (Math.abs(nowMs - lastTapMs.current) < DOUBLE_TAP_MS) return;
     lastTapMs.current = nowMs;
     const change = planEaten(logbook, plan, nowMs, deviceZone);
