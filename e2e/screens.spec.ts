@@ -25,6 +25,12 @@ const write = (text) => async (page) => {
   await page.getByRole('textbox', { name: /^Write a/ }).fill(text);
   await button(page, 'Send').click();
 };
+async function typeLow(page) {
+  await openRoute(page, 'TypedReading');
+  await page.getByRole('dialog').getByRole('textbox').first().fill('60');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('dialog', { name: 'Low glucose' })).toBeVisible();
+}
 const openFirstResult = (page) => page.getByTestId('food-result').getByRole('button').first().click();
 
 /** Each is a route, its params, and further views of it by name. An empty account has no such meal or dose. */
@@ -46,7 +52,8 @@ const mainStops = ({ mealId = 'none' }) => [
   ['Devices'],
   ['GlucoseImport'],
   ['Insights', {}, { foods: pick('Your foods') }],
-  ['LowGuidance'],
+  // It closes itself unless there is a low.
+  ['LowGuidance', undefined, { low: typeLow }],
 ];
 
 const otherStops = () => [

@@ -139,7 +139,7 @@ export const glucose = {
       gap: 'Readings are missing for over half an hour, so the true peak may be higher.',
       mealNearby: 'Something else was eaten within two hours, so the curve shows both.',
     },
-    laterPeak: 'The figures cover the first two hours. Glucose went on to {{peak}}, {{when}} the meal.',
+    laterPeak: 'Rise and peak cover the first two hours. Glucose went on to {{peak}}, {{when}} the meal.',
     foods: 'What was in it',
     highestLoad: 'Highest known load: {{food}}.',
   },
