@@ -2,11 +2,13 @@ import { hasAnyReading } from '@metabolic/core/glucose/summary';
 import type { Day } from '@metabolic/core/time/day';
 import { useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
 import { t } from 'i18next';
-import { Activity, memo, useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { DayStepper } from '@/components/DayStepper';
 import { Segments } from '@/components/fields/Choices';
 import { GlucoseDayView } from '@/components/glucose/GlucoseDayView';
 import { MealComparison } from '@/components/glucose/MealComparison';
+import { Pane } from '@/components/Pane';
 import { useChosenDay } from '@/hooks/useChosenDay';
 import { useLogbook } from '@/hooks/useLogbook';
 import { useToday } from '@/hooks/useTime';
@@ -81,13 +83,14 @@ function ChosenView(): ReactNode {
         onChange={setView}
       />
       {(hasReadings || view === 'compare') && <DayStepper day={day} onChange={setDay} />}
-      {/* React draws the hidden view when it has nothing else to do, so switching only has to show it. */}
-      <Activity mode={view === 'day' ? 'visible' : 'hidden'}>
-        {hasReadings ? <DayPane day={day} onChangeDay={setDay} /> : <FirstReadingPrompt />}
-      </Activity>
-      <Activity mode={view === 'compare' ? 'visible' : 'hidden'}>
-        <ComparePane day={day} />
-      </Activity>
+      <View>
+        <Pane isShown={view === 'day'}>
+          {hasReadings ? <DayPane day={day} onChangeDay={setDay} /> : <FirstReadingPrompt />}
+        </Pane>
+        <Pane isShown={view === 'compare'}>
+          <ComparePane day={day} />
+        </Pane>
+      </View>
     </>
   );
 }
