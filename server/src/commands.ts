@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
+import { collectGarbageInTime } from './collectGarbage';
 import { OperatorError } from './config/operatorError';
 import { IN_MEMORY, readSettings, type Settings } from './config/settings';
 import type { Db } from './db/connection';
@@ -32,6 +33,7 @@ function readArguments(args: string[]) {
 async function serve(settings: Settings, webDir?: string): Promise<void> {
   const server = await startServer(settings, { webDir });
   stopWhenAsked(server.stop);
+  collectGarbageInTime();
   console.log(`Metabolic Wellness is running at ${server.url}`);
 }
 
