@@ -11,7 +11,8 @@ import { WeekView } from './components/WeekView';
 
 const SPANS = ['day', 'week'] as const;
 
-export function MealsScreen({ route: { params } }: BottomTabScreenProps<TabParams, 'Meals'>): ReactNode {
+/** Holds the chosen day, so that changing it does not redraw the header. */
+function ChosenSpan({ params }: { params: TabParams['Meals'] }): ReactNode {
   const [day, setDay] = useChosenDay();
   const [span, setSpan] = useState<(typeof SPANS)[number]>('day');
   const [followed, setFollowed] = useState<typeof params>();
@@ -26,7 +27,7 @@ export function MealsScreen({ route: { params } }: BottomTabScreenProps<TabParam
   }
 
   return (
-    <TabLayout title={t('tabs.Meals')}>
+    <>
       <Segments
         label={t('meals.span')}
         options={SPANS.map((value) => ({ value, label: t(`meals.spans.${value}`) }))}
@@ -38,6 +39,14 @@ export function MealsScreen({ route: { params } }: BottomTabScreenProps<TabParam
       ) : (
         <WeekView lastDay={day} onChangeLastDay={setDay} onOpenDay={openDay} />
       )}
+    </>
+  );
+}
+
+export function MealsScreen({ route: { params } }: BottomTabScreenProps<TabParams, 'Meals'>): ReactNode {
+  return (
+    <TabLayout title={t('tabs.Meals')}>
+      <ChosenSpan params={params} />
     </TabLayout>
   );
 }
