@@ -9,6 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 import { usePalette } from '@/contexts/Palette.context';
+import { afterPaint } from '@/lib/afterPaint';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
@@ -57,7 +58,10 @@ interface ProgressRingProps {
 
 export function ProgressRing({ share, size, children }: ProgressRingProps): ReactNode {
   const filled = useSharedValue(0);
-  useEffect(() => filled.set(withTiming(clamp(share, 0, 1), { duration: 500 })), [filled, share]);
+  useEffect(
+    () => afterPaint(() => filled.set(withTiming(clamp(share, 0, 1), { duration: 500 }))),
+    [filled, share],
+  );
   return (
     <View style={{ width: size, height: (size * HEIGHT) / 100 }}>
       <Arcs size={size} filled={filled} isEmpty={share <= 0} />
